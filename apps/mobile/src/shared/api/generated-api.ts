@@ -1,0 +1,593 @@
+// Generated from the server's routes by `npm run generate`. Do not edit.
+import { baseApi as api } from "./base-api";
+export const addTagTypes = ["users", "leagues"] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: [],
+      }),
+      getCurrentUser: build.query<GetCurrentUserApiResponse, GetCurrentUserApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["users"],
+      }),
+      updateCurrentUser: build.mutation<UpdateCurrentUserApiResponse, UpdateCurrentUserApiArg>({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["users"],
+      }),
+      searchMovies: build.query<SearchMoviesApiResponse, SearchMoviesApiArg>({
+        query: (queryArg) => ({
+          url: `/movies`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: [],
+      }),
+      requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/email`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      verifySignInCode: build.mutation<VerifySignInCodeApiResponse, VerifySignInCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/verify`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+        invalidatesTags: [],
+      }),
+      listLeagues: build.query<ListLeaguesApiResponse, ListLeaguesApiArg>({
+        query: (queryArg) => ({
+          url: `/leagues`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["leagues"],
+      }),
+      createLeague: build.mutation<CreateLeagueApiResponse, CreateLeagueApiArg>({
+        query: (queryArg) => ({
+          url: `/leagues`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["leagues"],
+      }),
+      countEligibleMovies: build.query<CountEligibleMoviesApiResponse, CountEligibleMoviesApiArg>({
+        query: (queryArg) => ({
+          url: `/leagues/eligible-count`,
+          params: {
+            windowStart: queryArg.windowStart,
+            windowEnd: queryArg.windowEnd,
+          },
+        }),
+        providesTags: [],
+      }),
+      getLeague: build.query<GetLeagueApiResponse, GetLeagueApiArg>({
+        query: (queryArg) => ({
+          url: `/leagues/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["leagues"],
+      }),
+      updateLeague: build.mutation<UpdateLeagueApiResponse, UpdateLeagueApiArg>({
+        query: (queryArg) => ({
+          url: `/leagues/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["leagues"],
+      }),
+      joinLeague: build.mutation<JoinLeagueApiResponse, JoinLeagueApiArg>({
+        query: (queryArg) => ({
+          url: `/leagues/join`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["leagues"],
+      }),
+      inviteLeagueMember: build.mutation<InviteLeagueMemberApiResponse, InviteLeagueMemberApiArg>({
+        query: (queryArg) => ({
+          url: `/leagues/${encodeURIComponent(String(queryArg.id))}/invites`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["leagues"],
+      }),
+      acceptLeagueInvite: build.mutation<AcceptLeagueInviteApiResponse, AcceptLeagueInviteApiArg>({
+        query: (queryArg) => ({
+          url: `/leagues/${encodeURIComponent(String(queryArg.id))}/invites/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: ["leagues"],
+      }),
+      declineLeagueInvite: build.mutation<
+        DeclineLeagueInviteApiResponse,
+        DeclineLeagueInviteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leagues/${encodeURIComponent(String(queryArg.id))}/invites/decline`,
+          method: "POST",
+        }),
+        invalidatesTags: ["leagues"],
+      }),
+      getDraft: build.query<GetDraftApiResponse, GetDraftApiArg>({
+        query: (queryArg) => ({
+          url: `/leagues/${encodeURIComponent(String(queryArg.id))}/draft`,
+        }),
+        providesTags: ["leagues"],
+      }),
+      searchAvailableMovies: build.query<
+        SearchAvailableMoviesApiResponse,
+        SearchAvailableMoviesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/leagues/${encodeURIComponent(String(queryArg.id))}/available-movies`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: [],
+      }),
+      makePick: build.mutation<MakePickApiResponse, MakePickApiArg>({
+        query: (queryArg) => ({
+          url: `/leagues/${encodeURIComponent(String(queryArg.id))}/picks`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      saveQueue: build.mutation<SaveQueueApiResponse, SaveQueueApiArg>({
+        query: (queryArg) => ({
+          url: `/leagues/${encodeURIComponent(String(queryArg.id))}/queue`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      setAutoPick: build.mutation<SetAutoPickApiResponse, SetAutoPickApiArg>({
+        query: (queryArg) => ({
+          url: `/leagues/${encodeURIComponent(String(queryArg.id))}/auto-pick`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      startDraft: build.mutation<StartDraftApiResponse, StartDraftApiArg>({
+        query: (queryArg) => ({
+          url: `/leagues/${encodeURIComponent(String(queryArg.id))}/draft/start`,
+          method: "POST",
+        }),
+        invalidatesTags: ["leagues"],
+      }),
+      pauseDraft: build.mutation<PauseDraftApiResponse, PauseDraftApiArg>({
+        query: (queryArg) => ({
+          url: `/leagues/${encodeURIComponent(String(queryArg.id))}/draft/pause`,
+          method: "POST",
+        }),
+        invalidatesTags: [],
+      }),
+      resumeDraft: build.mutation<ResumeDraftApiResponse, ResumeDraftApiArg>({
+        query: (queryArg) => ({
+          url: `/leagues/${encodeURIComponent(String(queryArg.id))}/draft/resume`,
+          method: "POST",
+        }),
+        invalidatesTags: [],
+      }),
+      undoPick: build.mutation<UndoPickApiResponse, UndoPickApiArg>({
+        query: (queryArg) => ({
+          url: `/leagues/${encodeURIComponent(String(queryArg.id))}/draft/undo`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      getMovie: build.query<GetMovieApiResponse, GetMovieApiArg>({
+        query: (queryArg) => ({
+          url: `/movies/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: [],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as endpointsApi };
+export type GetHealthApiResponse = /** status 200 OK */ {
+  status: string;
+};
+export type GetHealthApiArg = void;
+export type GetCurrentUserApiResponse = /** status 200 OK */ CurrentUser;
+export type GetCurrentUserApiArg = void;
+export type UpdateCurrentUserApiResponse = /** status 200 OK */ CurrentUser;
+export type UpdateCurrentUserApiArg = {
+  body: {
+    handle?: string;
+    displayName?: string;
+  };
+};
+export type SearchMoviesApiResponse = /** status 200 OK */ {
+  items: MovieSummary[];
+  nextCursor: string | null;
+};
+export type SearchMoviesApiArg = {
+  cursor?: string;
+  limit?: number;
+  query?: string;
+};
+export type RequestSignInCodeApiResponse = unknown;
+export type RequestSignInCodeApiArg = {
+  body: {
+    email: string;
+  };
+};
+export type VerifySignInCodeApiResponse = /** status 200 OK */ SignInResult;
+export type VerifySignInCodeApiArg = {
+  body: {
+    email: string;
+    code: string;
+  };
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type ListLeaguesApiResponse = /** status 200 OK */ {
+  items: LeagueSummary[];
+  nextCursor: string | null;
+  invites: LeagueInvite[];
+};
+export type ListLeaguesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateLeagueApiResponse = /** status 200 OK */ League;
+export type CreateLeagueApiArg = {
+  body: {
+    name: string;
+    teamCount: number;
+    rounds: number;
+    pickTimerSec?: number;
+    windowStart: string;
+    windowEnd: string;
+    draftAt: string;
+    id?: string;
+  };
+};
+export type CountEligibleMoviesApiResponse = /** status 200 OK */ {
+  eligibleCount: number;
+};
+export type CountEligibleMoviesApiArg = {
+  windowStart: string;
+  windowEnd: string;
+};
+export type GetLeagueApiResponse = /** status 200 OK */ League;
+export type GetLeagueApiArg = {
+  id: string;
+};
+export type UpdateLeagueApiResponse = /** status 200 OK */ League;
+export type UpdateLeagueApiArg = {
+  id: string;
+  body: {
+    name?: string;
+    teamCount?: number;
+    rounds?: number;
+    pickTimerSec?: number;
+    windowStart?: string;
+    windowEnd?: string;
+    draftAt?: string;
+  };
+};
+export type JoinLeagueApiResponse = /** status 200 OK */ League;
+export type JoinLeagueApiArg = {
+  body: {
+    inviteCode: string;
+  };
+};
+export type InviteLeagueMemberApiResponse = unknown;
+export type InviteLeagueMemberApiArg = {
+  id: string;
+  body: {
+    handle: string;
+  };
+};
+export type AcceptLeagueInviteApiResponse = /** status 200 OK */ League;
+export type AcceptLeagueInviteApiArg = {
+  id: string;
+};
+export type DeclineLeagueInviteApiResponse = unknown;
+export type DeclineLeagueInviteApiArg = {
+  id: string;
+};
+export type GetDraftApiResponse = /** status 200 OK */ Draft;
+export type GetDraftApiArg = {
+  id: string;
+};
+export type SearchAvailableMoviesApiResponse = /** status 200 OK */ {
+  items: MovieSummary[];
+  nextCursor: string | null;
+};
+export type SearchAvailableMoviesApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+  query?: string;
+};
+export type MakePickApiResponse = /** status 200 OK */ DraftPick;
+export type MakePickApiArg = {
+  id: string;
+  body: {
+    overall: number;
+    movieId: string;
+  };
+};
+export type SaveQueueApiResponse = unknown;
+export type SaveQueueApiArg = {
+  id: string;
+  body: {
+    movieIds: string[];
+  };
+};
+export type SetAutoPickApiResponse = unknown;
+export type SetAutoPickApiArg = {
+  id: string;
+  body: {
+    autoPick: boolean;
+  };
+};
+export type StartDraftApiResponse = unknown;
+export type StartDraftApiArg = {
+  id: string;
+};
+export type PauseDraftApiResponse = unknown;
+export type PauseDraftApiArg = {
+  id: string;
+};
+export type ResumeDraftApiResponse = unknown;
+export type ResumeDraftApiArg = {
+  id: string;
+};
+export type UndoPickApiResponse = unknown;
+export type UndoPickApiArg = {
+  id: string;
+  body: {
+    overall: number;
+  };
+};
+export type GetMovieApiResponse = /** status 200 OK */ Movie;
+export type GetMovieApiArg = {
+  id: string;
+};
+export type Refusal = {
+  error: string;
+};
+export type CurrentUser = {
+  id: string;
+  handle: string | null;
+  displayName: string;
+  photoUrl: string | null;
+  email: string | null;
+  createdAt: string;
+};
+export type MovieSummary = {
+  id: string;
+  title: string;
+  year: number | null;
+  releaseDate: string | null;
+  runtimeMin: number | null;
+  posterUrl: string | null;
+  directorNames: string[];
+  aggregate: number | null;
+};
+export type SignInResult = {
+  token: string;
+  user: CurrentUser;
+};
+export type LeagueSummary = {
+  id: string;
+  name: string;
+  teamCount: number;
+  rounds: number;
+  pickTimerSec: number;
+  windowStart: string;
+  windowEnd: string;
+  draftAt: string;
+  commissionerId: string;
+  inviteCode: string;
+  state: "setup" | "drafting" | "active" | "complete";
+  startFailure:
+    ("missing_teams" | "too_few_movies" | null) | ("missing_teams" | "too_few_movies" | null);
+  championId: string | null;
+  memberCount: number;
+  points: number;
+  rank: number;
+};
+export type UserSummary = {
+  id: string;
+  handle: string | null;
+  displayName: string;
+  photoUrl: string | null;
+};
+export type LeagueInvite = {
+  leagueId: string;
+  leagueName: string;
+  draftAt: string;
+  invitedBy: UserSummary;
+};
+export type LeagueMember = {
+  userId: string;
+  user: UserSummary;
+  draftSlot: number | null;
+  isFormer: boolean;
+  points: number;
+  rank: number;
+};
+export type League = {
+  id: string;
+  name: string;
+  teamCount: number;
+  rounds: number;
+  pickTimerSec: number;
+  windowStart: string;
+  windowEnd: string;
+  draftAt: string;
+  commissionerId: string;
+  inviteCode: string;
+  state: "setup" | "drafting" | "active" | "complete";
+  startFailure:
+    ("missing_teams" | "too_few_movies" | null) | ("missing_teams" | "too_few_movies" | null);
+  championId: string | null;
+  members: LeagueMember[];
+  invitees: UserSummary[];
+};
+export type DraftPick = {
+  leagueId: string;
+  overall: number;
+  round: number;
+  userId: string;
+  movieId: string;
+  movie: MovieSummary;
+  auto: boolean;
+  pickedAt: string;
+};
+export type Draft = {
+  league: League;
+  version: number;
+  picks: DraftPick[];
+  clock: {
+    overall: number;
+    userId: string;
+    deadlineAt: string | null;
+    pausedRemainingMs: number | null;
+  } | null;
+  eligibleCount: number;
+  available: {
+    items: MovieSummary[];
+    nextCursor: string | null;
+  };
+  queue: MovieSummary[];
+  autoPick: boolean;
+};
+export type Filmmaker = {
+  id: string;
+  name: string;
+  role: "director" | "actor";
+  photoUrl: string | null;
+};
+export type Movie = {
+  id: string;
+  title: string;
+  year: number | null;
+  releaseDate: string | null;
+  runtimeMin: number | null;
+  posterUrl: string | null;
+  directorNames: string[];
+  aggregate: number | null;
+  synopsis: string | null;
+  genres: string[];
+  externalIds: {
+    imdb: string | null;
+    tmdb: number | null;
+    lb: string | null;
+  };
+  srcScores: {
+    lb: number | null;
+    imdb: number | null;
+    tmdb: number | null;
+  };
+  scoresUpdatedAt: string;
+  scoresNote: string | null;
+  credits: Filmmaker[];
+};
+export const {
+  useGetHealthQuery,
+  useGetCurrentUserQuery,
+  useUpdateCurrentUserMutation,
+  useSearchMoviesQuery,
+  useRequestSignInCodeMutation,
+  useVerifySignInCodeMutation,
+  useSignOutMutation,
+  useListLeaguesQuery,
+  useCreateLeagueMutation,
+  useCountEligibleMoviesQuery,
+  useGetLeagueQuery,
+  useUpdateLeagueMutation,
+  useJoinLeagueMutation,
+  useInviteLeagueMemberMutation,
+  useAcceptLeagueInviteMutation,
+  useDeclineLeagueInviteMutation,
+  useGetDraftQuery,
+  useSearchAvailableMoviesQuery,
+  useMakePickMutation,
+  useSaveQueueMutation,
+  useSetAutoPickMutation,
+  useStartDraftMutation,
+  usePauseDraftMutation,
+  useResumeDraftMutation,
+  useUndoPickMutation,
+  useGetMovieQuery,
+} = injectedRtkApi;
+
+const pagedApi = injectedRtkApi.injectEndpoints({
+  endpoints: (build) => ({
+    searchMoviesPages: build.infiniteQuery<
+      SearchMoviesApiResponse,
+      Omit<SearchMoviesApiArg, "cursor">,
+      string | null
+    >({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      query: ({ queryArg: { ...params }, pageParam }) => ({
+        url: `/movies`,
+        params: { ...params, cursor: pageParam },
+      }),
+      providesTags: [],
+    }),
+    listLeaguesPages: build.infiniteQuery<
+      ListLeaguesApiResponse,
+      Omit<ListLeaguesApiArg, "cursor">,
+      string | null
+    >({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      query: ({ queryArg: { ...params }, pageParam }) => ({
+        url: `/leagues`,
+        params: { ...params, cursor: pageParam },
+      }),
+      providesTags: ["leagues"],
+    }),
+    searchAvailableMoviesPages: build.infiniteQuery<
+      SearchAvailableMoviesApiResponse,
+      Omit<SearchAvailableMoviesApiArg, "cursor">,
+      string | null
+    >({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      query: ({ queryArg: { id, ...params }, pageParam }) => ({
+        url: `/leagues/${encodeURIComponent(id)}/available-movies`,
+        params: { ...params, cursor: pageParam },
+      }),
+      providesTags: [],
+    }),
+  }),
+});
+export { pagedApi as api };
+export const {
+  useSearchMoviesPagesInfiniteQuery,
+  useListLeaguesPagesInfiniteQuery,
+  useSearchAvailableMoviesPagesInfiniteQuery,
+} = pagedApi;

@@ -1,0 +1,20 @@
+import { createTransport } from "nodemailer";
+
+import type { Mailer } from "#shared/ports/mailer";
+
+/** Shorter than the app's 15 s request timeout, so that users see our refusal. */
+const SMTP_TIMEOUT_MS = 6000;
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async send(mail) {
+      await transport.sendMail({ ...mail, from });
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type { Queryable } from "#shared/database/connection";
+import { executeStatement, queryOptionalRow } from "#shared/database/query";
+import type { Session } from "#shared/http/session";
+
+export async function insertSession(
+  database: Queryable,
+  userId: string,
+  tokenHash: Buffer,
+  lifetimeDays: number,
+): Promise<void> {
+  await executeStatement(
+    database,
+    `insert into sessions (user_id, token_hash, expires_at)
+     values ($1, $2, now() + make_interval(days => $3))`,
+    [userId, tokenHash, lifetimeDays],
+  );
+}
+
+export function findSessionByTokenHash(
+  database: Queryable,
+  tokenHash: Buffer,
+): Promise<Session | undefined> {
+  return queryOptionalRow(
+    database,
+    `select sessions.id as session_id, user_id, expires_at, users.handle is not null as has_profile
+     from sessions join users on users.id = sessions.user_id
+     where token_hash = $1 and expires_at > now()`,
+    [tokenHash],
+  );
+}
+
+export async function deleteSession(database: Queryable, sessionId: string): Promise<void> {
+  await executeStatement(database, "delete from sessions where id = $1", [sessionId]);
+}
+
+export async function deleteExpiredSessions(database: Queryable): Promise<void> {
+  await executeStatement(database, "delete from sessions where expires_at < now()");
+}

@@ -1,0 +1,5 @@
+import type { Feature } from "#shared/feature";
+
+import { usersRoutes } from "./users-routes";
+
+export const usersFeature: Feature = { routes: usersRoutes };

@@ -1,0 +1,15 @@
+import { fileURLToPath } from "node:url";
+
+import { runner } from "node-pg-migrate";
+
+/** Applies pending migrations. Concurrent callers wait for each other. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  await runner({
+    databaseUrl,
+    dir: fileURLToPath(new URL("../../../migrations", import.meta.url)),
+    direction: "up",
+    migrationsTable: "schema_migrations",
+    advisoryLockMode: "wait",
+    log: () => {},
+  });
+}

@@ -1,0 +1,38 @@
+import { saveCatalogMovies } from "#features/movies/catalog-service";
+
+let lastTmdbId = 9_000_000;
+
+/** `aggregate` is a shorthand for the single TMDB score that produces it. */
+function buildMovie({ aggregate = 70, releaseDate = "2000-06-01", ...overrides }) {
+  const tmdbId = ++lastTmdbId;
+  return {
+    tmdbId,
+    imdbId: null,
+    lbId: null,
+    title: `Movie ${tmdbId}`,
+    originalTitle: null,
+    year: releaseDate ? Number(releaseDate.slice(0, 4)) : null,
+    releaseDate,
+    runtimeMin: 120,
+    synopsis: null,
+    posterUrl: null,
+    genres: [],
+    popularity: 10,
+    voteCount: 1000,
+    scoresNote: null,
+    scores: { lb: null, imdb: null, tmdb: aggregate === null ? null : aggregate / 10 },
+    credits: [],
+    ...overrides,
+  };
+}
+
+export async function createMovies(server, overridesList) {
+  const movies = overridesList.map(buildMovie);
+  const movieIdsByTmdbId = await saveCatalogMovies(server.database, movies);
+  return movies.map((movie) => ({ ...movie, id: movieIdsByTmdbId.get(movie.tmdbId) }));
+}
+
+export async function createMovie(server, overrides = {}) {
+  const [movie] = await createMovies(server, [overrides]);
+  return movie;
+}
