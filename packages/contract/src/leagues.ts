@@ -15,6 +15,8 @@ import {
 } from "./common";
 import { handleSchema, userSummarySchema } from "./users";
 
+export const PAST_DRAFT_TIME_MESSAGE = "Choose a draft time in the future";
+
 function createRangeSchema(range: { min: number; max: number }, unit: string): z.ZodInt {
   const message = `Choose ${range.min} to ${range.max} ${unit}`;
   return z.int(message).min(range.min, message).max(range.max, message);

@@ -1,6 +1,9 @@
 import { z } from "zod";
 
 import type { DraftEvent } from "./draft";
+import type { ChatEvent } from "./messages";
+import type { NotificationEvent } from "./notifications";
+import type { PoolEvent } from "./pools";
 
 /** The close code for a missing, expired or revoked session. */
 export const UNAUTHORIZED_CLOSE_CODE = 4401;
@@ -22,7 +25,10 @@ export type ServerEvent =
   | { type: "presence"; userIds: string[] }
   /** Responses with these cache tags are out of date; the app refetches the ones on screen. */
   | { type: "invalidate"; cacheTags: string[] }
-  | DraftEvent;
+  | NotificationEvent
+  | ChatEvent
+  | DraftEvent
+  | PoolEvent;
 
 export type ServerFrame =
   | { type: "ready" }

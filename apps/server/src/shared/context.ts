@@ -5,10 +5,12 @@ import { connectDatabase, type Database } from "./database/connection";
 import { migrateDatabase } from "./database/migrations";
 import { startJobQueue, type JobQueue } from "./jobs/job-queue";
 import type { Mailer } from "./ports/mailer";
+import type { PushSender } from "./ports/push-sender";
 
 /** The outside services. An entry point constructs them. */
 export type Adapters = {
   mailer: Mailer;
+  pushSender?: PushSender;
 };
 
 export type ServerContext = Adapters & {

@@ -1,6 +1,7 @@
 import type { Hono } from "hono";
 
 import type { ServerContext } from "./context";
+import type { Queryable, Transaction } from "./database/connection";
 import type { Route } from "./http/route";
 import type { Job } from "./jobs/job";
 import type { EventLoader, TopicRule } from "./realtime/topics";
@@ -11,6 +12,18 @@ export type AdminCommand = {
   description: string;
   /** Returns the text to print. */
   run(context: ServerContext, ...parameters: string[]): Promise<string>;
+};
+
+/** A kind of user content that members can report and an operator can remove. */
+export type ReportableContent = {
+  targetType: string;
+  /** Returns undefined when the content does not exist or `reporterId` may not see it. */
+  find(
+    database: Queryable,
+    id: string,
+    reporterId: string,
+  ): Promise<{ authorId: string; text: string } | undefined>;
+  remove(transaction: Transaction, id: string): Promise<void>;
 };
 
 export type StopFunction = () => Promise<void>;
@@ -24,6 +37,15 @@ export type Feature = {
   eventLoaders?: EventLoader[];
   jobs?: Job[];
   commands?: AdminCommand[];
+  reportableContent?: ReportableContent[];
+  /** Returns the user's own records, by the name of the export's JSON file. */
+  exportUserData?: (database: Queryable, userId: string) => Promise<Record<string, unknown>>;
+  /** The feature's part of an account deletion. Later features run first. */
+  deleteUserData?: (
+    transaction: Transaction,
+    userId: string,
+    context: ServerContext,
+  ) => Promise<void>;
   /** Starts a loop that runs in every server process. */
   startLoop?: (context: ServerContext) => StopFunction;
 };

@@ -1,7 +1,8 @@
 import { createMovies } from "./movies";
 import { createUsers } from "./users";
 
-let lastSeasonYear = 2100;
+/** End-to-end workers share one database, so each has its own range of years. */
+let lastSeasonYear = 2100 + 100 * Number(process.env.TEST_WORKER_INDEX ?? 0);
 
 /** Each call has a season year of its own, so that leagues in one database share no movie. */
 export function buildLeagueSetup(overrides = {}) {

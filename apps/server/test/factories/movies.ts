@@ -1,6 +1,7 @@
 import { saveCatalogMovies } from "#features/movies/catalog-service";
 
-let lastTmdbId = 9_000_000;
+/** End-to-end workers share one database, so each has its own range of ids. */
+let lastTmdbId = 9_000_000 + 100_000 * Number(process.env.TEST_WORKER_INDEX ?? 0);
 
 /** `aggregate` is a shorthand for the single TMDB score that produces it. */
 function buildMovie({ aggregate = 70, releaseDate = "2000-06-01", ...overrides }) {

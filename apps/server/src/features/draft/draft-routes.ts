@@ -31,6 +31,7 @@ export const draftRoutes: Route[] = [
     operationId: "searchAvailableMovies",
     method: "get",
     path: "/leagues/:id/available-movies",
+    cacheTags: ["leagues", "available-movies"],
     params: idParamsSchema,
     query: searchQuerySchema,
     response: createPageSchema(movieSummarySchema),

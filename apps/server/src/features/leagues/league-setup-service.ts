@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import {
   leagueSetupSchema,
+  PAST_DRAFT_TIME_MESSAGE,
   type League,
   type LeagueUpdate,
   type NewLeague,
@@ -20,8 +21,7 @@ import { getLeague } from "./leagues-service";
 import { insertMember, listMemberIds } from "./membership-queries";
 
 function requireFutureDraftTime(draftAt: string): void {
-  if (Date.parse(draftAt) <= Date.now())
-    throw new BadRequestError("Choose a draft time in the future");
+  if (Date.parse(draftAt) <= Date.now()) throw new BadRequestError(PAST_DRAFT_TIME_MESSAGE);
 }
 
 /** A repeated request with the same `id` returns the league that the first one created. */

@@ -1,0 +1,26 @@
+const TRANSFORMED_PACKAGES = [
+  "react-native",
+  "@react-native(?!/babel-preset)",
+  "expo",
+  "@expo",
+  "@sentry",
+  "@gorhom",
+  "@shopify/flash-list",
+  "@hookform",
+  "i18next",
+  "immer",
+  "react-redux",
+  "standard-navigation",
+];
+
+module.exports = {
+  testTimeout: 90_000,
+  projects: ["ios", "android"].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    resolver: "react-native-reanimated/jest/resolver",
+    setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+  })),
+};

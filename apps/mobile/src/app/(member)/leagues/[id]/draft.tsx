@@ -1,0 +1,1 @@
+export { DraftRoomScreen as default } from "@/features/draft/draft-room-screen";

@@ -1,0 +1,1 @@
+export { LeagueHomeScreen as default } from "@/features/season/league-home-screen";

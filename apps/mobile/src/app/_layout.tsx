@@ -1,0 +1,32 @@
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+import { useSelector } from "react-redux";
+
+import { AppProviders } from "@/shared/runtime/app-providers";
+import { selectSessionStage } from "@/shared/session/session-slice";
+
+export default function RootLayout(): ReactNode {
+  return (
+    <AppProviders>
+      <RootStack />
+    </AppProviders>
+  );
+}
+
+function RootStack(): ReactNode {
+  const stage = useSelector(selectSessionStage);
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={stage === "member"}>
+        <Stack.Screen name="(member)" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === "profileSetup"}>
+        <Stack.Screen name="profile-setup" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === "signedOut"}>
+        <Stack.Screen name="sign-in" />
+        <Stack.Screen name="verify-code" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,3 @@
+import type { AuthBrowser } from "@/shared/services/auth-browser";
+
+export const authBrowser: AuthBrowser = {};

@@ -1,0 +1,68 @@
+import { codeRequestSchema } from "@draftinee/contract/auth";
+import { space } from "@draftinee/design-tokens";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useRequestSignInCodeMutation } from "@/shared/api/generated-api";
+import { FormScreen } from "@/shared/forms/form-screen";
+import { FormTextField } from "@/shared/forms/form-text-field";
+import { useSchemaForm } from "@/shared/forms/use-schema-form";
+import { Button } from "@/shared/ui/button";
+import { Illustration } from "@/shared/ui/illustration";
+import { Text } from "@/shared/ui/text";
+
+import { t } from "./translator";
+
+export function SignInScreen(): ReactNode {
+  const [requestSignInCode] = useRequestSignInCodeMutation();
+  const { control, submitForm, isSubmitting } = useSchemaForm({
+    schema: codeRequestSchema,
+    defaultValues: { email: "" },
+    refusalField: "email",
+    onSubmit: async (body) => {
+      await requestSignInCode({ body }).unwrap();
+      router.push({ pathname: "/verify-code", params: body });
+    },
+  });
+
+  return (
+    <FormScreen
+      footer={<Button isBusy={isSubmitting} label={t("send_code")} onPress={submitForm} />}
+      hasBackButton={false}
+    >
+      <View style={styles.hero}>
+        <Illustration name="projector" width={220} />
+        <Text maxFontSizeMultiplier={1.2} role="heading" style={styles.wordmark} variant="display">
+          {t("app_name")}
+        </Text>
+        <Text align="center" color="textSecondary">
+          {t("tagline")}
+        </Text>
+      </View>
+      <FormTextField
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        control={control}
+        enterKeyHint="send"
+        hint={t("email_hint")}
+        inputMode="email"
+        label={t("email_label")}
+        name="email"
+        onSubmitEditing={submitForm}
+        placeholder={t("email_placeholder")}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    alignItems: "center",
+    gap: space[2],
+    paddingBottom: space[6],
+    paddingHorizontal: space[4],
+  },
+  wordmark: { fontSize: 56, lineHeight: 66 },
+});

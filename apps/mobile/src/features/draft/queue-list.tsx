@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+
+import { DragList } from "@/shared/ui/drag-list";
+import { EmptyState } from "@/shared/ui/empty-state";
+import { FieldRow } from "@/shared/ui/field-row";
+import { IconButton } from "@/shared/ui/icon-button";
+import { Switch } from "@/shared/ui/switch";
+
+import { DraftMovieRow, type MovieSelection } from "./draft-movie-row";
+import { t } from "./translator";
+import type { AutoPickSetting, DraftQueue } from "./use-draft-settings";
+
+type Props = {
+  queue: DraftQueue;
+  autoPick: AutoPickSetting;
+  selection: MovieSelection | undefined;
+  onBrowse: () => void;
+};
+
+export function QueueList({ queue, autoPick, selection, onBrowse }: Props): ReactNode {
+  const emptyState = (
+    <EmptyState
+      action={{ label: t("browse"), onPress: onBrowse }}
+      illustration="ticket"
+      message={t("queue_empty_message")}
+      title={t("queue_empty_title")}
+    />
+  );
+  return (
+    <DragList
+      footer={queue.movies.length === 0 ? emptyState : undefined}
+      getKey={(movie) => movie.id}
+      getLabel={(movie) => movie.title}
+      header={
+        <FieldRow hint={t("auto_pick_hint")} label={t("auto_pick")}>
+          <Switch {...autoPick} label={t("auto_pick")} />
+        </FieldRow>
+      }
+      items={queue.movies}
+      onMove={queue.moveMovie}
+      renderRow={(movie, _index, dragHandle) => (
+        <DraftMovieRow
+          actions={
+            <>
+              <IconButton
+                color="textSecondary"
+                icon="close"
+                isPlain
+                label={t("remove_from_queue", { title: movie.title })}
+                onPress={() => queue.removeMovie(movie)}
+              />
+              {dragHandle}
+            </>
+          }
+          isSelected={movie.id === selection?.movieId}
+          movie={movie}
+          onSelect={selection?.onSelect}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { Draft } from "@draftinee/contract/draft";
+import type { MovieSummary } from "@draftinee/contract/movies";
+import { reorderItems } from "react-native-reorderable-list";
+
+import { useSaveQueueMutation, useSetAutoPickMutation } from "@/shared/api/generated-api";
+
+import { omitDraftedMovies } from "./draft-selectors";
+import { useDraftSetting } from "./use-draft-setting";
+
+export type DraftQueue = {
+  /** The queued movies that are still available. */
+  movies: MovieSummary[];
+  hasMovie: (movie: MovieSummary) => boolean;
+  addMovies: (movies: MovieSummary[]) => void;
+  removeMovie: (movie: MovieSummary) => void;
+  moveMovie: (fromIndex: number, toIndex: number) => void;
+};
+
+export type AutoPickSetting = { value: boolean; onChange: (autoPick: boolean) => void };
+
+export function useDraftQueue(draft: Draft): DraftQueue {
+  const [saveQueue] = useSaveQueueMutation();
+  const [queue, setQueue] = useDraftSetting(draft, "queue", (movies) =>
+    saveQueue({
+      id: draft.league.id,
+      body: { movieIds: movies.map((movie) => movie.id) },
+    }).unwrap(),
+  );
+  const movies = omitDraftedMovies(queue, draft.picks);
+  const hasMovie = (movie: MovieSummary): boolean => queue.some(({ id }) => id === movie.id);
+  return {
+    movies,
+    hasMovie,
+    addMovies: (newMovies) =>
+      setQueue([...queue, ...newMovies.filter((movie) => !hasMovie(movie))]),
+    removeMovie: (movie) => setQueue(queue.filter(({ id }) => id !== movie.id)),
+    moveMovie: (fromIndex, toIndex) => {
+      const draftedMovies = queue.filter((movie) => !movies.includes(movie));
+      setQueue([...draftedMovies, ...reorderItems(movies, fromIndex, toIndex)]);
+    },
+  };
+}
+
+export function useAutoPick(draft: Draft): AutoPickSetting {
+  const [setAutoPick] = useSetAutoPickMutation();
+  const [value, onChange] = useDraftSetting(draft, "autoPick", (autoPick) =>
+    setAutoPick({ id: draft.league.id, body: { autoPick } }).unwrap(),
+  );
+  return { value, onChange };
+}

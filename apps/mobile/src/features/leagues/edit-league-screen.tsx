@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+
+import { useGetLeagueQuery, useUpdateLeagueMutation } from "@/shared/api/generated-api";
+import { useRouteId } from "@/shared/hooks/use-route-id";
+import { navigateBack } from "@/shared/navigation/navigate-back";
+import { QueryView } from "@/shared/ui/query-view";
+import { Screen } from "@/shared/ui/screen";
+
+import { LeagueSetupForm } from "./league-setup-form";
+import { t } from "./translator";
+
+export function EditLeagueScreen(): ReactNode {
+  const leagueId = useRouteId();
+  const leagueQuery = useGetLeagueQuery({ id: leagueId });
+  const [updateLeague] = useUpdateLeagueMutation();
+
+  if (!leagueQuery.data) {
+    return (
+      <Screen title={t("edit_title")}>
+        <QueryView query={leagueQuery}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <LeagueSetupForm
+      initialSetup={leagueQuery.data}
+      onSaved={navigateBack}
+      saveSetup={(body) => updateLeague({ id: leagueId, body }).unwrap()}
+      submitLabel={t("save")}
+      title={t("edit_title")}
+    />
+  );
+}

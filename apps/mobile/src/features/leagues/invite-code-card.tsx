@@ -1,0 +1,66 @@
+import type { League } from "@draftinee/contract/leagues";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useServices } from "@/shared/runtime/runtime";
+import { Button } from "@/shared/ui/button";
+import { ButtonRow } from "@/shared/ui/button-row";
+import { Card } from "@/shared/ui/card";
+import { IconButton } from "@/shared/ui/icon-button";
+import { Text } from "@/shared/ui/text";
+import { showToast } from "@/shared/ui/toast";
+
+import { t } from "./translator";
+
+export function InviteCodeCard({ league }: { league: League }): ReactNode {
+  const { id, name, inviteCode } = league;
+  const { copyText, shareText } = useServices();
+
+  async function copyCode(): Promise<void> {
+    await copyText(inviteCode);
+    showToast(t("code_copied"));
+  }
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <Text color="accent" variant="label">
+            {t("invite_code")}
+          </Text>
+          <Text
+            maxFontSizeMultiplier={1.2}
+            selectable
+            style={styles.code}
+            testID="invite-code"
+            variant="figureHero"
+          >
+            {inviteCode}
+          </Text>
+        </View>
+        <IconButton icon="copy" label={t("copy_code")} onPress={copyCode} />
+      </View>
+      <ButtonRow>
+        <Button
+          isCompact
+          label={t("share_code")}
+          onPress={() => shareText(t("share_message", { league: name, inviteCode }))}
+          variant="secondary"
+        />
+        <Button
+          isCompact
+          label={t("invite_title")}
+          onPress={() => router.push(`/leagues/${id}/invite`)}
+          variant="secondary"
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: "center", flexDirection: "row" },
+  text: { flex: 1 },
+  code: { letterSpacing: 4 },
+});

@@ -1,0 +1,3 @@
+import type { Feature } from "@/shared/runtime/feature";
+
+export const leaguesFeature: Feature = { name: "leagues" };

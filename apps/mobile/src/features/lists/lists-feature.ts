@@ -1,0 +1,3 @@
+import type { Feature } from "@/shared/runtime/feature";
+
+export const listsFeature: Feature = { name: "lists" };

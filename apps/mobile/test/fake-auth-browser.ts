@@ -1,0 +1,5 @@
+import type { AuthBrowser } from "@/shared/services/auth-browser";
+
+export function createFakeAuthBrowser(): AuthBrowser {
+  return {};
+}

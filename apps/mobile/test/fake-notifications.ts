@@ -1,0 +1,5 @@
+import type { NotificationService } from "@/shared/services/notification-service";
+
+export function createFakeNotifications(): NotificationService {
+  return {};
+}

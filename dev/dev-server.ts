@@ -1,0 +1,27 @@
+import { startServer, type RunningServer } from "@draftinee/server/server";
+import type { Config } from "@draftinee/server/shared/config";
+import { Hono } from "hono";
+import { cors } from "hono/cors";
+
+import { seedEmptyDatabase } from "./seed/seed";
+import { createConsoleMailer } from "./stand-ins/console-mailer";
+import { createFakePushSender } from "./stand-ins/fake-push-sender";
+
+/** Starts the real server on the stand-ins, and seeds its database if that is empty. */
+export async function startDevServer(
+  config: Config,
+  printLine: (line: string) => void,
+): Promise<RunningServer> {
+  const mailer = createConsoleMailer(printLine);
+  // The preview is served from another port, so it needs CORS. A phone does not.
+  const devPages = new Hono().use(cors()).get("/dev/mail", (http) => http.json(mailer.sentMail));
+
+  const server = await startServer({
+    config,
+    mailer,
+    pushSender: createFakePushSender(printLine),
+    extraFeatures: [{ createPages: () => devPages }],
+  });
+  await seedEmptyDatabase(server);
+  return server;
+}

@@ -1,0 +1,12 @@
+import Constants from "expo-constants";
+
+import { deviceServices } from "@/device/device-services";
+import { registerApp } from "@/register-app";
+
+// On a phone, localhost is the phone itself. The API runs on the computer that runs Metro.
+const metroHost = Constants.expoConfig?.hostUri?.split(":")[0] ?? "localhost";
+
+registerApp({
+  ...deviceServices,
+  apiUrl: `http://${metroHost}:${process.env.EXPO_PUBLIC_API_PORT}`,
+});

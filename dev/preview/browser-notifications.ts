@@ -1,0 +1,3 @@
+import type { NotificationService } from "@/shared/services/notification-service";
+
+export const browserNotifications: NotificationService = {};

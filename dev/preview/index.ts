@@ -1,0 +1,8 @@
+import "@expo/metro-runtime";
+import "./react-native-web-polyfills";
+
+import { registerApp } from "@/register-app";
+
+import { browserServices } from "./browser-services";
+
+registerApp(browserServices);

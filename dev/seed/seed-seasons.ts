@@ -1,0 +1,3 @@
+import type { SeedContext } from "./seed-context";
+
+export async function seedSeasons(_seed: SeedContext): Promise<void> {}

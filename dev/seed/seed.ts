@@ -1,0 +1,35 @@
+import type { RunningServer } from "@draftinee/server/server";
+
+import { seedCatalog } from "./seed-catalog";
+import type { SeedContext } from "./seed-context";
+import { seedFollows } from "./seed-follows";
+import { seedJournal } from "./seed-journal";
+import { seedLeagues } from "./seed-leagues";
+import { seedLists } from "./seed-lists";
+import { seedMembers } from "./seed-members";
+import { seedMessages } from "./seed-messages";
+import { seedPools } from "./seed-pools";
+import { seedProfiles } from "./seed-profiles";
+import { seedSeasons } from "./seed-seasons";
+import { seedSocial } from "./seed-social";
+
+export async function seedEmptyDatabase(server: RunningServer): Promise<void> {
+  const { context } = server;
+  const { rowCount } = await context.database.query("select from users limit 1");
+  if (rowCount) return;
+
+  const seed: SeedContext = {
+    context,
+    getMovieId: await seedCatalog(context.database),
+    members: await seedMembers(server),
+  };
+  await seedProfiles(seed);
+  await seedFollows(seed);
+  await seedJournal(seed);
+  await seedLists(seed);
+  await seedSocial(seed);
+  await seedSeasons(seed);
+  await seedLeagues(seed);
+  await seedPools(seed);
+  await seedMessages(seed);
+}

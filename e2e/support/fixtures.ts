@@ -1,0 +1,72 @@
+import { createSession } from "@draftinee/server/features/auth/session-service";
+import { upsertUserByEmail } from "@draftinee/server/features/users/users-queries";
+import { connectDatabase } from "@draftinee/server/shared/database/connection";
+import { createApiClient } from "@draftinee/server/test/api-client";
+import { test as baseTest, expect } from "@playwright/test";
+
+import { getTestEmail } from "../../dev/seed/test-logins";
+import { interceptNetwork } from "./network";
+
+/** Returns the redux-persist record of a slice. */
+function serializeSlice(state) {
+  const fields = Object.entries({ ...state, _persist: { version: 1, rehydrated: true } });
+  return JSON.stringify(
+    Object.fromEntries(fields.map(([key, value]) => [key, JSON.stringify(value)])),
+  );
+}
+
+function buildStorageState(apiUrl, user) {
+  const items = {
+    apiUrl,
+    // With "system", a screenshot changes theme through the emulated color scheme.
+    "persist:theme": serializeSlice({ preference: "system" }),
+    ...(user && { token: user.token, "persist:session": serializeSlice({ user }) }),
+  };
+  const localStorage = Object.entries(items).map(([name, value]) => ({ name, value }));
+  return { cookies: [], origins: [{ origin: process.env.E2E_PREVIEW_URL, localStorage }] };
+}
+
+/** Signs in as a seeded member. Like the result of `createUser`, it is also an API client. */
+export async function getSeedUser(server, handle = "sam") {
+  const user = await upsertUserByEmail(server.database, getTestEmail(handle));
+  const token = await createSession(server.database, user.id);
+  return { ...user, token, ...createApiClient(server.url, token) };
+}
+
+export const test = baseTest.extend({
+  /** The running server, in the form that the server's test factories take. */
+  server: [
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+    async ({}, provide) => {
+      const database = await connectDatabase(process.env.E2E_DATABASE_URL, 2);
+      await provide({ url: process.env.E2E_API_URL, database });
+      await database.end();
+    },
+    { scope: "worker" },
+  ],
+
+  /** `openApp(user, path)` opens one user's phone. With no user, it starts signed out. */
+  openApp: async ({ browser, server }, provide, testInfo) => {
+    const pages = [];
+    const pageErrors = [];
+    await provide(async (user, path = "/") => {
+      const page = await browser
+        .newContext({
+          baseURL: process.env.E2E_PREVIEW_URL,
+          colorScheme: "dark",
+          storageState: buildStorageState(server.url, user),
+        })
+        .then((context) => context.newPage());
+      pages.push(page);
+      page.on("pageerror", (error) => pageErrors.push(error.stack));
+      await interceptNetwork(page, server.url);
+      await page.goto(path);
+      return page;
+    });
+    for (const [index, page] of pages.entries()) {
+      if (testInfo.error) await page.screenshot({ path: testInfo.outputPath(`page-${index}.png`) });
+      await page.context().close();
+    }
+    expect(pageErrors).toEqual([]);
+  },
+});
