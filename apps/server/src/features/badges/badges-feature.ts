@@ -1,3 +1,8 @@
 import type { Feature } from "#shared/feature";
 
-export const badgesFeature: Feature = {};
+import { deleteBadges, listBadges } from "./badges-queries";
+
+export const badgesFeature: Feature = {
+  exportUserData: async (database, userId) => ({ badges: await listBadges(database, userId) }),
+  deleteUserData: deleteBadges,
+};
