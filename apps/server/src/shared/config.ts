@@ -10,6 +10,7 @@ const configSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp(s):// URL" }),
   MAIL_FROM: z.string().includes("@", "must contain an email address"),
   AUTH_SECRET: z.string().min(32, "must have at least 32 characters"),
+  CONTACT_EMAIL: z.email("must be an email address").optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
@@ -17,7 +18,7 @@ const configSchema = z.object({
   WRITE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(600),
 });
 
-export type Config = z.infer<typeof configSchema>;
+export type Config = Required<z.infer<typeof configSchema>>;
 export type Environment = Record<string, string | undefined>;
 
 /** Parses `environment`, treating an empty variable as unset. The error names each bad variable. */
@@ -37,5 +38,7 @@ export function parseEnvironment<Schema extends z.ZodType>(
 }
 
 export function readConfig(environment: Environment): Config {
-  return parseEnvironment(configSchema, environment);
+  const config = parseEnvironment(configSchema, environment);
+  const senderAddress = config.MAIL_FROM.replace(/^.*<|>$/g, "");
+  return { CONTACT_EMAIL: senderAddress, ...config };
 }
