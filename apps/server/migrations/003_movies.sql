@@ -20,6 +20,8 @@ create table movies (
   aggregate numeric(4, 1) check (aggregate between 0 and 100),
   scores_updated_at timestamptz(3) not null default now(),
   scores_note text,
+  -- When the details and scores are next fetched. A new movie is due before any other.
+  sync_due_at timestamptz(3) not null default 'epoch',
   search_title text not null,
   search_original_title text not null default '',
   -- The title without spaces is a token too, so that "spiderman" finds "Spider-Man".
@@ -34,6 +36,7 @@ create table movies (
 create index on movies (imdb_id);
 create index on movies (release_date) include (aggregate, popularity, id);
 create index on movies (popularity desc, id);
+create index on movies (sync_due_at, popularity desc);
 create index on movies (search_title);
 create index on movies using gin (search_vector) where is_popular;
 create index on movies using gin (search_vector) where not is_popular;
@@ -49,6 +52,7 @@ create table filmmakers (
 );
 -- A catalog file identifies a person by name alone.
 create unique index on filmmakers (name) where tmdb_id is null;
+create index on filmmakers (name, tmdb_id nulls first);
 
 create table movie_credits (
   movie_id uuid not null references movies on delete cascade,
@@ -58,3 +62,15 @@ create table movie_credits (
   primary key (movie_id, filmmaker_id, role)
 );
 create index on movie_credits (filmmaker_id);
+
+-- When the list of each year's releases is next fetched.
+create table release_years (
+  year integer primary key,
+  sync_due_at timestamptz(3) not null
+);
+
+-- Lookups that need not be sent to TMDB again yet. The key is hashed, since it holds a search.
+create unlogged table remote_lookups (
+  key_hash text primary key,
+  expires_at timestamptz(3) not null
+);

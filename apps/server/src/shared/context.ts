@@ -5,10 +5,11 @@ import { connectDatabase, type Database } from "./database/connection";
 import { migrateDatabase } from "./database/migrations";
 import { startJobQueue, type JobQueue } from "./jobs/job-queue";
 import type { Mailer } from "./ports/mailer";
+import type { MovieSources } from "./ports/movie-sources";
 import type { PushSender } from "./ports/push-sender";
 
 /** The outside services. An entry point constructs them. */
-export type Adapters = {
+export type Adapters = MovieSources & {
   mailer: Mailer;
   pushSender?: PushSender;
 };

@@ -4,10 +4,11 @@ import {
   signInResultSchema,
 } from "@draftinee/contract/auth";
 
+import { runTransaction } from "#shared/database/transaction";
 import { definePublicRoute, defineRoute, type Route } from "#shared/http/route";
 
 import { sendSignInCode, verifySignInCode } from "./email-sign-in-service";
-import { endSession } from "./session-service";
+import { endAllSessions, endSession } from "./session-service";
 
 // The limits per IP address let 50 guests on one network each ask for several codes.
 export const authRoutes: Route[] = [
@@ -34,5 +35,13 @@ export const authRoutes: Route[] = [
     path: "/auth/sign-out",
     access: "session",
     handle: ({ database }, { userId, sessionId }) => endSession(database, userId, sessionId),
+  }),
+  defineRoute({
+    operationId: "signOutEverywhere",
+    method: "post",
+    path: "/auth/sign-out-everywhere",
+    access: "session",
+    handle: ({ database }, { userId }) =>
+      runTransaction(database, (transaction) => endAllSessions(transaction, userId)),
   }),
 ];

@@ -33,6 +33,10 @@ export async function deleteSession(database: Queryable, sessionId: string): Pro
   await executeStatement(database, "delete from sessions where id = $1", [sessionId]);
 }
 
+export async function deleteUserSessions(database: Queryable, userId: string): Promise<void> {
+  await executeStatement(database, "delete from sessions where user_id = $1", [userId]);
+}
+
 export async function deleteExpiredSessions(database: Queryable): Promise<void> {
   await executeStatement(database, "delete from sessions where expires_at < now()");
 }

@@ -1,11 +1,16 @@
 import { createHash, randomBytes } from "node:crypto";
 
-import type { Database, Queryable } from "#shared/database/connection";
+import type { Database, Queryable, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
 import type { Session } from "#shared/http/session";
 import { closeUserSockets } from "#shared/realtime/publish";
 
-import { deleteSession, findSessionByTokenHash, insertSession } from "./session-queries";
+import {
+  deleteSession,
+  deleteUserSessions,
+  findSessionByTokenHash,
+  insertSession,
+} from "./session-queries";
 
 const SESSION_LIFETIME_DAYS = 180;
 
@@ -22,6 +27,11 @@ export async function createSession(database: Queryable, userId: string): Promis
 
 export function findSession(database: Database, token: string): Promise<Session | undefined> {
   return findSessionByTokenHash(database, hashToken(token));
+}
+
+export async function endAllSessions(transaction: Transaction, userId: string): Promise<void> {
+  await deleteUserSessions(transaction, userId);
+  await closeUserSockets(transaction, userId);
 }
 
 export function endSession(database: Database, userId: string, sessionId: string): Promise<void> {

@@ -1,4 +1,3 @@
-import type { Filmmaker } from "@draftinee/contract/movies";
 import type { SourceScores } from "@draftinee/domain/scores";
 
 import type { Queryable, Transaction } from "#shared/database/connection";
@@ -28,11 +27,32 @@ export type MovieRow = MovieFacts &
     searchOriginalTitle: string;
   };
 
-export type CreditRow = Pick<Filmmaker, "name" | "role"> & {
-  movieTmdbId: number;
-  position: number;
-  searchName: string;
-};
+export type StoredDetails = Pick<
+  MovieRow,
+  "tmdbId" | "runtimeMin" | "genres" | "directorNames" | "voteCount" | "lb" | "imdb"
+>;
+
+/** Blocks other catalog writers until `transaction` ends. Readers do not wait. */
+export async function lockCatalog(transaction: Transaction): Promise<void> {
+  await executeStatement(
+    transaction,
+    "select pg_advisory_xact_lock(hashtextextended('catalog', 0))",
+  );
+}
+
+export async function listStoredDetails(
+  transaction: Transaction,
+  tmdbIds: number[],
+): Promise<Map<number, StoredDetails>> {
+  const rows = await queryRows<StoredDetails>(
+    transaction,
+    `select tmdb_id, runtime_min, genres, director_names, vote_count,
+       lb_score as lb, imdb_score as imdb
+     from movies where tmdb_id = any($1)`,
+    [tmdbIds],
+  );
+  return new Map(rows.map((row) => [row.tmdbId, row]));
+}
 
 export async function upsertMovies(
   transaction: Transaction,
@@ -66,44 +86,6 @@ export async function upsertMovies(
     [JSON.stringify(movies)],
   );
   return new Map(rows.map((row) => [row.tmdbId, row.id]));
-}
-
-/** A person with any director credit is a director: 'director' sorts after 'actor'. */
-export async function upsertFilmmakers(
-  transaction: Transaction,
-  credits: CreditRow[],
-): Promise<void> {
-  await executeStatement(
-    transaction,
-    `insert into filmmakers (name, search_name, role)
-     select name, "searchName", max(role)
-     from json_to_recordset($1) as input (name text, "searchName" text, role text)
-     group by name, "searchName"
-     order by name
-     on conflict (name) where tmdb_id is null
-       do update set role = excluded.role where excluded.role > filmmakers.role`,
-    [JSON.stringify(credits)],
-  );
-}
-
-export async function replaceCredits(
-  transaction: Transaction,
-  movieIds: string[],
-  credits: CreditRow[],
-): Promise<void> {
-  await executeStatement(transaction, "delete from movie_credits where movie_id = any($1)", [
-    movieIds,
-  ]);
-  await executeStatement(
-    transaction,
-    `insert into movie_credits (movie_id, filmmaker_id, role, position)
-     select movies.id, filmmakers.id, input.role, input.position
-     from json_to_recordset($1) as input ("movieTmdbId" integer, name text, role text, position integer)
-     join movies on movies.tmdb_id = input."movieTmdbId"
-     join filmmakers on filmmakers.name = input.name and filmmakers.tmdb_id is null
-     on conflict do nothing`,
-    [JSON.stringify(credits)],
-  );
 }
 
 /** Updates planner statistics and merges the GIN indexes' pending lists after a bulk load. */

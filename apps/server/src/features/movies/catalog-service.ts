@@ -1,23 +1,30 @@
-import type { Filmmaker } from "@draftinee/contract/movies";
 import { computeAggregate, type SourceScores } from "@draftinee/domain/scores";
 import { normalizeSearchText } from "@draftinee/domain/search-text";
 
-import type { Database } from "#shared/database/connection";
+import type { Database, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
+import type { RemoteMovie } from "#shared/ports/movie-sources";
 
 import {
-  replaceCredits,
-  upsertFilmmakers,
+  listStoredDetails,
+  lockCatalog,
   upsertMovies,
-  type CreditRow,
   type MovieFacts,
   type MovieRow,
+  type StoredDetails,
 } from "./catalog-queries";
+import {
+  assignFilmmakerTmdbIds,
+  replaceCredits,
+  upsertFilmmakersByName,
+  upsertFilmmakersByTmdbId,
+  type CatalogFilmmaker,
+} from "./credit-queries";
 
 export type CatalogMovie = MovieFacts & {
   originalTitle: string | null;
   scores: SourceScores;
-  credits: Pick<Filmmaker, "name" | "role">[];
+  credits: CatalogFilmmaker[];
 };
 
 function buildMovieRow({ credits, originalTitle, scores, ...facts }: CatalogMovie): MovieRow {
@@ -31,13 +38,57 @@ function buildMovieRow({ credits, originalTitle, scores, ...facts }: CatalogMovi
   };
 }
 
-function buildCreditRows(movie: CatalogMovie): CreditRow[] {
-  return movie.credits.map((credit, position) => ({
-    ...credit,
-    position,
-    movieTmdbId: movie.tmdbId,
-    searchName: normalizeSearchText(credit.name),
-  }));
+/** Keeps the other sources' scores, and the stored details that `remote` omits. */
+function mergeRemoteMovie({ score, ...remote }: RemoteMovie, stored?: StoredDetails): MovieRow {
+  const row = buildMovieRow({
+    imdbId: null,
+    lbId: null,
+    scoresNote: null,
+    credits: [],
+    runtimeMin: stored?.runtimeMin ?? null,
+    genres: stored?.genres ?? [],
+    ...remote,
+    year: remote.releaseDate ? Number(remote.releaseDate.slice(0, 4)) : null,
+    voteCount: Math.max(remote.voteCount, stored?.voteCount ?? 0),
+    scores: { lb: stored?.lb ?? null, imdb: stored?.imdb ?? null, tmdb: score },
+  });
+  return stored && !remote.credits ? { ...row, directorNames: stored.directorNames } : row;
+}
+
+/** Catalog writes run one at a time, so that none deadlocks or merges into a stale row. */
+export function runCatalogTransaction<Result>(
+  database: Database,
+  body: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(database, async (transaction) => {
+    await lockCatalog(transaction);
+    return body(transaction);
+  });
+}
+
+export async function saveFilmmakers(
+  transaction: Transaction,
+  filmmakers: CatalogFilmmaker[],
+): Promise<void> {
+  const rows = filmmakers.map((row) => ({ ...row, searchName: normalizeSearchText(row.name) }));
+  await assignFilmmakerTmdbIds(transaction, rows);
+  await upsertFilmmakersByTmdbId(transaction, rows);
+  await upsertFilmmakersByName(transaction, rows);
+}
+
+/** A movie with no `credits` field keeps its stored credits. */
+async function saveCredits(
+  transaction: Transaction,
+  movies: { tmdbId: number; credits?: CatalogFilmmaker[] }[],
+): Promise<void> {
+  const movieTmdbIds = movies.filter(({ credits }) => credits).map(({ tmdbId }) => tmdbId);
+  if (movieTmdbIds.length === 0) return;
+
+  const rows = movies.flatMap(({ tmdbId, credits = [] }) =>
+    credits.map((credit, position) => ({ ...credit, position, movieTmdbId: tmdbId })),
+  );
+  await saveFilmmakers(transaction, rows);
+  await replaceCredits(transaction, movieTmdbIds, rows);
 }
 
 /** Inserts or updates `movies`, whose TMDB ids must be distinct. Returns movie ids by TMDB id. */
@@ -45,11 +96,22 @@ export function saveCatalogMovies(
   database: Database,
   movies: CatalogMovie[],
 ): Promise<Map<number, string>> {
-  const credits = movies.flatMap(buildCreditRows);
-  return runTransaction(database, async (transaction) => {
+  return runCatalogTransaction(database, async (transaction) => {
     const movieIdsByTmdbId = await upsertMovies(transaction, movies.map(buildMovieRow));
-    await upsertFilmmakers(transaction, credits);
-    await replaceCredits(transaction, [...movieIdsByTmdbId.values()], credits);
+    await saveCredits(transaction, movies);
     return movieIdsByTmdbId;
+  });
+}
+
+/** Inserts or updates movies from the provider, which can repeat one. Returns their ids. */
+export function saveRemoteMovies(database: Database, movies: RemoteMovie[]): Promise<string[]> {
+  const moviesByTmdbId = new Map(movies.map((movie) => [movie.tmdbId, movie]));
+  const distinctMovies = [...moviesByTmdbId.values()];
+  return runCatalogTransaction(database, async (transaction) => {
+    const stored = await listStoredDetails(transaction, [...moviesByTmdbId.keys()]);
+    const rows = distinctMovies.map((movie) => mergeRemoteMovie(movie, stored.get(movie.tmdbId)));
+    const movieIdsByTmdbId = await upsertMovies(transaction, rows);
+    await saveCredits(transaction, distinctMovies);
+    return [...movieIdsByTmdbId.values()];
   });
 }
