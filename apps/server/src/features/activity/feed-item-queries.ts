@@ -1,0 +1,67 @@
+import type { ActivityKey } from "@draftinee/contract/activity";
+
+import type { Transaction } from "#shared/database/connection";
+import { executeStatement } from "#shared/database/query";
+
+export type NewFeedItem = ActivityKey & { actorId: string };
+
+export async function insertFeedItem(transaction: Transaction, item: NewFeedItem): Promise<void> {
+  await executeStatement(
+    transaction,
+    `insert into feed_items (actor_id, verb, object_id) values ($1, $2, $3)
+     on conflict (object_id, verb) do nothing`,
+    [item.actorId, item.verb, item.objectId],
+  );
+}
+
+/** Returns whether the item existed. */
+export async function deleteFeedItemRow(
+  transaction: Transaction,
+  { verb, objectId }: ActivityKey,
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    transaction,
+    "delete from feed_items where verb = $1 and object_id = $2",
+    [verb, objectId],
+  );
+  return rowCount === 1;
+}
+
+/** Replaces any item at `to` with the item at `from`, if there is one. */
+export async function updateFeedItemKey(
+  transaction: Transaction,
+  from: ActivityKey,
+  to: ActivityKey,
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    `with moved as (delete from feed_items where verb = $1 and object_id = $2 returning *)
+     insert into feed_items (id, actor_id, verb, object_id, created_at)
+     select id, actor_id, $3, $4, created_at from moved
+     on conflict (object_id, verb) do update set id = excluded.id, created_at = excluded.created_at`,
+    [from.verb, from.objectId, to.verb, to.objectId],
+  );
+}
+
+/** Updates the counts that heat reads. Call it after any change to the objects' likes or replies. */
+export async function recountFeedItems(
+  transaction: Transaction,
+  objectIds: string[],
+): Promise<void> {
+  // The lock is its own statement, so that the count sees the rows of the previous lock holder.
+  await executeStatement(
+    transaction,
+    "select from feed_items where object_id = any($1) order by id for no key update",
+    [objectIds],
+  );
+  await executeStatement(
+    transaction,
+    `update feed_items items
+     set like_count = (select count(*) from likes
+                       where likes.object_id = items.object_id and likes.verb = items.verb),
+         reply_count = (select count(*) from replies
+                        where replies.review_id = items.object_id and items.verb = 'reviewed')
+     where object_id = any($1)`,
+    [objectIds],
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReviewContent } from "@draftinee/contract/reviews";
+
+import type { Transaction } from "#shared/database/connection";
+import { executeStatement } from "#shared/database/query";
+
+type ReviewKey = { id: string; userId: string };
+export type ReviewRecord = ReviewKey & ReviewContent & { movieId: string };
+
+/** Returns false when the id is already in use. */
+export async function insertReview(
+  transaction: Transaction,
+  { id, userId, movieId, body, spoiler, replyPolicy }: ReviewRecord,
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    transaction,
+    `insert into reviews (id, user_id, movie_id, body, spoiler, reply_policy)
+     values ($1, $2, $3, $4, $5, $6)
+     on conflict do nothing`,
+    [id, userId, movieId, body, spoiler, replyPolicy],
+  );
+  return rowCount === 1;
+}
+
+/** Omitted fields keep their values. Returns false when `userId` has no review with `id`. */
+export async function updateReview(
+  transaction: Transaction,
+  { id, userId, body, spoiler, replyPolicy }: ReviewKey & Partial<ReviewContent>,
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    transaction,
+    `update reviews
+     set body = coalesce($3, body),
+         spoiler = coalesce($4, spoiler),
+         reply_policy = coalesce($5, reply_policy),
+         edited_at = case when body <> $3 then now() else edited_at end
+     where id = $1 and user_id = $2`,
+    [id, userId, body, spoiler, replyPolicy],
+  );
+  return rowCount === 1;
+}
+
+export async function deleteReview(transaction: Transaction, reviewId: string): Promise<void> {
+  await executeStatement(transaction, "delete from reviews where id = $1", [reviewId]);
+}
