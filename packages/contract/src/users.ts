@@ -1,4 +1,11 @@
-import { HANDLE_LENGTH, MAX_DISPLAY_NAME_LENGTH } from "@draftinee/domain/users";
+import {
+  HANDLE_LENGTH,
+  MAX_BIO_LENGTH,
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_LOGLINE_LENGTH,
+  MAX_TOP_MOVIE_COUNT,
+  normalizeHandle,
+} from "@draftinee/domain/users";
 import { z } from "zod";
 
 import { createTextSchema, idSchema, timestampSchema } from "./common";
@@ -7,7 +14,7 @@ const handleLengthMessage = `Use ${HANDLE_LENGTH.min} to ${HANDLE_LENGTH.max} ch
 
 export const handleSchema = z
   .string()
-  .overwrite((handle) => handle.trim().replace(/^@/, "").toLowerCase())
+  .overwrite(normalizeHandle)
   .min(HANDLE_LENGTH.min, handleLengthMessage)
   .max(HANDLE_LENGTH.max, handleLengthMessage)
   .regex(/^[a-z0-9_]*$/, "Use only letters, numbers and underscores");
@@ -23,9 +30,18 @@ export const userSummarySchema = z
   .meta({ id: "UserSummary" });
 export type UserSummary = z.infer<typeof userSummarySchema>;
 
+export const userSchema = z.object({
+  ...userSummarySchema.shape,
+  bio: z.string(),
+  logline: z.string(),
+  bannerUrl: z.string().nullable(),
+  top4: z.array(idSchema),
+  createdAt: timestampSchema,
+});
+
 /** The signed-in user. `handle` is null until Profile setup is complete. */
 export const currentUserSchema = z
-  .object({ ...userSummarySchema.shape, email: z.string().nullable(), createdAt: timestampSchema })
+  .object({ ...userSchema.shape, email: z.string().nullable() })
   .meta({ id: "CurrentUser" });
 export type CurrentUser = z.infer<typeof currentUserSchema>;
 
@@ -34,5 +50,18 @@ export const profileSetupSchema = z.object({
   displayName: createTextSchema(MAX_DISPLAY_NAME_LENGTH, "Enter your name"),
 });
 
-export const userUpdateSchema = profileSetupSchema.partial();
+export const profileTextSchema = profileSetupSchema.extend({
+  logline: z
+    .string()
+    .trim()
+    .max(MAX_LOGLINE_LENGTH, `Use ${MAX_LOGLINE_LENGTH} characters or fewer`),
+  bio: z.string().trim().max(MAX_BIO_LENGTH, `Use ${MAX_BIO_LENGTH} characters or fewer`),
+});
+
+const top4Schema = z
+  .array(idSchema)
+  .max(MAX_TOP_MOVIE_COUNT, `Choose up to ${MAX_TOP_MOVIE_COUNT} films`)
+  .refine((movieIds) => new Set(movieIds).size === movieIds.length, "Choose each film only once");
+
+export const userUpdateSchema = profileTextSchema.extend({ top4: top4Schema }).partial();
 export type UserUpdate = z.infer<typeof userUpdateSchema>;

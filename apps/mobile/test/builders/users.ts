@@ -9,5 +9,9 @@ export function buildUser(displayName: string): UserSummary {
 export const currentUser: CurrentUser = {
   ...buildUser("Sam"),
   email: "sam@example.test",
+  bio: "",
+  logline: "",
+  bannerUrl: null,
+  top4: [],
   createdAt: "2026-01-01T00:00:00.000Z",
 };

@@ -1,3 +1,5 @@
 import type { Feature } from "#shared/feature";
 
-export const profilesFeature: Feature = {};
+import { followRoutes } from "./follow-routes";
+
+export const profilesFeature: Feature = { routes: followRoutes };

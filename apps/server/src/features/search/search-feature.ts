@@ -1,3 +1,5 @@
 import type { Feature } from "#shared/feature";
 
-export const searchFeature: Feature = {};
+import { searchRoutes } from "./search-routes";
+
+export const searchFeature: Feature = { routes: searchRoutes };

@@ -1,18 +1,33 @@
 import type { CurrentUser, UserUpdate } from "@draftinee/contract/users";
 
-import type { Database } from "#shared/database/connection";
-import { isUniqueViolation } from "#shared/database/transaction";
-import { ConflictError } from "#shared/http/errors";
+import type { Database, Transaction } from "#shared/database/connection";
+import { isUniqueViolation, runTransaction } from "#shared/database/transaction";
+import { ConflictError, NotFoundError, UnauthorizedError } from "#shared/http/errors";
 
-import { updateUser } from "./users-queries";
+import { countExistingMovies, lockUser, updateUser } from "./users-queries";
+
+export const UNAVAILABLE_MEMBER_MESSAGE = "This member isn't available";
+
+/** Refuses a request that was in progress while its account was deleted. */
+export async function lockCurrentUser(transaction: Transaction, userId: string): Promise<void> {
+  if (!(await lockUser(transaction, userId))) {
+    throw new UnauthorizedError("This account has been deleted");
+  }
+}
 
 export async function editProfile(
   database: Database,
   userId: string,
   update: UserUpdate,
 ): Promise<CurrentUser> {
+  if (update.top4 && (await countExistingMovies(database, update.top4)) < update.top4.length) {
+    throw new NotFoundError("One of those films isn't in the catalog");
+  }
   try {
-    return await updateUser(database, userId, update);
+    return await runTransaction(database, async (transaction) => {
+      await lockCurrentUser(transaction, userId);
+      return updateUser(transaction, userId, update);
+    });
   } catch (error) {
     if (isUniqueViolation(error, "users_handle_key"))
       throw new ConflictError("That handle is taken");
