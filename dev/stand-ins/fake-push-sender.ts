@@ -1,12 +1,9 @@
-import type {
-  DeviceToken,
-  PushPayload,
-  PushSender,
-} from "@draftinee/server/shared/ports/push-sender";
+import type { NotificationContent } from "@draftinee/contract/notifications";
+import type { PushSender, UserDeviceToken } from "@draftinee/server/shared/ports/push-sender";
 
 type FakePushSender = PushSender & {
-  tokens: DeviceToken[];
-  pushes: (PushPayload & { userId: string })[];
+  tokens: UserDeviceToken[];
+  pushes: (NotificationContent & { userId: string })[];
 };
 
 /** Prints each push, and keeps the tokens and pushes for tests. */

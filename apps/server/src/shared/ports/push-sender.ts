@@ -1,9 +1,10 @@
-export type DeviceToken = { userId: string; platform: "ios" | "android"; value: string };
+import type { DeviceToken, NotificationContent } from "@draftinee/contract/notifications";
 
-/** `path` is the app route that the notification opens. */
-export type PushPayload = { title: string; body: string; path: string };
+export type UserDeviceToken = DeviceToken & { userId: string };
 
 export interface PushSender {
-  register(token: DeviceToken): Promise<void>;
-  send(userId: string, payload: PushPayload): Promise<void>;
+  /** Called at each app launch. A token belongs to the user who registered it last. */
+  register(token: UserDeviceToken): Promise<void>;
+  /** Called after the notification's transaction commits. A rejection is retried. */
+  send(userId: string, payload: NotificationContent): Promise<void>;
 }
