@@ -1,3 +1,18 @@
+import { outboxSlice } from "@/shared/outbox/outbox-slice";
+import { snapshotsSlice } from "@/shared/outbox/snapshots-slice";
+import { useOutboxSender } from "@/shared/outbox/use-outbox-sender";
 import type { Feature } from "@/shared/runtime/feature";
 
-export const journalFeature: Feature = { name: "journal" };
+function JournalSync(): null {
+  useOutboxSender();
+  return null;
+}
+
+export const journalFeature: Feature = {
+  name: "journal",
+  persistedSlices: [
+    { slice: outboxSlice, version: 1, transientKeys: ["isSending", "failureCount"] },
+    { slice: snapshotsSlice, version: 1 },
+  ],
+  SessionEffect: JournalSync,
+};

@@ -1,0 +1,93 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import { baseApi } from "@/shared/api/base-api";
+
+import { findNextEdit, isUnsent, type Edit } from "./edit";
+
+/** A sent edit is kept, because data saved on the phone lacks it until that data is refetched. */
+const MAX_SENT_EDIT_COUNT = 100;
+
+type OutboxState = {
+  edits: Edit[];
+  /** The server's time minus the phone's. It is stored for a start with no connection. */
+  clockOffsetMs: number;
+  isSending: boolean;
+  /** Consecutive attempts that failed without a refusal. */
+  failureCount: number;
+};
+
+const initialState: OutboxState = {
+  edits: [],
+  clockOffsetMs: 0,
+  isSending: false,
+  failureCount: 0,
+};
+
+export const outboxSlice = createSlice({
+  name: "outbox",
+  initialState,
+  reducers: {
+    editQueued: (state, { payload }: PayloadAction<Edit>) => {
+      const isReplaced = (edit: Edit): boolean =>
+        Boolean(payload.replacesEarlier) && edit.recordKey === payload.recordKey && isUnsent(edit);
+      state.edits = [...state.edits.filter((edit) => !isReplaced(edit)), payload];
+    },
+    sendStarted: (state) => {
+      state.isSending = true;
+    },
+    sendFailed: (state) => {
+      state.isSending = false;
+      state.failureCount++;
+    },
+    editAnswered: (state, { payload }: PayloadAction<Pick<Edit, "id" | "sentAt" | "refusal">>) => {
+      const edits = state.edits.map((edit) =>
+        edit.id === payload.id ? { ...edit, ...payload } : edit,
+      );
+      const expiredEdits = edits.filter((edit) => !isUnsent(edit)).slice(0, -MAX_SENT_EDIT_COUNT);
+      state.edits = edits.filter((edit) => !expiredEdits.includes(edit));
+      state.isSending = false;
+      state.failureCount = 0;
+    },
+    editRetried: (state, { payload: editId }: PayloadAction<string>) => {
+      const edit = state.edits.find(({ id }) => id === editId);
+      delete edit?.refusal;
+    },
+    editDiscarded: (state, { payload: editId }: PayloadAction<string>) => {
+      state.edits = state.edits.filter(({ id }) => id !== editId);
+    },
+    clockOffsetMeasured: (state, { payload }: PayloadAction<number>) => {
+      state.clockOffsetMs = payload;
+    },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(baseApi.internalActions.onOnline, (state) => {
+      state.failureCount = 0;
+    });
+  },
+  selectors: {
+    selectEdits: (state) => state.edits,
+    selectNextEdit: (state) => (state.isSending ? undefined : findNextEdit(state.edits)),
+    /** Counts every edit that the server does not have, refused ones included. */
+    selectPendingEditCount: (state) => state.edits.filter(isUnsent).length,
+    selectFailureCount: (state) => state.failureCount,
+    selectClockOffset: (state) => state.clockOffsetMs,
+  },
+});
+
+export const {
+  editQueued,
+  sendStarted,
+  sendFailed,
+  editAnswered,
+  editRetried,
+  editDiscarded,
+  clockOffsetMeasured,
+} = outboxSlice.actions;
+
+export const {
+  selectEdits,
+  selectNextEdit,
+  selectPendingEditCount,
+  selectFailureCount,
+  selectClockOffset,
+} = outboxSlice.selectors;

@@ -1,0 +1,6 @@
+import { timestampSchema } from "./common";
+
+/** When the user made an edit, which may be long before it arrives. The default is its arrival. */
+export const editedAtSchema = timestampSchema
+  .refine((timestamp) => Date.parse(timestamp) >= 0, "Check your phone's date and time")
+  .optional();
