@@ -1,3 +1,5 @@
 import type { Feature } from "#shared/feature";
 
-export const listsFeature: Feature = {};
+import { watchlistRoutes } from "./watchlist-routes";
+
+export const listsFeature: Feature = { routes: watchlistRoutes };
