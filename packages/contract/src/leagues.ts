@@ -45,10 +45,15 @@ export const leagueSetupSchema = z
   });
 export type LeagueSetup = z.infer<typeof leagueSetupSchema>;
 
-export const newLeagueSchema = leagueSetupSchema.safeExtend({ id: idSchema.optional() });
+export const newLeagueSchema = leagueSetupSchema.safeExtend({
+  id: idSchema.optional(),
+  evenTradesOnly: z.boolean().default(false),
+});
 export type NewLeague = z.infer<typeof newLeagueSchema>;
 
-export const leagueUpdateSchema = z.object(setupFields).partial();
+export const leagueUpdateSchema = z
+  .object({ ...setupFields, evenTradesOnly: z.boolean() })
+  .partial();
 export type LeagueUpdate = z.infer<typeof leagueUpdateSchema>;
 
 export const leagueInviteRequestSchema = z.object({ handle: handleSchema });
@@ -64,6 +69,7 @@ export type StartFailure = z.infer<typeof startFailureSchema>;
 export const leagueRecordSchema = z.object({
   id: idSchema,
   ...setupFields,
+  evenTradesOnly: z.boolean(),
   commissionerId: idSchema,
   inviteCode: z.string(),
   state: leagueStateSchema,
@@ -80,6 +86,8 @@ export const leagueMemberSchema = z
     draftSlot: z.int().nullable(),
     isFormer: z.boolean(),
     points: z.number(),
+    /** How far the scores of the current roster moved in the last 24 hours. */
+    dailyChange: z.number(),
     rank: z.int(),
   })
   .meta({ id: "LeagueMember" });
@@ -92,7 +100,7 @@ export type League = z.infer<typeof leagueSchema>;
 
 /** A league with the requesting user's standing in it. */
 const leagueSummarySchema = leagueRecordSchema
-  .extend({ memberCount: z.int(), points: z.number(), rank: z.int() })
+  .extend({ memberCount: z.int(), points: z.number(), dailyChange: z.number(), rank: z.int() })
   .meta({ id: "LeagueSummary" });
 export type LeagueSummary = z.infer<typeof leagueSummarySchema>;
 

@@ -7,13 +7,22 @@ export function getPickCount(league: { teamCount: number; rounds: number }): num
   return league.teamCount * league.rounds;
 }
 
-type Team = { points: number; draftSlot: number | null; isFormer: boolean };
+type Team = {
+  points: number;
+  draftSlot: number | null;
+  isFormer: boolean;
+  finalRank?: number | null;
+};
 
-/** Orders teams by points, then by earlier draft slot. Former members rank last. */
+/**
+ * Orders teams by points, then by earlier draft slot. Former members rank last. The teams of a
+ * closed season keep their `finalRank`.
+ */
 export function rankTeams<T extends Team>(teams: readonly T[]): (T & { rank: number })[] {
   return [...teams]
     .sort(
       (first, second) =>
+        (first.finalRank ?? 0) - (second.finalRank ?? 0) ||
         Number(first.isFormer) - Number(second.isFormer) ||
         second.points - first.points ||
         (first.draftSlot ?? 0) - (second.draftSlot ?? 0),

@@ -4,6 +4,7 @@ import { runTransaction } from "#shared/database/transaction";
 import { ConflictError } from "#shared/http/errors";
 
 import { getDraftState, pauseClock, resumeClock, rewindClock } from "./clock-queries";
+import { notifyTurn } from "./draft-notifications";
 import { getClock, publishDraftEvent, type DraftState } from "./draft-state";
 import { deletePick } from "./pick-queries";
 import { makeAutomaticPicks } from "./pick-service";
@@ -39,6 +40,7 @@ export function resumeDraft(database: Database, leagueId: string, userId: string
 
     const resumedDraft = { ...draft, ...(await resumeClock(transaction, leagueId)) };
     await publishClock(transaction, resumedDraft);
+    await notifyTurn(transaction, resumedDraft);
     await makeAutomaticPicks(transaction, resumedDraft);
   });
 }

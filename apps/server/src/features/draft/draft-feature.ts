@@ -3,10 +3,14 @@ import type { Feature } from "#shared/feature";
 
 import { startDraftPoller } from "./draft-poller";
 import { draftRoutes } from "./draft-routes";
+import { listPicksOfUser } from "./pick-queries";
 
 export const draftFeature: Feature = {
   routes: draftRoutes,
   startLoop: startDraftPoller,
+  exportUserData: async (database, userId) => ({
+    "draft-picks": await listPicksOfUser(database, userId),
+  }),
   topics: [
     {
       kind: "draft",

@@ -1,9 +1,9 @@
 import type { Page, SearchQuery } from "@draftinee/contract/common";
 import type { Draft } from "@draftinee/contract/draft";
+import type { LeagueRecord } from "@draftinee/contract/leagues";
 import type { MovieSummary } from "@draftinee/contract/movies";
 import { normalizeSearchText } from "@draftinee/domain/search-text";
 
-import { requireLeague } from "#features/leagues/league-access";
 import { countEligibleMovies } from "#features/leagues/leagues-queries";
 import { getLeague } from "#features/leagues/leagues-service";
 import type { Database } from "#shared/database/connection";
@@ -35,13 +35,11 @@ export function getDraft(database: Database, leagueId: string, userId: string): 
   });
 }
 
-export async function searchAvailableMovies(
+export function searchAvailableMovies(
   database: Database,
-  leagueId: string,
-  userId: string,
+  league: LeagueRecord,
   { query, ...pageQuery }: SearchQuery,
 ): Promise<Page<MovieSummary>> {
-  const league = await requireLeague(database, leagueId, userId);
   const searchText = normalizeSearchText(query);
   return searchText
     ? listAvailableMatches(database, league, searchText, pageQuery)

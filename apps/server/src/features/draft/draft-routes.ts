@@ -9,6 +9,7 @@ import {
 } from "@draftinee/contract/draft";
 import { movieSummarySchema } from "@draftinee/contract/movies";
 
+import { requireLeague } from "#features/leagues/league-access";
 import { defineRoute, type Route } from "#shared/http/route";
 
 import { pauseDraft, resumeDraft, undoLastPick } from "./draft-control-service";
@@ -35,8 +36,8 @@ export const draftRoutes: Route[] = [
     params: idParamsSchema,
     query: searchQuerySchema,
     response: createPageSchema(movieSummarySchema),
-    handle: ({ database }, { userId, params, query }) =>
-      searchAvailableMovies(database, params.id, userId, query),
+    handle: async ({ database }, { userId, params, query }) =>
+      searchAvailableMovies(database, await requireLeague(database, params.id, userId), query),
   }),
   defineRoute({
     operationId: "makePick",

@@ -1,15 +1,17 @@
 import type { LeagueRecord, StartFailure } from "@draftinee/contract/leagues";
 import { getPickCount } from "@draftinee/domain/leagues";
 
+import { deleteLeagueInvites } from "#features/leagues/invite-queries";
 import { lockLeagueAsCommissioner } from "#features/leagues/league-access";
 import { publishLeagueChange } from "#features/leagues/league-events";
 import { countEligibleMovies } from "#features/leagues/leagues-queries";
-import { deleteLeagueInvites, listMemberIds } from "#features/leagues/membership-queries";
+import { listMemberIds } from "#features/leagues/membership-queries";
 import type { Database, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
 import { ConflictError } from "#shared/http/errors";
 
 import { assignRandomSlots, getDraftState, startClock, updateStartFailure } from "./clock-queries";
+import { notifyDraftStart, notifyStartFailure, notifyTurn } from "./draft-notifications";
 import { publishDraftEvent } from "./draft-state";
 import { makeAutomaticPicks } from "./pick-service";
 
@@ -36,7 +38,11 @@ async function startDraft(transaction: Transaction, league: LeagueRecord): Promi
   await publishDraftEvent(transaction, league.id, { type: "board", version });
   await publishLeagueChange(transaction, league.id);
   await deleteLeagueInvites(transaction, league.id);
-  await makeAutomaticPicks(transaction, await getDraftState(transaction, league));
+
+  const draft = await getDraftState(transaction, league);
+  await notifyDraftStart(transaction, draft);
+  await notifyTurn(transaction, draft);
+  await makeAutomaticPicks(transaction, draft);
 }
 
 export function startDraftNow(database: Database, leagueId: string, userId: string): Promise<void> {
@@ -59,5 +65,6 @@ export async function startScheduledDraft(
   if (!failure) return startDraft(transaction, league);
 
   await updateStartFailure(transaction, league.id, failure.code);
+  await notifyStartFailure(transaction, league, failure.message);
   await publishLeagueChange(transaction, league.id);
 }

@@ -36,10 +36,14 @@ export function getClock(draft: DraftState): DraftClock | null {
   };
 }
 
+export function getDraftTopic(leagueId: string): string {
+  return `draft:${leagueId}`;
+}
+
 export function publishDraftEvent(
   transaction: Transaction,
   leagueId: string,
   event: DraftEvent,
 ): Promise<void> {
-  return publishEvent(transaction, `draft:${leagueId}`, event);
+  return publishEvent(transaction, getDraftTopic(leagueId), event);
 }

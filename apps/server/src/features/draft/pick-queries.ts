@@ -1,16 +1,27 @@
 import type { DraftPick } from "@draftinee/contract/draft";
 
-import { buildMovieSummarySql } from "#features/movies/movies-queries";
+import { LEAGUE_MOVIE_SQL } from "#features/leagues/roster-queries";
 import type { Queryable, Transaction } from "#shared/database/connection";
 import { executeStatement, queryOptionalRow, queryRow, queryRows } from "#shared/database/query";
 
 const SELECT_PICKS = `
   select picks.league_id, picks.overall, picks.round, picks.user_id, picks.movie_id, picks.auto,
-    picks.picked_at, ${buildMovieSummarySql("movies")} as movie
-  from draft_picks picks join movies on movies.id = picks.movie_id`;
+    picks.picked_at, ${LEAGUE_MOVIE_SQL} as movie
+  from draft_picks picks
+  join leagues on leagues.id = picks.league_id
+  join movies on movies.id = picks.movie_id`;
 
 export function listPicks(database: Queryable, leagueId: string): Promise<DraftPick[]> {
   return queryRows(database, `${SELECT_PICKS} where league_id = $1 order by overall`, [leagueId]);
+}
+
+export function listPicksOfUser(database: Queryable, userId: string): Promise<DraftPick[]> {
+  return queryRows(
+    database,
+    `${SELECT_PICKS} join league_members using (league_id, user_id)
+     where user_id = $1 order by picked_at`,
+    [userId],
+  );
 }
 
 export function findPick(

@@ -4,15 +4,24 @@ import { getPickCount } from "@draftinee/domain/leagues";
 
 import { lockLeagueAsMember } from "#features/leagues/league-access";
 import { publishLeagueChange } from "#features/leagues/league-events";
+import { recordStandings } from "#features/leagues/team-queries";
+import { deleteNotifications } from "#features/notifications/notifications-service";
 import type { Database, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
 import { ConflictError } from "#shared/http/errors";
 
 import { findAutoPickMovie, findAvailableMovie } from "./available-movie-queries";
 import { advanceClock, getDraftState, stopClock } from "./clock-queries";
+import { notifyTurn } from "./draft-notifications";
 import { getClock, getManagerOfPick, publishDraftEvent, type DraftState } from "./draft-state";
 import { findPick, insertPick } from "./pick-queries";
 import { areMoviesEligible } from "./queue-queries";
+
+async function startSeason(transaction: Transaction, leagueId: string): Promise<void> {
+  await deleteNotifications(transaction, leagueId, { kind: "turn" });
+  await recordStandings(transaction, [leagueId]);
+  await publishLeagueChange(transaction, leagueId);
+}
 
 /** The one path of manual and automatic picks. `transaction` holds the league lock. */
 async function recordPick(
@@ -42,7 +51,8 @@ async function recordPick(
     pick,
     clock: getClock(nextDraft),
   });
-  if (isLastPick) await publishLeagueChange(transaction, league.id);
+  if (isLastPick) await startSeason(transaction, league.id);
+  else await notifyTurn(transaction, nextDraft);
   return { pick, nextDraft };
 }
 
@@ -50,7 +60,7 @@ async function recordPick(
 async function endDraftEarly(transaction: Transaction, leagueId: string): Promise<void> {
   const { version } = await stopClock(transaction, leagueId);
   await publishDraftEvent(transaction, leagueId, { type: "board", version });
-  await publishLeagueChange(transaction, leagueId);
+  await startSeason(transaction, leagueId);
 }
 
 /** Picks for an expired timer and for each following manager who has auto-pick on. */

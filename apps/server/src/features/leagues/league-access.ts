@@ -1,7 +1,7 @@
 import type { LeagueRecord } from "@draftinee/contract/leagues";
 
 import type { Queryable, Transaction } from "#shared/database/connection";
-import { ForbiddenError, NotFoundError } from "#shared/http/errors";
+import { ConflictError, ForbiddenError, NotFoundError } from "#shared/http/errors";
 
 import { findLeagueOfMember, lockLeague } from "./leagues-queries";
 
@@ -35,4 +35,15 @@ export async function lockLeagueAsCommissioner(
   if (league.commissionerId !== userId)
     throw new ForbiddenError("Only the commissioner can do that");
   return league;
+}
+
+export function requireVacancy(league: LeagueRecord, memberIds: string[]): void {
+  if (league.state !== "setup")
+    throw new ConflictError("This league has already started its draft");
+  if (memberIds.length >= league.teamCount) throw new ConflictError("This league is full");
+}
+
+export function requireActiveSeason({ state }: LeagueRecord): void {
+  if (state === "complete") throw new ConflictError("The season is over");
+  if (state !== "active") throw new ConflictError("The season starts after the draft");
 }

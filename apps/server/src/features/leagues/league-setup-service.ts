@@ -4,19 +4,26 @@ import {
   leagueSetupSchema,
   PAST_DRAFT_TIME_MESSAGE,
   type League,
+  type LeagueRecord,
+  type LeagueSetup,
   type LeagueUpdate,
   type NewLeague,
 } from "@draftinee/contract/leagues";
 
-import type { Database } from "#shared/database/connection";
+import type { Database, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
 import { BadRequestError, ConflictError } from "#shared/http/errors";
 import { parseInput } from "#shared/http/validation";
 import { generateInviteCode } from "#shared/invite-code";
 
 import { lockLeagueAsCommissioner } from "./league-access";
-import { publishLeagueChange } from "./league-events";
-import { insertLeague, lockLeague, updateLeagueSetup } from "./leagues-queries";
+import { publishMembershipChange } from "./league-events";
+import {
+  insertLeague,
+  lockLeague,
+  updateEvenTradesOnly,
+  updateLeagueSetup,
+} from "./leagues-queries";
 import { getLeague } from "./leagues-service";
 import { insertMember, listMemberIds } from "./membership-queries";
 
@@ -24,47 +31,70 @@ function requireFutureDraftTime(draftAt: string): void {
   if (Date.parse(draftAt) <= Date.now()) throw new BadRequestError(PAST_DRAFT_TIME_MESSAGE);
 }
 
-/** A repeated request with the same `id` returns the league that the first one created. */
+/** A repeated call with the same `id` returns the league that the first one created. */
+export async function saveNewLeague(
+  transaction: Transaction,
+  userId: string,
+  newLeague: NewLeague,
+): Promise<League> {
+  const { id = randomUUID(), ...setup } = newLeague;
+  // The insert does nothing when the id or the random invite code is already in use.
+  while (!(await lockLeague(transaction, id))) {
+    requireFutureDraftTime(setup.draftAt);
+    const league = { ...setup, id, commissionerId: userId, inviteCode: generateInviteCode() };
+    if (await insertLeague(transaction, league)) {
+      await insertMember(transaction, id, userId);
+      await publishMembershipChange(transaction, league);
+    }
+  }
+  return getLeague(transaction, id, userId);
+}
+
 export function createLeague(
   database: Database,
   userId: string,
   newLeague: NewLeague,
 ): Promise<League> {
-  const { id = randomUUID(), ...setup } = newLeague;
-  return runTransaction(database, async (transaction) => {
-    // The insert does nothing when the id or the random invite code is already in use.
-    while (!(await lockLeague(transaction, id))) {
-      requireFutureDraftTime(setup.draftAt);
-      const league = { ...setup, id, commissionerId: userId, inviteCode: generateInviteCode() };
-      if (await insertLeague(transaction, league)) await insertMember(transaction, id, userId);
-    }
-    return getLeague(transaction, id, userId);
-  });
+  return runTransaction(database, (transaction) => saveNewLeague(transaction, userId, newLeague));
 }
 
-export function editLeagueSetup(
+async function editSetup(
+  transaction: Transaction,
+  league: LeagueRecord,
+  update: Partial<LeagueSetup>,
+): Promise<void> {
+  if (league.state !== "setup")
+    throw new ConflictError("The draft has started, so the setup is final");
+
+  const setup = parseInput(leagueSetupSchema, { ...league, ...update });
+  const memberCount = (await listMemberIds(transaction, league.id)).length;
+  if (setup.teamCount < memberCount) {
+    throw new ConflictError(`This league already has ${memberCount} members`);
+  }
+  const isRescheduled = Date.parse(setup.draftAt) !== Date.parse(league.draftAt);
+  if (isRescheduled) requireFutureDraftTime(setup.draftAt);
+
+  // Only a new time clears a missed start, so that no other edit starts the draft.
+  const startFailure = isRescheduled ? null : league.startFailure;
+  await updateLeagueSetup(transaction, league.id, { ...setup, startFailure });
+}
+
+/** `evenTradesOnly` is the one field that can change after the draft starts. */
+export function editLeague(
   database: Database,
   leagueId: string,
   userId: string,
-  update: LeagueUpdate,
+  { evenTradesOnly, ...setupUpdate }: LeagueUpdate,
 ): Promise<League> {
   return runTransaction(database, async (transaction) => {
     const league = await lockLeagueAsCommissioner(transaction, leagueId, userId);
-    if (league.state !== "setup")
-      throw new ConflictError("The draft has started, so the setup is final");
-
-    const setup = parseInput(leagueSetupSchema, { ...league, ...update });
-    const memberCount = (await listMemberIds(transaction, leagueId)).length;
-    if (setup.teamCount < memberCount) {
-      throw new ConflictError(`This league already has ${memberCount} members`);
+    if (Object.keys(setupUpdate).length > 0) await editSetup(transaction, league, setupUpdate);
+    if (evenTradesOnly !== undefined) {
+      await updateEvenTradesOnly(transaction, leagueId, evenTradesOnly);
     }
-    const isRescheduled = Date.parse(setup.draftAt) !== Date.parse(league.draftAt);
-    if (isRescheduled) requireFutureDraftTime(setup.draftAt);
 
-    // Only a new time clears a missed start, so that no other edit starts the draft.
-    const startFailure = isRescheduled ? null : league.startFailure;
-    await updateLeagueSetup(transaction, leagueId, { ...setup, startFailure });
-    await publishLeagueChange(transaction, leagueId);
-    return getLeague(transaction, leagueId, userId);
+    const editedLeague = await getLeague(transaction, leagueId, userId);
+    await publishMembershipChange(transaction, editedLeague);
+    return editedLeague;
   });
 }

@@ -1,6 +1,15 @@
 import type { Feature } from "#shared/feature";
 
+import { deleteUserInvites } from "./invite-queries";
 import { leaguesRoutes } from "./leagues-routes";
 import { membershipRoutes } from "./membership-routes";
+import { listTeamsForExport } from "./team-queries";
 
-export const leaguesFeature: Feature = { routes: [...leaguesRoutes, ...membershipRoutes] };
+export const leaguesFeature: Feature = {
+  routes: [...leaguesRoutes, ...membershipRoutes],
+  exportUserData: async (database, userId) => ({
+    leagues: await listTeamsForExport(database, userId),
+  }),
+  // The season feature ends the memberships, since that also affects drafts and trades.
+  deleteUserData: deleteUserInvites,
+};

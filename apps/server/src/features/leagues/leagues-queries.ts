@@ -8,7 +8,8 @@ import { createPage, decodeTimeCursor } from "#shared/http/pagination";
 export const LEAGUE_COLUMNS = `
   leagues.id, leagues.name, leagues.commissioner_id, leagues.invite_code, leagues.team_count,
   leagues.rounds, leagues.pick_timer_sec, leagues.window_start, leagues.window_end,
-  leagues.draft_at, leagues.state, leagues.start_failure, leagues.champion_id`;
+  leagues.draft_at, leagues.state, leagues.start_failure, leagues.champion_id,
+  leagues.even_trades_only`;
 
 function listSetupValues(setup: LeagueSetup): unknown[] {
   const { name, teamCount, rounds, pickTimerSec, windowStart, windowEnd, draftAt } = setup;
@@ -35,6 +36,20 @@ export function lockLeagueByInviteCode(
     transaction,
     `select ${LEAGUE_COLUMNS} from leagues where invite_code = $1 for no key update`,
     [inviteCode],
+  );
+}
+
+/** Locks in id order, so that two concurrent calls cannot deadlock. */
+export function lockLeaguesOfMember(
+  transaction: Transaction,
+  userId: string,
+): Promise<LeagueRecord[]> {
+  return queryRows(
+    transaction,
+    `select ${LEAGUE_COLUMNS} from leagues
+     where id in (select league_id from league_members where user_id = $1 and removed_at is null)
+     order by id for no key update`,
+    [userId],
   );
 }
 
@@ -73,15 +88,22 @@ export async function listLeaguesOfMember(
 /** Returns false when the id or the invite code is already in use. */
 export async function insertLeague(
   transaction: Transaction,
-  league: LeagueSetup & Pick<LeagueRecord, "id" | "commissionerId" | "inviteCode">,
+  league: LeagueSetup &
+    Pick<LeagueRecord, "id" | "commissionerId" | "inviteCode" | "evenTradesOnly">,
 ): Promise<boolean> {
   const rowCount = await executeStatement(
     transaction,
-    `insert into leagues (id, commissioner_id, invite_code, name, team_count, rounds,
-                          pick_timer_sec, window_start, window_end, draft_at)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+    `insert into leagues (id, commissioner_id, invite_code, even_trades_only, name, team_count,
+                          rounds, pick_timer_sec, window_start, window_end, draft_at)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
      on conflict do nothing`,
-    [league.id, league.commissionerId, league.inviteCode, ...listSetupValues(league)],
+    [
+      league.id,
+      league.commissionerId,
+      league.inviteCode,
+      league.evenTradesOnly,
+      ...listSetupValues(league),
+    ],
   );
   return rowCount === 1;
 }
@@ -99,6 +121,34 @@ export async function updateLeagueSetup(
      where id = $1`,
     [leagueId, setup.startFailure, ...listSetupValues(setup)],
   );
+}
+
+export async function updateEvenTradesOnly(
+  transaction: Transaction,
+  leagueId: string,
+  evenTradesOnly: boolean,
+): Promise<void> {
+  await executeStatement(transaction, "update leagues set even_trades_only = $2 where id = $1", [
+    leagueId,
+    evenTradesOnly,
+  ]);
+}
+
+/** Clears `is_end_announced`, so that the new commissioner is also told to close the season. */
+export async function updateCommissioner(
+  transaction: Transaction,
+  leagueId: string,
+  userId: string,
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    "update leagues set commissioner_id = $2, is_end_announced = false where id = $1",
+    [leagueId, userId],
+  );
+}
+
+export async function deleteLeague(transaction: Transaction, leagueId: string): Promise<void> {
+  await executeStatement(transaction, "delete from leagues where id = $1", [leagueId]);
 }
 
 export async function countEligibleMovies(

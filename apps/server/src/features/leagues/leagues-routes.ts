@@ -10,7 +10,7 @@ import {
 
 import { defineRoute, type Route } from "#shared/http/route";
 
-import { createLeague, editLeagueSetup } from "./league-setup-service";
+import { createLeague, editLeague } from "./league-setup-service";
 import { countEligibleMovies } from "./leagues-queries";
 import { getLeague, listLeagues } from "./leagues-service";
 
@@ -19,7 +19,7 @@ export const leaguesRoutes: Route[] = [
     operationId: "listLeagues",
     method: "get",
     path: "/leagues",
-    cacheTags: ["leagues"],
+    cacheTags: ["leagues", "relationships"],
     query: pageQuerySchema,
     response: leaguePageSchema,
     handle: ({ database }, { userId, query }) => listLeagues(database, userId, query),
@@ -61,6 +61,6 @@ export const leaguesRoutes: Route[] = [
     body: leagueUpdateSchema,
     response: leagueSchema,
     handle: ({ database }, { userId, params, body }) =>
-      editLeagueSetup(database, params.id, userId, body),
+      editLeague(database, params.id, userId, body),
   }),
 ];

@@ -4,9 +4,10 @@ import { rankTeams } from "@draftinee/domain/leagues";
 
 import type { Queryable } from "#shared/database/connection";
 
+import { listInvitees, listInvitesOfUser } from "./invite-queries";
 import { requireLeague } from "./league-access";
 import { listLeaguesOfMember } from "./leagues-queries";
-import { listInvitees, listInvitesOfUser, listTeams, type Team } from "./membership-queries";
+import { listTeams, type Team } from "./team-queries";
 
 export async function getLeague(
   database: Queryable,
@@ -26,6 +27,7 @@ function summarizeLeague(league: LeagueRecord, teams: Team[], userId: string): L
     ...league,
     memberCount: standings.length,
     points: ownTeam?.points ?? 0,
+    dailyChange: ownTeam?.dailyChange ?? 0,
     rank: ownTeam?.rank ?? standings.length,
   };
 }

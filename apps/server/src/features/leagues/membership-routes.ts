@@ -4,7 +4,8 @@ import { leagueInviteRequestSchema, leagueSchema } from "@draftinee/contract/lea
 import { defineRoute, type Route } from "#shared/http/route";
 import { JOIN_RATE_LIMIT } from "#shared/invite-code";
 
-import { acceptInvite, declineInvite, inviteMember, joinLeagueByCode } from "./membership-service";
+import { declineInvite, inviteMember } from "./invite-service";
+import { acceptInvite, joinLeagueByCode } from "./membership-service";
 
 export const membershipRoutes: Route[] = [
   defineRoute({

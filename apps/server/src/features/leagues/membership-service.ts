@@ -1,27 +1,20 @@
 import type { League, LeagueRecord } from "@draftinee/contract/leagues";
 
-import { findUserByHandle } from "#features/users/users-queries";
 import type { Database, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
-import { ConflictError, NotFoundError } from "#shared/http/errors";
+import { ForbiddenError, NotFoundError } from "#shared/http/errors";
 
-import { lockLeagueAsMember } from "./league-access";
-import { publishLeagueChange } from "./league-events";
+import { deleteInvite } from "./invite-queries";
+import { requireVacancy } from "./league-access";
+import { publishMembershipChange } from "./league-events";
 import { lockLeague, lockLeagueByInviteCode } from "./leagues-queries";
 import { getLeague } from "./leagues-service";
 import {
-  deleteInvite,
-  insertInvite,
   insertMember,
+  isBanned,
   listMemberAndInviteeIds,
   listMemberIds,
 } from "./membership-queries";
-
-function requireVacancy(league: LeagueRecord, memberIds: string[]): void {
-  if (league.state !== "setup")
-    throw new ConflictError("This league has already started its draft");
-  if (memberIds.length >= league.teamCount) throw new ConflictError("This league is full");
-}
 
 /** Adds `userId` to the locked `league`. Joining again changes nothing. */
 async function joinLeague(
@@ -34,7 +27,7 @@ async function joinLeague(
     requireVacancy(league, memberIds);
     await insertMember(transaction, league.id, userId);
     await deleteInvite(transaction, league.id, userId);
-    await publishLeagueChange(transaction, league.id);
+    await publishMembershipChange(transaction, league);
   }
   return getLeague(transaction, league.id, userId);
 }
@@ -47,27 +40,10 @@ export function joinLeagueByCode(
   return runTransaction(database, async (transaction) => {
     const league = await lockLeagueByInviteCode(transaction, inviteCode);
     if (!league) throw new NotFoundError("No league has that code");
+    if (await isBanned(transaction, league.id, userId)) {
+      throw new ForbiddenError("The commissioner removed you from this league");
+    }
     return joinLeague(transaction, league, userId);
-  });
-}
-
-export function inviteMember(
-  database: Database,
-  leagueId: string,
-  inviterId: string,
-  handle: string,
-): Promise<void> {
-  return runTransaction(database, async (transaction) => {
-    const league = await lockLeagueAsMember(transaction, leagueId, inviterId);
-    const invitee = await findUserByHandle(transaction, handle);
-    if (!invitee) throw new NotFoundError(`No member has the handle @${handle}`);
-    const memberIds = await listMemberIds(transaction, leagueId);
-    if (memberIds.includes(invitee.id))
-      throw new ConflictError(`@${handle} is already in this league`);
-    requireVacancy(league, memberIds);
-
-    await insertInvite(transaction, leagueId, invitee.id, inviterId);
-    await publishLeagueChange(transaction, leagueId);
   });
 }
 
@@ -83,13 +59,5 @@ export function acceptInvite(
       throw new NotFoundError("This invite is no longer open");
     }
     return joinLeague(transaction, league, userId);
-  });
-}
-
-export function declineInvite(database: Database, leagueId: string, userId: string): Promise<void> {
-  return runTransaction(database, async (transaction) => {
-    if (await deleteInvite(transaction, leagueId, userId)) {
-      await publishLeagueChange(transaction, leagueId);
-    }
   });
 }
