@@ -1,3 +1,20 @@
 import type { Feature } from "#shared/feature";
 
-export const messagesFeature: Feature = {};
+import { messageLoader } from "./chat-events";
+import { conversationsRoutes } from "./conversations-routes";
+import { deleteChatData } from "./membership-service";
+import { getMessageSettings } from "./message-settings-queries";
+import { listMessagesOfSender } from "./messages-queries";
+import { messagesRoutes } from "./messages-routes";
+import { reportableMessage } from "./messages-service";
+
+export const messagesFeature: Feature = {
+  routes: [...conversationsRoutes, ...messagesRoutes],
+  eventLoaders: [messageLoader],
+  reportableContent: [reportableMessage],
+  exportUserData: async (database, userId) => ({
+    messages: await listMessagesOfSender(database, userId),
+    "message-settings": await getMessageSettings(database, userId),
+  }),
+  deleteUserData: deleteChatData,
+};
