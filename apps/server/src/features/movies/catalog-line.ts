@@ -1,9 +1,9 @@
 import { getReliableScore } from "@draftinee/domain/scores";
 import { z } from "zod";
 
-import type { CatalogMovie } from "./catalog-service";
+import { buildTmdbImageUrl } from "#shared/tmdb-image-url";
 
-const POSTER_BASE_URL = "https://image.tmdb.org/t/p/w342";
+import type { CatalogMovie } from "./catalog-service";
 
 const textSchema = z
   .string()
@@ -47,7 +47,7 @@ function buildCatalogMovie(line: z.infer<typeof lineSchema>): CatalogMovie {
     releaseDate: line.releaseDate,
     runtimeMin: line.runtimeMin || null,
     synopsis: line.synopsis,
-    posterUrl: line.posterPath && POSTER_BASE_URL + line.posterPath,
+    posterUrl: buildTmdbImageUrl("poster", line.posterPath),
     genres: line.genres,
     popularity: line.popularity ?? 0,
     voteCount: Math.max(line.imdbVoteCount ?? 0, line.tmdbVoteCount ?? 0),

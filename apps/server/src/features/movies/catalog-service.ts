@@ -31,6 +31,7 @@ function buildMovieRow({ credits, originalTitle, scores, ...facts }: CatalogMovi
   return {
     ...facts,
     ...scores,
+    year: facts.year ?? (facts.releaseDate ? Number(facts.releaseDate.slice(0, 4)) : null),
     aggregate: computeAggregate(scores),
     directorNames: credits.filter(({ role }) => role === "director").map(({ name }) => name),
     searchTitle: normalizeSearchText(facts.title),
@@ -43,12 +44,13 @@ function mergeRemoteMovie({ score, ...remote }: RemoteMovie, stored?: StoredDeta
   const row = buildMovieRow({
     imdbId: null,
     lbId: null,
+    year: null,
     scoresNote: null,
     credits: [],
     runtimeMin: stored?.runtimeMin ?? null,
     genres: stored?.genres ?? [],
     ...remote,
-    year: remote.releaseDate ? Number(remote.releaseDate.slice(0, 4)) : null,
+
     voteCount: Math.max(remote.voteCount, stored?.voteCount ?? 0),
     scores: { lb: stored?.lb ?? null, imdb: stored?.imdb ?? null, tmdb: score },
   });

@@ -90,6 +90,23 @@ export async function replaceCredits(
   );
 }
 
+/** The movie's own credits, when they are fetched, set the true `position`. */
+export async function insertFilmmakerCredits(
+  transaction: Transaction,
+  filmmakerId: string,
+  credits: Pick<CreditRow, "movieTmdbId" | "role">[],
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    `insert into movie_credits (movie_id, filmmaker_id, role, position)
+     select movies.id, $2, input.role, 0
+     from json_to_recordset($1) as input ("movieTmdbId" integer, role text)
+     join movies on movies.tmdb_id = input."movieTmdbId"
+     on conflict do nothing`,
+    [JSON.stringify(credits), filmmakerId],
+  );
+}
+
 export async function findFilmmakerTmdbId(
   database: Queryable,
   filmmakerId: string,

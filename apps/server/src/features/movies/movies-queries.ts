@@ -1,7 +1,7 @@
-import type { Movie } from "@draftinee/contract/movies";
+import type { Movie, MovieSummary } from "@draftinee/contract/movies";
 
 import type { Queryable } from "#shared/database/connection";
-import { queryOptionalRow } from "#shared/database/query";
+import { queryOptionalRow, queryRows } from "#shared/database/query";
 
 /** The columns of a `MovieSummary`, for a query whose rows are movies. */
 export const MOVIE_SUMMARY_COLUMNS = `
@@ -15,6 +15,17 @@ export function buildMovieSummarySql(alias: string): string {
     'releaseDate', ${alias}.release_date, 'runtimeMin', ${alias}.runtime_min,
     'posterUrl', ${alias}.poster_url, 'directorNames', ${alias}.director_names,
     'aggregate', ${alias}.aggregate)`;
+}
+
+export function listMovieSummaries(
+  database: Queryable,
+  movieIds: string[],
+): Promise<MovieSummary[]> {
+  return queryRows(
+    database,
+    `select ${MOVIE_SUMMARY_COLUMNS} from movies where id = any($1) order by vote_count desc, id`,
+    [movieIds],
+  );
 }
 
 export function findMovie(database: Queryable, movieId: string): Promise<Movie | undefined> {

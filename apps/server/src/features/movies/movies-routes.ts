@@ -4,6 +4,7 @@ import { movieSummarySchema } from "@draftinee/contract/movies";
 import { defineRoute, type Route } from "#shared/http/route";
 
 import { searchMovies } from "./movie-search-service";
+import { fetchSearchedMovies } from "./remote-lookup-service";
 
 export const moviesRoutes: Route[] = [
   defineRoute({
@@ -12,6 +13,9 @@ export const moviesRoutes: Route[] = [
     path: "/movies",
     query: searchQuerySchema,
     response: createPageSchema(movieSummarySchema),
-    handle: ({ database }, { query }) => searchMovies(database, query),
+    handle: async (context, { query }) => {
+      await fetchSearchedMovies(context, query);
+      return searchMovies(context.database, query);
+    },
   }),
 ];

@@ -24,14 +24,14 @@ type ScoreUpdate = { movieId: string; score: number | null };
 async function* fetchInBatches<Result>(
   logger: Logger,
   movies: MovieIds[],
-  fetchResult: (movie: MovieIds) => Promise<Result | undefined>,
+  fetchResult: (movie: MovieIds) => Promise<Result>,
 ): AsyncGenerator<Result[]> {
   for (const batch of splitIntoBatches(movies, BATCH_SIZE)) {
     const results: Result[] = [];
     const errors: unknown[] = [];
     for (const outcome of await Promise.allSettled(batch.map(fetchResult))) {
       if (outcome.status === "rejected") errors.push(outcome.reason);
-      else if (outcome.value) results.push(outcome.value);
+      else results.push(outcome.value);
     }
     if (errors.length > 0) {
       logger.warn({ err: errors[0], movieCount: errors.length }, "score refresh failed");
@@ -75,15 +75,25 @@ async function findMovieOrSuccessor(
   return successor;
 }
 
-/** Updates TMDB's score, and with it the release date, the details and the credits. */
-export async function refreshFromTmdb(context: ServerContext, movies: MovieIds[]): Promise<void> {
+/** Updates the score, release date, details and credits. Returns the ids that TMDB answered for. */
+export async function refreshFromTmdb(
+  context: ServerContext,
+  movies: MovieIds[],
+): Promise<string[]> {
   const { database, logger, movieProvider } = context;
-  if (!movieProvider) return;
+  if (!movieProvider) return [];
 
-  const batches = fetchInBatches(logger.child({ source: "tmdb" }), movies, (movie) =>
-    findMovieOrSuccessor(database, movieProvider, movie),
-  );
-  for await (const remoteMovies of batches) await saveRemoteMovies(database, remoteMovies);
+  const batches = fetchInBatches(logger.child({ source: "tmdb" }), movies, async (movie) => ({
+    movieId: movie.id,
+    remoteMovie: await findMovieOrSuccessor(database, movieProvider, movie),
+  }));
+  const answeredMovieIds: string[] = [];
+  for await (const results of batches) {
+    const remoteMovies = results.flatMap(({ remoteMovie }) => remoteMovie ?? []);
+    await saveRemoteMovies(database, remoteMovies);
+    answeredMovieIds.push(...results.map(({ movieId }) => movieId));
+  }
+  return answeredMovieIds;
 }
 
 export async function refreshFromLetterboxd(
@@ -94,9 +104,9 @@ export async function refreshFromLetterboxd(
 
   const batches = fetchInBatches(logger.child({ source: "lb" }), movies, async (movie) => {
     const film = await letterboxdProvider.findFilm(movie.tmdbId);
-    return film && { movieId: movie.id, score: film.score };
+    return film ? [{ movieId: movie.id, score: film.score }] : [];
   });
-  for await (const updates of batches) await saveScores(database, "lb", updates);
+  for await (const updates of batches) await saveScores(database, "lb", updates.flat());
 }
 
 /** Updates `movieIds`, or the whole catalog when it is omitted, from one download. */

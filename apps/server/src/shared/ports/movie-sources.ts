@@ -19,6 +19,8 @@ export type RemoteMovie = {
   credits?: RemoteFilmmaker[];
 };
 
+export type FilmographyEntry = { movie: RemoteMovie; role: Filmmaker["role"] };
+
 /** A request with a `signal` has a user waiting for it, and goes before background requests. */
 export interface MovieProvider {
   /** Resolves with undefined when the movie was deleted or merged into another. */
@@ -29,7 +31,7 @@ export interface MovieProvider {
     signal?: AbortSignal,
   ): Promise<RemoteMovie[]>;
   searchFilmmakers(name: string, signal?: AbortSignal): Promise<RemoteFilmmaker[]>;
-  listFilmography(filmmakerTmdbId: number, signal?: AbortSignal): Promise<RemoteMovie[]>;
+  listFilmography(filmmakerTmdbId: number, signal?: AbortSignal): Promise<FilmographyEntry[]>;
   /** Yields batches of the movies whose primary release is from `startDate` through `endDate`. */
   listReleases(startDate: string, endDate: string): AsyncIterable<RemoteMovie[]>;
 }
