@@ -18,11 +18,11 @@ export async function seedEmptyDatabase(server: RunningServer): Promise<void> {
   const { rowCount } = await context.database.query("select from users limit 1");
   if (rowCount) return;
 
-  const seed: SeedContext = {
-    context,
-    getMovieId: await seedCatalog(context.database),
-    members: await seedMembers(server),
-  };
+  const members = await seedMembers(server);
+  // The other steps need the sample movies, which must never share a catalog with TMDB's.
+  if (context.movieProvider) return;
+
+  const seed: SeedContext = { context, members, getMovieId: await seedCatalog(context.database) };
   await seedProfiles(seed);
   await seedFollows(seed);
   await seedJournal(seed);

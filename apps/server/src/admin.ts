@@ -24,7 +24,7 @@ await runEntryPoint(async () => {
   }
 
   const config = readConfig(process.env);
-  const context = await openContext(config, createProductionAdapters(config));
+  const context = await openContext(config, createProductionAdapters(config, process.env));
   try {
     const jobs = features.flatMap((feature) => feature.jobs ?? []);
     await createQueues(context.jobQueue, jobs);

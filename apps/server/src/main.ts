@@ -6,7 +6,7 @@ import { startServer, stopOnSignal } from "./server";
 
 await runEntryPoint(async () => {
   const config = readConfig(process.env);
-  const server = await startServer({ config, ...createProductionAdapters(config) });
+  const server = await startServer({ config, ...createProductionAdapters(config, process.env) });
   stopOnSignal(server);
   server.context.logger.info({ port: server.port }, "server is listening");
 });

@@ -4,6 +4,7 @@ import type { Config } from "./config";
 import { connectDatabase, type Database } from "./database/connection";
 import { migrateDatabase } from "./database/migrations";
 import { startJobQueue, type JobQueue } from "./jobs/job-queue";
+import type { SocialSignIn } from "./ports/identity-provider";
 import type { Mailer } from "./ports/mailer";
 import type { MovieSources } from "./ports/movie-sources";
 import type { PushSender } from "./ports/push-sender";
@@ -12,6 +13,7 @@ import type { PushSender } from "./ports/push-sender";
 export type Adapters = MovieSources & {
   mailer: Mailer;
   pushSender?: PushSender;
+  socialSignIn?: SocialSignIn;
 };
 
 export type ServerContext = Adapters & {

@@ -8,6 +8,7 @@ import { FormTextField } from "@/shared/forms/form-text-field";
 import { useSchemaForm } from "@/shared/forms/use-schema-form";
 import { useRuntime } from "@/shared/runtime/runtime";
 import { userUpdated } from "@/shared/session/session-slice";
+import { useCurrentUser } from "@/shared/session/use-current-user";
 import { Button } from "@/shared/ui/button";
 import { Text } from "@/shared/ui/text";
 
@@ -16,10 +17,11 @@ import { t } from "./translator";
 
 export function ProfileSetupScreen(): ReactNode {
   const runtime = useRuntime();
+  const { displayName } = useCurrentUser();
   const [updateCurrentUser] = useUpdateCurrentUserMutation();
   const { control, setFocus, submitForm, isSubmitting } = useSchemaForm({
     schema: profileSetupSchema,
-    defaultValues: { displayName: "", handle: "" },
+    defaultValues: { displayName, handle: "" },
     refusalField: "handle",
     onSubmit: async (body) =>
       runtime.store.dispatch(userUpdated(await updateCurrentUser({ body }).unwrap())),

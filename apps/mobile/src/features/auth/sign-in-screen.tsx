@@ -12,6 +12,8 @@ import { Button } from "@/shared/ui/button";
 import { Illustration } from "@/shared/ui/illustration";
 import { Text } from "@/shared/ui/text";
 
+import { LegalLinks } from "./legal-links";
+import { SocialSignInButtons } from "./social-sign-in-buttons";
 import { t } from "./translator";
 
 export function SignInScreen(): ReactNode {
@@ -53,6 +55,8 @@ export function SignInScreen(): ReactNode {
         onSubmitEditing={submitForm}
         placeholder={t("email_placeholder")}
       />
+      <SocialSignInButtons />
+      <LegalLinks />
     </FormScreen>
   );
 }

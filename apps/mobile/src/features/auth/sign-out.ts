@@ -7,3 +7,9 @@ export async function signOut(runtime: Runtime): Promise<void> {
   await runtime.store.dispatch(api.endpoints.signOut.initiate());
   await clearSession(runtime);
 }
+
+/** Rejects, and stays signed in, when the server has not revoked the sessions. */
+export async function signOutEverywhere(runtime: Runtime): Promise<void> {
+  await runtime.store.dispatch(api.endpoints.signOutEverywhere.initiate()).unwrap();
+  await clearSession(runtime);
+}

@@ -17,17 +17,20 @@ import { Text } from "@/shared/ui/text";
 import { showToast } from "@/shared/ui/toast";
 
 import { t } from "./translator";
+import { useLinkToken } from "./use-social-sign-in";
 
 export function VerifyCodeScreen(): ReactNode {
   const runtime = useRuntime();
   const { email } = useLocalSearchParams<{ email: string }>();
+  const linkToken = useLinkToken(email);
   const [verifySignInCode] = useVerifySignInCodeMutation();
   const [requestSignInCode] = useRequestSignInCodeMutation();
   const { control, reset, submitForm, isSubmitting } = useSchemaForm({
     schema: codeVerificationSchema,
     defaultValues: { email, code: "" },
     refusalField: "code",
-    onSubmit: async (body) => startSession(runtime, await verifySignInCode({ body }).unwrap()),
+    onSubmit: async (body) =>
+      startSession(runtime, await verifySignInCode({ body: { ...body, linkToken } }).unwrap()),
   });
 
   function submitIfComplete(code: string): void {

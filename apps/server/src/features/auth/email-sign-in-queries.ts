@@ -42,6 +42,14 @@ export async function deleteMatchingCode(
   return rowCount === 1;
 }
 
+export async function deleteUserCode(database: Queryable, userId: string): Promise<void> {
+  await executeStatement(
+    database,
+    "delete from sign_in_codes where email = (select email from users where id = $1)",
+    [userId],
+  );
+}
+
 export async function deleteExpiredCodes(database: Queryable): Promise<void> {
   await executeStatement(database, "delete from sign_in_codes where expires_at < now()");
 }

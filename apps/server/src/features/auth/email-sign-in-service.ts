@@ -11,9 +11,16 @@ import { consumeRateLimit, type RateLimit } from "#shared/http/rate-limit";
 import type { Mail } from "#shared/ports/mailer";
 
 import { consumeAttempt, deleteMatchingCode, upsertCode } from "./email-sign-in-queries";
+import { linkPendingIdentity } from "./identity-service";
 import { createSession } from "./session-service";
 
 const CODES_PER_ADDRESS: RateLimit = { name: "code-request-email", maxCount: 5, windowSec: 900 };
+/** Bounds the guesses at one account to 150 a day. */
+const DAILY_CODES_PER_ADDRESS: RateLimit = {
+  name: "code-request-email-daily",
+  maxCount: 30,
+  windowSec: 86_400,
+};
 
 /** Keyed with `secret`, since an unkeyed hash of six digits is reversed by enumeration. */
 function hashCode(secret: string, { email, code }: CodeVerification): Buffer {
@@ -35,22 +42,24 @@ function buildCodeMail({ email, code }: CodeVerification): Mail {
 export async function sendSignInCode(context: ServerContext, email: string): Promise<void> {
   const { config, database, logger, mailer } = context;
   await consumeRateLimit(database, CODES_PER_ADDRESS, email);
+  await consumeRateLimit(database, DAILY_CODES_PER_ADDRESS, email);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE.length)).padStart(SIGN_IN_CODE.length, "0");
-  await upsertCode(database, email, hashCode(config.AUTH_SECRET, { email, code }));
   try {
     await mailer.send(buildCodeMail({ email, code }));
   } catch (error) {
     logger.error({ err: error }, "sign-in mail failed");
     throw new ServiceUnavailableError("We couldn't send the email. Try again in a few minutes.");
   }
+  // After the mail, so that a failed delivery leaves the previous code working.
+  await upsertCode(database, email, hashCode(config.AUTH_SECRET, { email, code }));
 }
 
 export async function verifySignInCode(
   { config, database }: ServerContext,
   verification: CodeVerification,
 ): Promise<SignInResult> {
-  const { email } = verification;
+  const { email, linkToken } = verification;
   // Outside the transaction, so that the refusal of a wrong code does not roll the count back.
   if (!(await consumeAttempt(database, email))) {
     throw new BadRequestError("That code no longer works. Ask for a new one.");
@@ -62,6 +71,9 @@ export async function verifySignInCode(
       throw new BadRequestError("That code isn't right. Check it and try again.");
     }
     const user = await upsertUserByEmail(transaction, email);
-    return { token: await createSession(transaction, user.id), user };
+    return {
+      token: await createSession(transaction, user.id),
+      user: linkToken ? await linkPendingIdentity(transaction, user, linkToken) : user,
+    };
   });
 }

@@ -2,18 +2,21 @@ import type { Queryable } from "#shared/database/connection";
 import { executeStatement, queryOptionalRow } from "#shared/database/query";
 import type { Session } from "#shared/http/session";
 
+/** Returns false for a suspended or deleted user. The lock waits for a suspension in progress. */
 export async function insertSession(
   database: Queryable,
   userId: string,
   tokenHash: Buffer,
   lifetimeDays: number,
-): Promise<void> {
-  await executeStatement(
+): Promise<boolean> {
+  const rowCount = await executeStatement(
     database,
     `insert into sessions (user_id, token_hash, expires_at)
-     values ($1, $2, now() + make_interval(days => $3))`,
+     select id, $2, now() + make_interval(days => $3) from users
+     where id = $1 and suspended_at is null and deleted_at is null for share`,
     [userId, tokenHash, lifetimeDays],
   );
+  return rowCount === 1;
 }
 
 export function findSessionByTokenHash(

@@ -1,7 +1,6 @@
-import { createHash, randomBytes } from "node:crypto";
-
 import type { Database, Queryable, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
+import { ForbiddenError } from "#shared/http/errors";
 import type { Session } from "#shared/http/session";
 import { closeUserSockets } from "#shared/realtime/publish";
 
@@ -11,17 +10,16 @@ import {
   findSessionByTokenHash,
   insertSession,
 } from "./session-queries";
+import { generateToken, hashToken } from "./tokens";
 
 const SESSION_LIFETIME_DAYS = 180;
 
-function hashToken(token: string): Buffer {
-  return createHash("sha256").update(token).digest();
-}
-
 /** Returns the new session's bearer token. Only its hash is stored. */
 export async function createSession(database: Queryable, userId: string): Promise<string> {
-  const token = randomBytes(32).toString("base64url");
-  await insertSession(database, userId, hashToken(token), SESSION_LIFETIME_DAYS);
+  const token = generateToken();
+  if (!(await insertSession(database, userId, hashToken(token), SESSION_LIFETIME_DAYS))) {
+    throw new ForbiddenError("This account is suspended. The Terms say how to reach us.");
+  }
   return token;
 }
 

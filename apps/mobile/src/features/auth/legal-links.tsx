@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useRuntime } from "@/shared/runtime/runtime";
+import { Button } from "@/shared/ui/button";
+import { Text } from "@/shared/ui/text";
+
+import { t } from "./translator";
+
+const PAGE_NAMES = ["terms", "privacy"] as const;
+
+export function LegalLinks(): ReactNode {
+  const { apiUrl, openWebPage } = useRuntime().services;
+  return (
+    <View>
+      <Text align="center" color="textSecondary" variant="caption">
+        {t("legal_notice")}
+      </Text>
+      <View style={styles.links}>
+        {PAGE_NAMES.map((pageName) => (
+          <Button
+            isCompact
+            key={pageName}
+            label={t(pageName)}
+            onPress={() => openWebPage(`${apiUrl}/${pageName}`)}
+            variant="text"
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+});
