@@ -22,7 +22,7 @@ create table journal_entries (
   -- When `rating` last changed. It orders the entry against a Rate action.
   rated_at timestamptz(3) not null default now(),
   rewatch boolean not null default false,
-  review_id uuid,
+  review_id uuid references reviews on delete set null,
   created_at timestamptz(3) not null default now(),
   -- Equal to created_at until the entry is edited.
   edited_at timestamptz(3) not null default now()
@@ -49,6 +49,7 @@ create table ratings (
   rated_at timestamptz(3) not null default now(),
   unique (user_id, movie_id) include (rating)
 );
+create index on ratings (movie_id);
 
 create table watched_marks (
   user_id uuid not null references users,
