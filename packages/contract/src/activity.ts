@@ -8,3 +8,8 @@ export const activityKeySchema = z.object({
   objectId: idSchema,
 });
 export type ActivityKey = z.infer<typeof activityKeySchema>;
+export type ActivityVerb = ActivityKey["verb"];
+
+/** `isLiked` is whether the requesting user likes the object. */
+export const likeStateSchema = z.object({ likeCount: z.int(), isLiked: z.boolean() });
+export type LikeState = z.infer<typeof likeStateSchema>;

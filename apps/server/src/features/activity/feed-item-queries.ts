@@ -3,8 +3,9 @@ import type { ActivityKey } from "@draftinee/contract/activity";
 import type { Transaction } from "#shared/database/connection";
 import { executeStatement } from "#shared/database/query";
 
-export type NewFeedItem = ActivityKey & { actorId: string };
+type NewFeedItem = ActivityKey & { actorId: string };
 
+/** Does nothing when the object already has a feed item. */
 export async function insertFeedItem(transaction: Transaction, item: NewFeedItem): Promise<void> {
   await executeStatement(
     transaction,
@@ -14,17 +15,27 @@ export async function insertFeedItem(transaction: Transaction, item: NewFeedItem
   );
 }
 
-/** Returns whether the item existed. */
 export async function deleteFeedItemRow(
   transaction: Transaction,
   { verb, objectId }: ActivityKey,
-): Promise<boolean> {
-  const rowCount = await executeStatement(
+): Promise<void> {
+  await executeStatement(transaction, "delete from feed_items where verb = $1 and object_id = $2", [
+    verb,
+    objectId,
+  ]);
+}
+
+/** Deletes the actor's feed items and the likes on them. */
+export async function deleteFeedItemsOfActor(
+  transaction: Transaction,
+  actorId: string,
+): Promise<void> {
+  await executeStatement(
     transaction,
-    "delete from feed_items where verb = $1 and object_id = $2",
-    [verb, objectId],
+    `with deleted as (delete from feed_items where actor_id = $1 returning verb, object_id)
+     delete from likes where (verb, object_id) in (select verb, object_id from deleted)`,
+    [actorId],
   );
-  return rowCount === 1;
 }
 
 /** Replaces any item at `to` with the item at `from`, if there is one. */

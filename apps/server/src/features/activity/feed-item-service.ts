@@ -1,16 +1,19 @@
 import type { ActivityKey } from "@draftinee/contract/activity";
 
+import { deleteNotifications } from "#features/notifications/notifications-service";
 import type { Transaction } from "#shared/database/connection";
 
+import { getNotificationSubjectId } from "./activity-subject";
 import { deleteFeedItemRow, recountFeedItems, updateFeedItemKey } from "./feed-item-queries";
 import { deleteLikes, moveLikes } from "./like-queries";
 
 export { insertFeedItem as saveFeedItem } from "./feed-item-queries";
 
-/** Deletes the object's feed item, if it has one, and its likes. */
+/** Deletes the object's feed item, if it has one, with its likes and notifications. */
 export async function deleteFeedItem(transaction: Transaction, key: ActivityKey): Promise<void> {
   await deleteFeedItemRow(transaction, key);
-  await deleteLikes(transaction, key);
+  await deleteLikes(transaction, key.verb, [key.objectId]);
+  await deleteNotifications(transaction, getNotificationSubjectId(key));
 }
 
 /** Gives the feed item of `from`, with its time and its likes, to another object. */
@@ -22,4 +25,5 @@ export async function moveFeedItem(
   await updateFeedItemKey(transaction, from, to);
   await moveLikes(transaction, from, to);
   await recountFeedItems(transaction, [to.objectId]);
+  await deleteNotifications(transaction, getNotificationSubjectId(from));
 }

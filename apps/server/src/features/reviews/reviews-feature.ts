@@ -1,3 +1,28 @@
+import { recountFeedItems } from "#features/activity/feed-item-queries";
+import { deleteLikes } from "#features/activity/like-queries";
+import { createReportablePost } from "#features/activity/reportable-post";
 import type { Feature } from "#shared/feature";
 
-export const reviewsFeature: Feature = {};
+import { deleteRepliesByUser, exportReplies, findReply } from "./replies-queries";
+import { repliesRoutes } from "./replies-routes";
+import { removeReply } from "./replies-service";
+import { findReview } from "./review-read-queries";
+import { deleteReviewsByUser, exportReviews } from "./reviews-queries";
+import { reviewsRoutes } from "./reviews-routes";
+import { removeReview } from "./reviews-service";
+
+export const reviewsFeature: Feature = {
+  routes: [...reviewsRoutes, ...repliesRoutes],
+  reportableContent: [
+    createReportablePost("review", findReview, removeReview),
+    createReportablePost("reply", findReply, removeReply),
+  ],
+  exportUserData: async (database, userId) => ({
+    reviews: await exportReviews(database, userId),
+    replies: await exportReplies(database, userId),
+  }),
+  deleteUserData: async (transaction, userId) => {
+    await deleteLikes(transaction, "reviewed", await deleteReviewsByUser(transaction, userId));
+    await recountFeedItems(transaction, await deleteRepliesByUser(transaction, userId));
+  },
+};

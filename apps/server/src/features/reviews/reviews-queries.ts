@@ -1,7 +1,7 @@
 import type { ReviewContent } from "@draftinee/contract/reviews";
 
-import type { Transaction } from "#shared/database/connection";
-import { executeStatement } from "#shared/database/query";
+import type { Queryable, Transaction } from "#shared/database/connection";
+import { executeStatement, queryRows } from "#shared/database/query";
 
 type ReviewKey = { id: string; userId: string };
 export type ReviewRecord = ReviewKey & ReviewContent & { movieId: string };
@@ -23,11 +23,11 @@ export async function insertReview(
 
 /** Omitted fields keep their values. Returns false when `userId` has no review with `id`. */
 export async function updateReview(
-  transaction: Transaction,
+  database: Queryable,
   { id, userId, body, spoiler, replyPolicy }: ReviewKey & Partial<ReviewContent>,
 ): Promise<boolean> {
   const rowCount = await executeStatement(
-    transaction,
+    database,
     `update reviews
      set body = coalesce($3, body),
          spoiler = coalesce($4, spoiler),
@@ -41,4 +41,29 @@ export async function updateReview(
 
 export async function deleteReview(transaction: Transaction, reviewId: string): Promise<void> {
   await executeStatement(transaction, "delete from reviews where id = $1", [reviewId]);
+}
+
+/** Returns the ids of the deleted reviews. */
+export async function deleteReviewsByUser(
+  transaction: Transaction,
+  userId: string,
+): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    transaction,
+    "delete from reviews where user_id = $1 returning id",
+    [userId],
+  );
+  return rows.map((row) => row.id);
+}
+
+export function exportReviews(database: Queryable, userId: string): Promise<unknown[]> {
+  return queryRows(
+    database,
+    `select reviews.id, movie_id, title, year, body, spoiler, reply_policy, reviews.created_at,
+       edited_at
+     from reviews join movies on movies.id = movie_id
+     where user_id = $1
+     order by reviews.created_at`,
+    [userId],
+  );
 }

@@ -1,3 +1,15 @@
+import { createReportablePost } from "#features/activity/reportable-post";
 import type { Feature } from "#shared/feature";
 
-export const thoughtsFeature: Feature = {};
+import { deleteThoughtsByUser, exportThoughts, findThought } from "./thoughts-queries";
+import { thoughtsRoutes } from "./thoughts-routes";
+import { removeThought } from "./thoughts-service";
+
+export const thoughtsFeature: Feature = {
+  routes: thoughtsRoutes,
+  reportableContent: [createReportablePost("thought", findThought, removeThought)],
+  exportUserData: async (database, userId) => ({
+    thoughts: await exportThoughts(database, userId),
+  }),
+  deleteUserData: deleteThoughtsByUser,
+};

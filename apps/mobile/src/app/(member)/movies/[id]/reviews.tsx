@@ -1,0 +1,1 @@
+export { MovieReviewsScreen as default } from "@/features/reviews/movie-reviews-screen";

@@ -1,0 +1,1 @@
+export { MovieThoughtsScreen as default } from "@/features/thoughts/movie-thoughts-screen";

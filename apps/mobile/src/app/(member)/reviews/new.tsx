@@ -1,0 +1,1 @@
+export { NewReviewScreen as default } from "@/features/reviews/new-review-screen";

@@ -1,0 +1,1 @@
+export { NewThoughtScreen as default } from "@/features/thoughts/new-thought-screen";

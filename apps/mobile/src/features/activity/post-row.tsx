@@ -1,0 +1,64 @@
+import { space } from "@draftinee/design-tokens";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useColors } from "@/shared/theme/theme";
+import { Poster } from "@/shared/ui/poster";
+import { Stars } from "@/shared/ui/star-rating";
+import { Text } from "@/shared/ui/text";
+import { Touchable } from "@/shared/ui/touchable";
+
+import { Byline, type BylineProps } from "./byline";
+import type { PostSubject } from "./post-subject";
+import { t } from "./translator";
+
+type Props = BylineProps & {
+  /** Omitted on the subject's own screen. */
+  subject?: PostSubject;
+  rating?: number | null;
+  children?: ReactNode;
+  /** The like, reply and menu buttons. */
+  actions: ReactNode;
+};
+
+/** The layout of a review, a Thought and every other feed item. */
+export function PostRow({ subject, rating, children, actions, ...byline }: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={[styles.row, { borderBottomColor: colors.divider }]}>
+      <View style={styles.content}>
+        <Byline {...byline} />
+        <View style={styles.body}>
+          {subject && (
+            <Touchable hitSlop={space[2]} onPress={() => router.push(subject.path)}>
+              <Text numberOfLines={3} variant="title">
+                {subject.title}
+              </Text>
+            </Touchable>
+          )}
+          {rating ? <Stars rating={rating} /> : null}
+          {children}
+        </View>
+        <View style={styles.actions}>{actions}</View>
+      </View>
+      {subject && (
+        <Touchable
+          aria-label={t("open_subject", { title: subject.title })}
+          onPress={() => router.push(subject.path)}
+          style={styles.poster}
+        >
+          <Poster id={subject.id} imageUrl={subject.imageUrl} title={subject.title} width={78} />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderBottomWidth: 1, flexDirection: "row", gap: space[4], paddingVertical: space[1] },
+  content: { flex: 1, paddingTop: space[1] },
+  body: { gap: space[1] },
+  actions: { alignItems: "center", flexDirection: "row", flexWrap: "wrap", marginTop: "auto" },
+  poster: { alignSelf: "flex-start", marginVertical: space[3] },
+});

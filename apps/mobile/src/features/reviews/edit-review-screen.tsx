@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+
+import { useGetReviewQuery, useUpdateReviewMutation } from "@/shared/api/generated-api";
+import { useRouteId } from "@/shared/hooks/use-route-id";
+import { navigateBack } from "@/shared/navigation/navigate-back";
+import { QueryView } from "@/shared/ui/query-view";
+import { Screen } from "@/shared/ui/screen";
+
+import { ReviewForm } from "./review-form";
+import { t } from "./translator";
+
+export function EditReviewScreen(): ReactNode {
+  const id = useRouteId();
+  const reviewQuery = useGetReviewQuery({ id });
+  const [updateReview] = useUpdateReviewMutation();
+  if (!reviewQuery.data) {
+    return (
+      <Screen title={t("edit")}>
+        <QueryView query={reviewQuery}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+
+  const { movie, body, spoiler, replyPolicy } = reviewQuery.data;
+  return (
+    <ReviewForm
+      initialContent={{ body, spoiler, replyPolicy }}
+      movie={movie}
+      onSaved={navigateBack}
+      saveContent={(content) => updateReview({ id, body: content }).unwrap()}
+      submitLabel={t("save")}
+      title={t("edit")}
+    />
+  );
+}

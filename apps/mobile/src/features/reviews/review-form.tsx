@@ -1,0 +1,61 @@
+import type { MovieSummary } from "@draftinee/contract/movies";
+import { reviewContentSchema, type ReviewContent } from "@draftinee/contract/reviews";
+import { MAX_REVIEW_LENGTH } from "@draftinee/domain/social";
+import { useState, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+
+import { MovieRow } from "@/features/movies/movie-row";
+import { FormScreen } from "@/shared/forms/form-screen";
+import { FormTextField } from "@/shared/forms/form-text-field";
+import { useDiscardGuard } from "@/shared/forms/use-discard-guard";
+import { useSchemaForm } from "@/shared/forms/use-schema-form";
+import { Button } from "@/shared/ui/button";
+
+import { ReviewOptions } from "./review-options";
+import { t } from "./translator";
+
+type Props = {
+  title: string;
+  submitLabel: string;
+  movie: MovieSummary | undefined;
+  initialContent: ReviewContent;
+  saveContent: (content: ReviewContent) => Promise<unknown>;
+  onSaved: () => void;
+};
+
+export function ReviewForm(props: Props): ReactNode {
+  const { title, submitLabel, movie, initialContent, saveContent, onSaved } = props;
+  const [isSaved, setIsSaved] = useState(false);
+  const { control, formState, setValue, submitForm, isSubmitting } = useSchemaForm({
+    schema: reviewContentSchema,
+    defaultValues: initialContent,
+    onSubmit: (content) => saveContent(content).then(() => setIsSaved(true)),
+  });
+  const content = { ...initialContent, ...useWatch({ control }) };
+  useDiscardGuard({ hasUnsavedInput: formState.isDirty, isSaved, onSaved });
+
+  return (
+    <FormScreen
+      footer={<Button isBusy={isSubmitting} label={submitLabel} onPress={submitForm} />}
+      title={title}
+    >
+      {movie && <MovieRow movie={movie} onPress={undefined} trailing={null} />}
+      <FormTextField
+        autoFocus={!initialContent.body}
+        control={control}
+        hint={t("character_count", { length: content.body.length, maxLength: MAX_REVIEW_LENGTH })}
+        label={t("body_label")}
+        multiline
+        name="body"
+        placeholder={t("body_placeholder")}
+      />
+      <ReviewOptions
+        onChange={({ spoiler, replyPolicy }) => {
+          setValue("spoiler", spoiler, { shouldDirty: true });
+          setValue("replyPolicy", replyPolicy, { shouldDirty: true });
+        }}
+        value={content}
+      />
+    </FormScreen>
+  );
+}
