@@ -1,4 +1,4 @@
-import { act, renderRouter, screen } from "expo-router/testing-library";
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 
 import { currentUser } from "./builders/users";
 import { FakeApi } from "./fake-api";
@@ -8,6 +8,7 @@ import { FakeSocketServer } from "./fake-socket-server";
 // expo-router's testing library installs a Reanimated mock that lacks what the lists and sheets use.
 // The app's modules are required after this line, so that they load the real one.
 jest.dontMock("react-native-reanimated");
+const { router } = require("expo-router");
 const { features } = require("@/features");
 const { createRuntime } = require("@/shared/runtime/create-runtime");
 const { RuntimeContext } = require("@/shared/runtime/runtime");
@@ -15,6 +16,12 @@ const { startSession } = require("@/shared/session/session");
 
 export function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Presses a control, and lets the requests that it starts finish. */
+export async function pressControl(name, role = "button") {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(50);
 }
 
 /** The whole app on fake services. Give `api` its responses, then call `open`. */
@@ -44,6 +51,11 @@ export function createTestApp(serviceOverrides = {}) {
 
     /** Pass `user: null` to start signed out. */
     open: (url, { user = currentUser } = {}) => launchApp(url, user),
+
+    async navigate(url) {
+      await act(() => router.push(url));
+      await advanceTime(50);
+    },
 
     /** Ends the process and starts a new one on the same storage. */
     async restart(url) {

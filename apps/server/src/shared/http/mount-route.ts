@@ -47,7 +47,9 @@ function limitBodySize(route: Route): Middleware {
   const { maxBytes, message } = route.bodyLimit ?? DEFAULT_BODY_LIMIT;
   return bodyLimit({
     maxSize: maxBytes,
-    onError: () => {
+    onError: (http) => {
+      // The rest of the body stays unread, so the connection cannot carry another request.
+      http.header("connection", "close");
       throw new PayloadTooLargeError(message);
     },
   });
