@@ -1,6 +1,7 @@
+import { createNotifications } from "#features/notifications/notifications-service";
 import { insertFollow } from "#features/relationships/follow-queries";
 import { isBlocked } from "#features/relationships/relationships-queries";
-import { lockActiveMembers } from "#features/users/users-queries";
+import { getCurrentUser, lockActiveMembers } from "#features/users/users-queries";
 import { UNAVAILABLE_MEMBER_MESSAGE } from "#features/users/users-service";
 import type { Database } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
@@ -21,6 +22,16 @@ export async function followUser(
     }
     if (!(await insertFollow(transaction, followerId, followeeId))) return;
 
+    const follower = await getCurrentUser(transaction, followerId);
+    await createNotifications(transaction, {
+      userIds: [followeeId],
+      kind: "follow",
+      actorId: followerId,
+      subjectId: followerId,
+      title: `${follower.displayName} followed you`,
+      body: `@${follower.handle}`,
+      path: `/users/${followerId}`,
+    });
     await invalidateUserCaches(transaction, [followeeId], ["users"]);
   });
 }
