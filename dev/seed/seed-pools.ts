@@ -1,3 +1,107 @@
-import type { SeedContext } from "./seed-context";
+import type { CategorySetup } from "@draftinee/contract/pool-setup";
+import type { Pool, PoolCategory } from "@draftinee/contract/pools";
+import { splitNomineeName } from "@draftinee/domain/pool-text";
+import { getPresetPoints } from "@draftinee/domain/pools";
+import { upsertTemplate } from "@draftinee/server/features/pools/template-queries";
+import { addDays, setHours, startOfHour } from "date-fns";
 
-export async function seedPools(_seed: SeedContext): Promise<void> {}
+import type { SeedContext, SeedMember } from "./seed-context";
+
+/** A shortened ceremony on the sample catalog's films of 2024. The first nominee wins. */
+const NOMINEES_BY_CATEGORY = {
+  "Best Picture": [
+    "Anora",
+    "The Brutalist",
+    "Conclave",
+    "Dune: Part Two",
+    "The Substance",
+    "Wicked",
+  ],
+  Directing: [
+    "Sean Baker – Anora",
+    "Brady Corbet – The Brutalist",
+    "Coralie Fargeat – The Substance",
+    "James Mangold – A Complete Unknown",
+  ],
+  "Original Screenplay": ["Anora", "A Real Pain", "The Substance", "September 5"],
+  "Adapted Screenplay": ["Conclave", "Nickel Boys", "Sing Sing", "A Complete Unknown"],
+  "Animated Feature": ["Flow", "The Wild Robot", "Inside Out 2", "Memoir of a Snail"],
+  "International Feature": ["I'm Still Here", "Emilia Pérez", "Flow", "The Seed of the Sacred Fig"],
+  Cinematography: ["The Brutalist", "Nosferatu", "Dune: Part Two", "Maria"],
+  "Costume Design": ["Wicked", "Nosferatu", "Conclave", "Gladiator II"],
+  "Makeup and Hairstyling": ["The Substance", "Wicked", "A Different Man", "Nosferatu"],
+  "Visual Effects": ["Dune: Part Two", "Better Man", "Alien: Romulus", "Wicked"],
+};
+
+const FIRST_ANNOUNCED_CATEGORY_INDEX = 3;
+/** Ballots cycle through these nominee indexes, so that most picks win and no two ballots match. */
+const PICKED_INDEXES = [0, 1, 0, 0, 2, 0, 0, 0, 1, 3, 0, 1, 1];
+
+function buildCategories({ getMovieId }: SeedContext): CategorySetup[] {
+  return Object.entries(NOMINEES_BY_CATEGORY).map(([categoryName, nomineeNames]) => ({
+    name: categoryName,
+    points: getPresetPoints("weighted", categoryName),
+    nominees: nomineeNames.map((name) => {
+      const [, title = name] = splitNomineeName(name);
+      return { name, movieId: getMovieId(title) };
+    }),
+  }));
+}
+
+function buildPicks(categories: PoolCategory[], playerIndex: number): object {
+  const entries = categories.map(({ id, nominees }, categoryIndex) => {
+    const nomineeIndex = PICKED_INDEXES[(2 * playerIndex + categoryIndex) % PICKED_INDEXES.length];
+    return [id, nominees[nomineeIndex ?? 0]?.id];
+  });
+  return Object.fromEntries(entries);
+}
+
+/** Joins each of `players` to `pool`, and picks in its first `pickCount` categories. */
+async function submitBallots(
+  pool: Pool,
+  players: SeedMember[],
+  pickCount = Infinity,
+): Promise<void> {
+  for (const [playerIndex, player] of players.entries()) {
+    const picks = buildPicks(pool.categories.slice(0, pickCount), playerIndex);
+    await player.sendRequest("post", "/pools/join", { inviteCode: pool.inviteCode });
+    await player.sendRequest("post", `/pools/${pool.id}/ballot`, { picks });
+  }
+}
+
+export async function seedPools(seed: SeedContext): Promise<void> {
+  const { sam, maya, priya, theo, jonas, lena, omar } = seed.members;
+  const categories = buildCategories(seed);
+  const lockAt = startOfHour(setHours(addDays(new Date(), 3), 19)).toISOString();
+  await upsertTemplate(seed.context.database, {
+    ceremony: 97,
+    filmYear: 2024,
+    startsAt: lockAt,
+    categories,
+  });
+
+  // Sam has a ballot to finish in this one.
+  const openPool = await maya.sendRequest<Pool>("post", "/pools", {
+    name: "Office Oscars",
+    lockAt,
+    categories,
+  });
+  await submitBallots(openPool, [maya, theo, lena]);
+  await submitBallots(openPool, [sam, jonas], 4);
+
+  // Sam hosts this one, and has the top awards left to mark.
+  const livePool = await sam.sendRequest<Pool>("post", "/pools", {
+    name: "Oscar Night",
+    lockAt,
+    categories,
+  });
+  await submitBallots(livePool, [sam, maya, priya, theo, jonas, lena, omar]);
+  await sam.sendRequest("post", `/pools/${livePool.id}/lock`);
+  for (const { id, nominees } of livePool.categories
+    .slice(FIRST_ANNOUNCED_CATEGORY_INDEX)
+    .toReversed()) {
+    await sam.sendRequest("put", `/pools/${livePool.id}/categories/${id}/winners`, {
+      nomineeIds: [nominees[0]?.id],
+    });
+  }
+}

@@ -1,0 +1,191 @@
+import { describe, expect, test } from "vitest";
+
+import { runTransaction } from "#shared/database/transaction";
+import { createLockedPool, createPool, markWinners } from "#test/factories/pools";
+import { createUser } from "#test/factories/users";
+import { setUpTestServer } from "#test/test-server";
+import { openSocket } from "#test/test-socket";
+
+import { poolsFeature } from "./pools-feature";
+
+const server = setUpTestServer();
+
+function joinPool({ pool }, user) {
+  return user.post("/pools/join", { inviteCode: pool.inviteCode });
+}
+
+describe("joining", () => {
+  test("adds a player once, however often they join", async () => {
+    const fixture = await createPool(server);
+
+    expect((await joinPool(fixture, fixture.guest)).body.players).toHaveLength(2);
+  });
+
+  test("sends the new player to subscribers", async () => {
+    const [fixture, user] = [await createPool(server), await createUser(server)];
+    const socket = await openSocket(server, fixture.host, `pool:${fixture.pool.id}`);
+
+    await joinPool(fixture, user);
+
+    expect(await socket.waitForFrame("player")).toMatchObject({
+      version: 2,
+      player: { userId: user.id },
+    });
+  });
+
+  test("refuses an unknown code", async () => {
+    const response = await (await createUser(server)).post("/pools/join", { inviteCode: "000000" });
+
+    expect(response).toEqual({ status: 404, body: { error: "No pool has that code" } });
+  });
+
+  test("gives a guest who joins after the lock an empty ballot", async () => {
+    const { body } = await joinPool(await createLockedPool(server), await createUser(server));
+
+    expect([body.state, body.ballot.picks]).toEqual(["locked", {}]);
+  });
+
+  test("refuses a final pool", async () => {
+    const fixture = await createLockedPool(server);
+    await markWinners(fixture, 0, [0]);
+    await fixture.host.post(`${fixture.path}/finalize`);
+
+    const { body } = await joinPool(fixture, await createUser(server));
+
+    expect(body).toEqual({ error: "This pool has finished" });
+  });
+
+  test("serves a share link that opens the app with the code", async () => {
+    const response = await fetch(`${server.url}/s/pools/reel42`);
+
+    expect(await response.text()).toContain('href="draftinee://s/pools/REEL42"');
+  });
+});
+
+describe("access", () => {
+  test.each([
+    ["get", "", undefined],
+    ["get", "/leaderboard", undefined],
+    ["post", "/ballot", { picks: {} }],
+  ])("hides %s /pools/:id%s from an outsider", async (method, suffix, body) => {
+    const [{ path }, outsider] = [await createPool(server), await createUser(server)];
+
+    expect((await outsider[method](path + suffix, body)).status).toBe(404);
+  });
+
+  test("refuses an outsider's subscription", async () => {
+    const topic = `pool:${(await createPool(server)).pool.id}`;
+    const socket = await openSocket(server, await createUser(server));
+
+    socket.sendFrame({ type: "subscribe", topic });
+
+    expect(await socket.waitForFrame("unsubscribed")).toEqual({ type: "unsubscribed", topic });
+  });
+
+  test.each([
+    ["edit", ({ guest, path }) => guest.patch(path, { name: "Mine" })],
+    ["delete", ({ guest, path }) => guest.delete(path)],
+    ["lock", ({ guest, path }) => guest.post(`${path}/lock`)],
+    ["finalize", ({ guest, path }) => guest.post(`${path}/finalize`)],
+    ["remove a player", ({ guest, host, path }) => guest.delete(`${path}/players/${host.id}`)],
+    ["mark a winner", (fixture) => markWinners({ ...fixture, host: fixture.guest }, 0, [0])],
+  ])("lets only the host %s", async (_action, sendRequest) => {
+    const response = await sendRequest(await createLockedPool(server));
+
+    expect(response).toEqual({ status: 403, body: { error: "Only the host can do that" } });
+  });
+
+  test("gives a report the pool's text", async () => {
+    const { pool, host, guest } = await createPool(server);
+
+    expect(
+      await poolsFeature.reportableContent[0].find(server.database, pool.id, guest.id),
+    ).toEqual({
+      authorId: host.id,
+      text: expect.stringMatching(/^Oscar Night\nBest Picture\nAnora\n/),
+    });
+  });
+});
+
+describe("removing", () => {
+  test("ends a removed player's subscription", async () => {
+    const { pool, path, host, guest } = await createPool(server);
+    const socket = await openSocket(server, guest, `pool:${pool.id}`);
+
+    await host.delete(`${path}/players/${guest.id}`);
+
+    expect((await socket.waitForFrame("unsubscribed")).topic).toBe(`pool:${pool.id}`);
+  });
+
+  test("refuses a removed player's code", async () => {
+    const fixture = await createPool(server);
+    await fixture.host.delete(`${fixture.path}/players/${fixture.guest.id}`);
+
+    const { body } = await joinPool(fixture, fixture.guest);
+
+    expect(body).toEqual({ error: "The host removed you from this pool" });
+  });
+
+  test("takes a player who leaves off the leaderboard", async () => {
+    const { path, host, guest } = await createLockedPool(server);
+
+    await guest.post(`${path}/leave`);
+
+    expect((await host.get(`${path}/leaderboard`)).body.items).toMatchObject([{ userId: host.id }]);
+  });
+
+  test("refuses the host's leaving", async () => {
+    const { path, host } = await createPool(server);
+
+    expect((await host.post(`${path}/leave`)).status).toBe(409);
+  });
+});
+
+describe("account data", () => {
+  function deleteUserData(user) {
+    return runTransaction(server.database, (transaction) =>
+      poolsFeature.deleteUserData(transaction, user.id, server.context),
+    );
+  }
+
+  test("passes a deleted host's open pool to its longest-standing player", async () => {
+    const { path, players } = await createPool(server, { playerCount: 3 });
+
+    await deleteUserData(players[0]);
+
+    expect((await players[2].get(path)).body).toMatchObject({
+      hostId: players[1].id,
+      players: [{ userId: players[1].id }, { userId: players[2].id }],
+    });
+  });
+
+  test("keeps a deleted user's locked ballot in the ranking", async () => {
+    const fixture = await createLockedPool(server);
+    await markWinners(fixture, 0, [1]);
+
+    await deleteUserData(fixture.guest);
+
+    expect((await fixture.host.get(`${fixture.path}/leaderboard`)).body.items).toMatchObject([
+      { userId: fixture.guest.id, rank: 1 },
+      { userId: fixture.host.id, rank: 2 },
+    ]);
+  });
+
+  test("deletes a pool with its last player", async () => {
+    const fixture = await createPool(server, { playerCount: 1 });
+
+    await deleteUserData(fixture.host);
+
+    expect((await joinPool(fixture, await createUser(server))).status).toBe(404);
+  });
+
+  test("exports the user's own picks", async () => {
+    const { guest } = await createLockedPool(server, [[0, 0], [1]]);
+
+    expect(await poolsFeature.exportUserData(server.database, guest.id)).toMatchObject({
+      ballots: [
+        { poolName: "Oscar Night", picks: [{ category: "Best Picture", nominee: "Conclave" }] },
+      ],
+    });
+  });
+});
