@@ -1,3 +1,4 @@
+import { activityFeature } from "@/features/activity/activity-feature";
 import { journalFeature } from "@/features/journal/journal-feature";
 import { leaguesFeature } from "@/features/leagues/leagues-feature";
 import { listsFeature } from "@/features/lists/lists-feature";
@@ -15,6 +16,7 @@ export const features: Feature[] = [
   usersFeature,
   moviesFeature,
   notificationsFeature,
+  activityFeature,
   messagesFeature,
   listsFeature,
   journalFeature,

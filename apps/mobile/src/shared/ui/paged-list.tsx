@@ -20,7 +20,7 @@ export type PagedQuery<Item> = QueryResult<{ pages: Page<Item>[] }> & {
 
 type Props<Item> = Omit<VirtualListProps<Item>, "data"> & { query: PagedQuery<Item> };
 
-function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
+export function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
   if (query.isFetchingNextPage)
     return <ActivityIndicator aria-label={t("loading")} style={styles.status} />;
   if (!query.isFetchNextPageError) return null;
