@@ -14,9 +14,11 @@ await runEntryPoint(async () => {
   console.log(`Phone:   exp://${getLanAddress()}:${METRO_PORT} (open it in Expo Go)`);
 
   const env = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_PUBLIC_API_PORT: String(PORT) };
+  // A phone must reach shared links and the fake identity provider.
+  const { PUBLIC_URL = `http://${getLanAddress()}:${PORT}` } = process.env;
   const { result } = concurrently(
     [
-      { name: "api", command: "tsx watch --clear-screen=false dev/server.ts" },
+      { name: "api", command: "tsx watch --clear-screen=false dev/server.ts", env: { PUBLIC_URL } },
       { name: "phone", command: `expo start dev/phone --go --port ${METRO_PORT}`, env },
       { name: "preview", command: `expo start dev/preview --port ${PREVIEW_PORT}`, env },
     ],
