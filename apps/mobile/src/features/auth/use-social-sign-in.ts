@@ -32,8 +32,11 @@ export function useSocialSignIn(): (provider: ProviderName) => Promise<void> {
     if (!code) return showToast(t("social_sign_in_failed"), "error");
 
     const result = await completeSocialSignIn({ body: { code, codeVerifier } }).unwrap();
-    if (result.status === "signedIn") return startSession(runtime, result);
-    router.push({ pathname: "/verify-code", params: { email: result.email } });
+    if (result.status === "signedIn") {
+      await startSession(runtime, { token: result.token, user: result.user });
+    } else {
+      router.push({ pathname: "/verify-code", params: { email: result.email } });
+    }
   };
 }
 

@@ -1,4 +1,4 @@
-import { open } from "node:fs/promises";
+import { open, stat, type FileHandle } from "node:fs/promises";
 
 import type { Database } from "#shared/database/connection";
 import type { AdminCommand } from "#shared/feature";
@@ -11,6 +11,11 @@ import { saveCatalogMovies, type CatalogMovie } from "./catalog-service";
 const BATCH_SIZE = 1000;
 
 type ImportResult = { importedCount: number; lineErrors: string[] };
+
+async function openFile(filePath: string): Promise<FileHandle> {
+  if ((await stat(filePath)).isDirectory()) throw new Error(`${filePath} is a directory`);
+  return open(filePath);
+}
 
 /** Saves every valid line. When a TMDB id repeats, its last line wins. */
 async function importLines(
@@ -48,7 +53,7 @@ export const importCatalogCommand: AdminCommand = {
   parameterNames: ["file"],
   description: "Insert or update movies from a JSON Lines file",
   async run({ database }, filePath) {
-    const file = await open(filePath).catch((error: Error) => {
+    const file = await openFile(filePath).catch((error: Error) => {
       throw new OperatorError(`Cannot open the catalog file: ${error.message}`);
     });
     const { importedCount, lineErrors } = await importLines(database, file.readLines());
