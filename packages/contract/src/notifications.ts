@@ -3,7 +3,7 @@ import { z } from "zod";
 import { createPageSchema, idSchema, timestampSchema } from "./common";
 import { userSummarySchema } from "./users";
 
-const notificationKindSchema = z
+export const notificationKindSchema = z
   .enum([
     "invite",
     "draft",

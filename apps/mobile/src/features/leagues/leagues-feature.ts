@@ -1,3 +1,5 @@
 import type { Feature } from "@/shared/runtime/feature";
 
-export const leaguesFeature: Feature = { name: "leagues" };
+import { DraftReminders } from "./draft-reminders";
+
+export const leaguesFeature: Feature = { name: "leagues", SessionEffect: DraftReminders };

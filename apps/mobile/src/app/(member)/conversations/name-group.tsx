@@ -1,0 +1,1 @@
+export { NameGroupScreen as default } from "@/features/messages/group-screens";

@@ -1,0 +1,1 @@
+export { MessageSettingsScreen as default } from "@/features/messages/message-settings-screen";

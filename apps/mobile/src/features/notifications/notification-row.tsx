@@ -1,0 +1,41 @@
+import type { Notification } from "@draftinee/contract/notifications";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Avatar } from "@/features/users/avatar";
+import { formatAge } from "@/shared/i18n/format-age";
+import { IconAvatar } from "@/shared/ui/icon-avatar";
+import { ListRow } from "@/shared/ui/list-row";
+import { Text } from "@/shared/ui/text";
+
+import { DETAILS_BY_KIND } from "./notification-kinds";
+import { t } from "./translator";
+
+export function NotificationRow({ notification }: { notification: Notification }): ReactNode {
+  const { actor, kind, title, body, path, isRead, createdAt } = notification;
+  return (
+    <ListRow
+      leading={actor ? <Avatar user={actor} /> : <IconAvatar icon={DETAILS_BY_KIND[kind].icon} />}
+      onPress={() => router.navigate(path)}
+      subtitle={body}
+      title={title}
+      trailing={
+        <View style={styles.status}>
+          <Text color="textSecondary" variant="caption">
+            {formatAge(createdAt)}
+          </Text>
+          {!isRead && (
+            <Text color="accent" variant="label">
+              {t("new")}
+            </Text>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { alignItems: "flex-end" },
+});
