@@ -18,6 +18,7 @@ import { ReplyComposer } from "./reply-composer";
 import { ReplyRow } from "./reply-row";
 import { ReviewRow } from "./review-row";
 import { t } from "./translator";
+import { useFeedReviewSync } from "./use-feed-review-sync";
 import { useSpoiler } from "./use-spoiler";
 
 function ReplyRestriction({ review: { replyPolicy, user } }: { review: Review }): ReactNode {
@@ -38,6 +39,7 @@ function ReviewThread({ firstPage: { review, canReply }, query }: ThreadProps): 
   const [sentReplyCount, setSentReplyCount] = useState(0);
   const { isHidden } = useSpoiler(review);
   const reviewRow = <ReviewRow isExpanded review={review} />;
+  useFeedReviewSync(review);
 
   return (
     <>

@@ -1,21 +1,18 @@
 import { idParamsSchema } from "@draftinee/contract/common";
-import { movieSchema } from "@draftinee/contract/movies";
+import { movieDetailSchema } from "@draftinee/contract/movie-detail";
 
-import { findMovie } from "#features/movies/movies-queries";
-import { NotFoundError } from "#shared/http/errors";
 import { defineRoute, type Route } from "#shared/http/route";
+
+import { getMovieDetail } from "./movie-detail-service";
 
 export const movieDetailRoutes: Route[] = [
   defineRoute({
     operationId: "getMovie",
     method: "get",
     path: "/movies/:id",
+    cacheTags: ["journal", "watchlist", "reviews", "thoughts", "relationships", "leagues"],
     params: idParamsSchema,
-    response: movieSchema,
-    handle: async ({ database }, { params }) => {
-      const movie = await findMovie(database, params.id);
-      if (!movie) throw new NotFoundError("Film not found");
-      return movie;
-    },
+    response: movieDetailSchema,
+    handle: ({ database }, { userId, params }) => getMovieDetail(database, params.id, userId),
   }),
 ];

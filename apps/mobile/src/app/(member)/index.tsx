@@ -1,6 +1,0 @@
-import { Redirect } from "expo-router";
-import type { ReactNode } from "react";
-
-export default function IndexRoute(): ReactNode {
-  return <Redirect href="/leagues" />;
-}

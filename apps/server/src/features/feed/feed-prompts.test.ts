@@ -1,0 +1,141 @@
+import { describe, expect, test } from "vitest";
+
+import { createActiveLeague, createDraftingLeague, createLeague } from "#test/factories/leagues";
+import { createFollowPair, postThought } from "#test/factories/social";
+import { createUser } from "#test/factories/users";
+import { setUpTestServer } from "#test/test-server";
+
+const server = setUpTestServer();
+
+function getFutureTime(minutes) {
+  return new Date(Date.now() + minutes * 60_000).toISOString();
+}
+
+async function getFeed(user) {
+  return (await user.get("/feed")).body;
+}
+
+async function createPool(host, lockAt = getFutureTime(600)) {
+  const nominees = [{ name: "Anora" }, { name: "Conclave" }];
+  const categories = [{ name: "Best Picture", points: 1, nominees }];
+  return (await host.post("/pools", { name: "Oscar Night", lockAt, categories })).body;
+}
+
+async function inviteToLeague(user) {
+  const { commissioner, path } = await createLeague(server, { memberCount: 1, movieCount: 0 });
+  await commissioner.post(`${path}/invites`, { handle: user.handle });
+}
+
+describe("suggestions", () => {
+  test("put a league mate before a follower", async () => {
+    const {
+      members: [user, leagueMate],
+    } = await createLeague(server, { memberCount: 2 });
+    const follower = await createUser(server);
+    await follower.put(`/users/${user.id}/follow`);
+
+    expect((await getFeed(user)).suggestions.slice(0, 2)).toMatchObject([
+      { user: { id: leagueMate.id }, reason: "league" },
+      { user: { id: follower.id }, reason: "follower" },
+    ]);
+  });
+
+  test("offer recently active members to a new user", async () => {
+    const { author, movie } = await createFollowPair(server);
+    await postThought(author, movie);
+
+    const { suggestions } = await getFeed(await createUser(server));
+
+    expect(suggestions.find(({ user }) => user.id === author.id).reason).toBe("active");
+  });
+
+  test.each([
+    ["follows", (user, mate) => user.put(`/users/${mate.id}/follow`)],
+    ["has blocked", (user, mate) => user.put(`/users/${mate.id}/block`)],
+    ["is blocked by", (user, mate) => mate.put(`/users/${user.id}/block`)],
+  ])("omit a league mate whom the user %s", async (_, changeRelationship) => {
+    const {
+      members: [user, leagueMate],
+    } = await createLeague(server, { memberCount: 2 });
+    await changeRelationship(user, leagueMate);
+
+    const { suggestions } = await getFeed(user);
+
+    expect(suggestions.map((suggestion) => suggestion.user.id)).not.toContain(leagueMate.id);
+  });
+});
+
+describe("pending action", () => {
+  test("is a draft that starts within a day", async () => {
+    const { commissioner, league } = await createLeague(server, { draftAt: getFutureTime(1400) });
+
+    expect((await getFeed(commissioner)).pendingAction).toEqual({
+      kind: "draft",
+      targetId: league.id,
+      name: "Back Row Society",
+      dueAt: league.draftAt,
+    });
+  });
+
+  test("is absent for a draft more than a day away", async () => {
+    const { commissioner } = await createLeague(server, { draftAt: getFutureTime(1500) });
+
+    expect((await getFeed(commissioner)).pendingAction).toBeNull();
+  });
+
+  test("is a live draft before a ballot that is about to lock", async () => {
+    const { commissioner } = await createDraftingLeague(server);
+    await createPool(commissioner, getFutureTime(5));
+
+    expect((await getFeed(commissioner)).pendingAction.kind).toBe("draft_live");
+  });
+
+  test("is a trade offer for its recipient only", async () => {
+    const {
+      league,
+      managers: [sender, recipient],
+      movies,
+    } = await createActiveLeague(server);
+    const { body: trade } = await sender.post("/trades", {
+      leagueId: league.id,
+      toId: recipient.id,
+      give: [movies[0].id],
+      get: [movies[1].id],
+    });
+
+    expect([await getFeed(recipient), await getFeed(sender)]).toMatchObject([
+      { pendingAction: { kind: "trade", targetId: trade.id } },
+      { pendingAction: null },
+    ]);
+  });
+
+  test.each([
+    [600, "invite"],
+    [30, "ballot"],
+  ])("of an invite and a ballot that locks in %i minutes is the %s", async (minutes, expected) => {
+    const user = await createUser(server);
+    await inviteToLeague(user);
+    await createPool(user, getFutureTime(minutes));
+
+    expect((await getFeed(user)).pendingAction.kind).toBe(expected);
+  });
+
+  test("is absent for a finished ballot", async () => {
+    const user = await createUser(server);
+    const {
+      id,
+      categories: [category],
+    } = await createPool(user);
+    await user.post(`/pools/${id}/ballot`, { picks: { [category.id]: category.nominees[0].id } });
+
+    expect((await getFeed(user)).pendingAction).toBeNull();
+  });
+
+  test("is absent for a locked ballot", async () => {
+    const user = await createUser(server);
+    const { id } = await createPool(user);
+    await server.database.query("update pools set lock_at = '2020-01-01' where id = $1", [id]);
+
+    expect((await getFeed(user)).pendingAction).toBeNull();
+  });
+});

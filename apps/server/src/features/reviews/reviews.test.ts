@@ -1,0 +1,249 @@
+import { randomUUID } from "node:crypto";
+
+import { beforeEach, describe, expect, test } from "vitest";
+
+import { createFollowPair, listItems, postReply, postReview } from "#test/factories/social";
+import { createUser } from "#test/factories/users";
+import { setUpTestServer } from "#test/test-server";
+
+const server = setUpTestServer();
+let author, reader, movie;
+
+beforeEach(async () => {
+  ({ author, reader, movie } = await createFollowPair(server));
+});
+
+async function listReplyNotifications(user) {
+  return (await listItems(user, "/notifications")).filter(({ kind }) => kind === "reply");
+}
+
+describe("reviews", () => {
+  test("returns a created review with its options", async () => {
+    const review = await postReview(author, movie, { spoiler: true, replyPolicy: "followers" });
+
+    expect(review).toMatchObject({
+      userId: author.id,
+      movieId: movie.id,
+      body: "Quietly devastating.",
+      spoiler: true,
+      replyPolicy: "followers",
+      likeCount: 0,
+      replyCount: 0,
+      editedAt: null,
+    });
+  });
+
+  test.each([
+    [0, 400],
+    [5000, 200],
+    [5001, 400],
+  ])("answers a body of %i characters with %i", async (length, expected) => {
+    const response = await author.post("/reviews", { movieId: movie.id, body: "x".repeat(length) });
+
+    expect(response.status).toBe(expected);
+  });
+
+  test("refuses a review of an unknown movie", async () => {
+    expect((await author.post("/reviews", { movieId: randomUUID(), body: "Hm" })).status).toBe(404);
+  });
+
+  test("creates one review for a repeated id", async () => {
+    const { id } = await postReview(author, movie);
+    await postReview(author, movie, { id });
+
+    expect(await listItems(reader, `/users/${author.id}/reviews`)).toHaveLength(1);
+  });
+
+  test("refuses the id of another user's review", async () => {
+    const { id } = await postReview(author, movie);
+
+    expect((await reader.post("/reviews", { id, movieId: movie.id, body: "Hm" })).status).toBe(409);
+  });
+
+  test("marks a review as edited when its text changes", async () => {
+    const { path } = await postReview(author, movie, { spoiler: true });
+
+    const { body } = await author.patch(path, { body: "Loud." });
+
+    expect(body).toMatchObject({ body: "Loud.", spoiler: true, editedAt: expect.any(String) });
+  });
+
+  test("does not mark a review as edited when only an option changes", async () => {
+    const { path } = await postReview(author, movie);
+
+    const { body } = await author.patch(path, { replyPolicy: "nobody" });
+
+    expect(body).toMatchObject({ replyPolicy: "nobody", editedAt: null });
+  });
+
+  test.each(["patch", "delete"])("refuses %s from another user", async (method) => {
+    const { path } = await postReview(author, movie);
+
+    expect((await reader[method](path, { body: "Mine now" })).status).toBe(403);
+  });
+
+  test("returns an imported review over the length limit whole", async () => {
+    const { id, path } = await postReview(author, movie);
+    await server.database.query("update reviews set body = repeat('x', 9000) where id = $1", [id]);
+
+    expect((await reader.get(path)).body.body).toHaveLength(9000);
+  });
+
+  test("shows the author's rating of the movie", async () => {
+    const { path } = await postReview(author, movie);
+    await author.put(`/movies/${movie.id}/rating`, { rating: 3.5 });
+
+    expect((await reader.get(path)).body.rating).toBe(3.5);
+  });
+
+  test("pages a movie's reviews, newest first", async () => {
+    for (const body of ["First", "Second", "Third"]) await postReview(author, movie, { body });
+    const path = `/movies/${movie.id}/reviews?limit=2`;
+
+    const { items, nextCursor } = (await reader.get(path)).body;
+    const reviews = [...items, ...(await listItems(reader, `${path}&cursor=${nextCursor}`))];
+
+    expect(reviews.map((review) => review.body)).toEqual(["Third", "Second", "First"]);
+  });
+
+  test("omits a stranger's review from friends' reviews", async () => {
+    await postReview(author, movie, { body: "Friend" });
+    await postReview(await createUser(server), movie, { body: "Stranger" });
+
+    const reviews = await listItems(reader, `/movies/${movie.id}/reviews?authors=friends`);
+
+    expect(reviews).toMatchObject([{ body: "Friend" }]);
+  });
+});
+
+describe("reply policy", () => {
+  test("acceptance 11: refuses a direct reply when nobody may reply", async () => {
+    const { path } = await postReview(author, movie, { replyPolicy: "nobody" });
+
+    expect(await reader.post(`${path}/replies`, { body: "Hello" })).toEqual({
+      status: 403,
+      body: { error: "Replies to this review are turned off" },
+    });
+  });
+
+  test("tells another user that nobody may reply", async () => {
+    const { path } = await postReview(author, movie, { replyPolicy: "nobody" });
+
+    expect((await reader.get(`${path}/replies`)).body.canReply).toBe(false);
+  });
+
+  test("accepts the author's reply when nobody may reply", async () => {
+    const review = await postReview(author, movie, { replyPolicy: "nobody" });
+
+    expect(await postReply(author, review)).toMatchObject({ body: "Agreed." });
+  });
+
+  test("accepts a follower's reply under the followers policy", async () => {
+    const review = await postReview(author, movie, { replyPolicy: "followers" });
+
+    expect(await postReply(reader, review)).toMatchObject({ body: "Agreed." });
+  });
+
+  test("refuses a followee who does not follow back under the followers policy", async () => {
+    const review = await postReview(author, movie, { replyPolicy: "followers" });
+    const followee = await createUser(server);
+    await author.put(`/users/${followee.id}/follow`);
+
+    expect(await postReply(followee, review)).toEqual({
+      error: "Only followers can reply to this review",
+    });
+  });
+});
+
+describe("replies", () => {
+  let review;
+
+  beforeEach(async () => {
+    review = await postReview(author, movie);
+  });
+
+  test("pages replies, oldest first", async () => {
+    for (const body of ["First", "Second", "Third"]) await postReply(reader, review, body);
+    const path = `${review.path}/replies?limit=2`;
+
+    const { items, nextCursor } = (await author.get(path)).body;
+    const replies = [...items, ...(await listItems(author, `${path}&cursor=${nextCursor}`))];
+
+    expect(replies.map((reply) => reply.body)).toEqual(["First", "Second", "Third"]);
+  });
+
+  test("refuses a reply of 1,001 characters", async () => {
+    expect(await postReply(reader, review, "x".repeat(1001))).toEqual({
+      error: "Use 1000 characters or fewer",
+    });
+  });
+
+  test("creates one reply for a repeated id", async () => {
+    const { id, body } = await postReply(reader, review);
+    await reader.post(`${review.path}/replies`, { id, body });
+
+    expect((await author.get(review.path)).body.replyCount).toBe(1);
+  });
+
+  test("refuses the id of another user's reply", async () => {
+    const { id, body } = await postReply(reader, review);
+
+    expect((await author.post(`${review.path}/replies`, { id, body })).status).toBe(409);
+  });
+
+  test.each([
+    ["reply", () => reader],
+    ["review", () => author],
+  ])("lets the author of the %s delete a reply", async (_, getUser) => {
+    const { id } = await postReply(reader, review);
+
+    await getUser().delete(`/replies/${id}`);
+
+    expect(await listItems(author, `${review.path}/replies`)).toEqual([]);
+  });
+
+  test("refuses a third user's deletion of a reply", async () => {
+    const { id } = await postReply(reader, review);
+    const stranger = await createUser(server);
+
+    expect((await stranger.delete(`/replies/${id}`)).status).toBe(403);
+  });
+
+  test("notifies the review's author", async () => {
+    await postReply(reader, review);
+
+    expect(await listReplyNotifications(author)).toMatchObject([
+      { title: "Sam replied to your review", body: "Night Ferry: Agreed.", path: review.path },
+    ]);
+  });
+
+  test("notifies earlier repliers of the author's reply", async () => {
+    await postReply(reader, review);
+    await postReply(author, review, "Thanks!");
+
+    expect(await listReplyNotifications(reader)).toMatchObject([{ body: "Night Ferry: Thanks!" }]);
+  });
+
+  test("keeps a reply to a spoiler review out of its notification", async () => {
+    await author.patch(review.path, { spoiler: true });
+    await postReply(reader, review, "The captain did it!");
+
+    expect(await listReplyNotifications(author)).toMatchObject([{ body: "Night Ferry" }]);
+  });
+
+  test("deletes the notification with its reply", async () => {
+    const { id } = await postReply(reader, review);
+
+    await reader.delete(`/replies/${id}`);
+
+    expect(await listReplyNotifications(author)).toEqual([]);
+  });
+
+  test("deletes the notification with its review", async () => {
+    await postReply(reader, review);
+
+    await author.delete(review.path);
+
+    expect(await listReplyNotifications(author)).toEqual([]);
+  });
+});
