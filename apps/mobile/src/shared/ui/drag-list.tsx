@@ -17,6 +17,7 @@ type Props<Item> = {
   /** The row renders `dragHandle` among its actions. */
   renderRow: (item: Item, index: number, dragHandle: ReactNode) => ReactNode;
   onMove: (fromIndex: number, toIndex: number) => void;
+  onEndReached?: () => void;
   header?: ReactElement;
   footer?: ReactElement;
 };
@@ -50,7 +51,7 @@ function DragHandle({
 
 /** A list that reorders by dragging a handle, or by the handle's accessibility actions. */
 export function DragList<Item>(props: Props<Item>): ReactNode {
-  const { items, getKey, getLabel, renderRow, onMove, header, footer } = props;
+  const { items, getKey, getLabel, renderRow, onMove, onEndReached, header, footer } = props;
   const colors = useColors();
   const { playHaptic } = useServices();
   // A vertical-only pan leaves the horizontal back gesture to the navigator.
@@ -69,6 +70,7 @@ export function DragList<Item>(props: Props<Item>): ReactNode {
       keyExtractor={getKey}
       ListFooterComponent={footer}
       ListHeaderComponent={header}
+      onEndReached={onEndReached}
       onReorder={({ from, to }) => moveItem(from, to)}
       // @ts-expect-error The library needs the builder gesture, whose type gesture-handler 3 renamed.
       panGesture={panGesture}

@@ -58,6 +58,7 @@ export const iconSymbols = {
   thought: { sf: "lightbulb", material: "lightbulb" },
   trophy: { sf: "trophy", material: "trophy" },
   undo: { sf: "arrow.uturn.backward", material: "undo" },
+  up: { sf: "chevron.up", material: "keyboard_arrow_up" },
   warning: { sf: "exclamationmark.triangle", material: "warning" },
 } satisfies Record<string, { sf: SFSymbol; material: AndroidSymbol }>;
 

@@ -29,18 +29,19 @@ export function NextPageStatus({ query }: { query: PagedQuery<unknown> }): React
   );
 }
 
+export function loadNextPage(query: PagedQuery<unknown>): void {
+  if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+}
+
 /** A virtualized list that loads the next page near its end. */
 export function PagedList<Item>({ query, ...props }: Props<Item>): ReactNode {
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
-  }
   return (
     <QueryView query={query}>
       {({ pages }) => (
         <VirtualList
           data={pages.flatMap((page) => page.items)}
           ListFooterComponent={<NextPageStatus query={query} />}
-          onEndReached={loadNextPage}
+          onEndReached={() => loadNextPage(query)}
           onRefresh={query.refetch}
           {...props}
         />

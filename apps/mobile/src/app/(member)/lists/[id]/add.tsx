@@ -1,0 +1,1 @@
+export { AddListMoviesScreen as default } from "@/features/lists/add-movies-screens";

@@ -1,0 +1,1 @@
+export { EditListScreen as default } from "@/features/lists/edit-list-screen";

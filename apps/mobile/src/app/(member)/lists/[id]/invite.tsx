@@ -1,0 +1,1 @@
+export { InviteCollaboratorScreen as default } from "@/features/lists/invite-collaborator-screen";

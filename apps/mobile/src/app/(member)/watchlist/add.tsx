@@ -1,0 +1,1 @@
+export { AddWatchlistMoviesScreen as default } from "@/features/lists/add-movies-screens";

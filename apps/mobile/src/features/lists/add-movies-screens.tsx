@@ -1,0 +1,79 @@
+import type { MovieSummary } from "@draftinee/contract/movies";
+import { useState, type ReactElement, type ReactNode } from "react";
+
+import { MovieRow } from "@/features/movies/movie-row";
+import { MovieSearchResults } from "@/features/movies/movie-search-results";
+import { useRouteId } from "@/shared/hooks/use-route-id";
+import { navigateBack } from "@/shared/navigation/navigate-back";
+import { Button } from "@/shared/ui/button";
+import { Footer } from "@/shared/ui/footer";
+import { QueryView } from "@/shared/ui/query-view";
+import { Screen } from "@/shared/ui/screen";
+import { SearchField } from "@/shared/ui/search-field";
+import { Toolbar } from "@/shared/ui/toolbar";
+
+import { AddedMark } from "./added-mark";
+import { t } from "./translator";
+import { useList } from "./use-list";
+import { useListEdits } from "./use-list-edits";
+import { useWatchlist } from "./use-watchlist";
+import { useWatchlistEdits } from "./use-watchlist-edits";
+
+type Props = { loadedItems: { movieId: string }[]; onAdd: (movie: MovieSummary) => void };
+
+function MoviePicker({ loadedItems, onAdd }: Props): ReactNode {
+  const [query, setQuery] = useState("");
+  // An added movie can belong on a page that is not loaded, so `loadedItems` may never include it.
+  const [pickedMovieIds, setPickedMovieIds] = useState<string[]>([]);
+  const addedMovieIds = new Set([...pickedMovieIds, ...loadedItems.map((item) => item.movieId)]);
+
+  function addMovie(movie: MovieSummary): void {
+    setPickedMovieIds([...pickedMovieIds, movie.id]);
+    onAdd(movie);
+  }
+
+  function renderMovie(movie: MovieSummary): ReactElement {
+    const isAdded = addedMovieIds.has(movie.id);
+    return (
+      <MovieRow
+        movie={movie}
+        onPress={isAdded ? undefined : () => addMovie(movie)}
+        trailing={<AddedMark isAdded={isAdded} />}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Toolbar>
+        <SearchField label={t("search_films")} onSearch={setQuery} />
+      </Toolbar>
+      <MovieSearchResults query={query} renderMovie={renderMovie} />
+      <Footer>
+        <Button label={t("done")} onPress={navigateBack} />
+      </Footer>
+    </>
+  );
+}
+
+export function AddWatchlistMoviesScreen(): ReactNode {
+  const { items } = useWatchlist("added");
+  const { addMovies } = useWatchlistEdits();
+  return (
+    <Screen title={t("add_to_watchlist")}>
+      <MoviePicker loadedItems={items} onAdd={(movie) => addMovies([movie])} />
+    </Screen>
+  );
+}
+
+export function AddListMoviesScreen(): ReactNode {
+  const { listQuery } = useList(useRouteId());
+  const { addItem } = useListEdits();
+  return (
+    <Screen title={t("add_films")}>
+      <QueryView query={listQuery}>
+        {(list) => <MoviePicker loadedItems={list.items} onAdd={(movie) => addItem(list, movie)} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useSelector } from "react-redux";
+
+import { useGetListPagesInfiniteQuery } from "@/shared/api/generated-api";
+import { isUnsent } from "@/shared/outbox/edit";
+import { selectEdits } from "@/shared/outbox/outbox-slice";
+import { useOfflinePages } from "@/shared/outbox/use-offline-query";
+import { useCurrentUser } from "@/shared/session/use-current-user";
+import type { PagedQuery } from "@/shared/ui/paged-list";
+import type { QueryResult } from "@/shared/ui/query-view";
+
+import {
+  applyListEdits,
+  findCreatedListPage,
+  type LocalList,
+  type LocalListItem,
+} from "./apply-list-edits";
+import { PAGE_SIZE, replaceQueryItems } from "./paged-query";
+
+type ListQueries = { listQuery: QueryResult<LocalList>; itemsQuery: PagedQuery<LocalListItem> };
+
+export function useList(idOrSlug: string): ListQueries {
+  const user = useCurrentUser();
+  const unsentEdits = useSelector(selectEdits).filter(isUnsent);
+  // Until the list's creation is sent, the server would answer "List not found".
+  const isLocalOnly = findCreatedListPage(idOrSlug, unsentEdits, user) !== undefined;
+  const serverQuery = useGetListPagesInfiniteQuery(
+    { id: idOrSlug, limit: PAGE_SIZE },
+    { skip: isLocalOnly },
+  );
+  const query = useOfflinePages(`list:${idOrSlug}`, {
+    ...serverQuery,
+    refetch: () => (isLocalOnly ? undefined : serverQuery.refetch()),
+  });
+
+  const createdPage = findCreatedListPage(idOrSlug, query.edits, user);
+  const pages = query.data?.pages ?? (createdPage ? [createdPage] : []);
+  const list = applyListEdits(pages, query.edits, user);
+  return {
+    listQuery: { ...query, data: list, currentData: list },
+    itemsQuery: replaceQueryItems(query, list?.items ?? []),
+  };
+}

@@ -1,0 +1,15 @@
+import { useListOwnListsPagesInfiniteQuery } from "@/shared/api/generated-api";
+import { useOfflinePages } from "@/shared/outbox/use-offline-query";
+import { useCurrentUser } from "@/shared/session/use-current-user";
+import type { PagedQuery } from "@/shared/ui/paged-list";
+
+import { applySummaryEdits, type LocalListSummary } from "./apply-summary-edits";
+import { replaceQueryItems } from "./paged-query";
+
+/** The lists that the user owns or collaborates on, with the phone's edits applied. */
+export function useOwnLists(): PagedQuery<LocalListSummary> {
+  const user = useCurrentUser();
+  const query = useOfflinePages("lists", useListOwnListsPagesInfiniteQuery({}), { isPinned: true });
+  const loadedLists = query.data?.pages.flatMap((page) => page.items) ?? [];
+  return replaceQueryItems(query, applySummaryEdits(loadedLists, query.edits, user));
+}
