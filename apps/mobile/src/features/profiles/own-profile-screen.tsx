@@ -1,29 +1,55 @@
-import type { ReactNode } from "react";
+import { router, useFocusEffect } from "expo-router";
+import { useCallback, type ReactNode } from "react";
+import { useSharedValue } from "react-native-reanimated";
+import { useSelector } from "react-redux";
 
-import { signOut } from "@/features/auth/sign-out";
-import { Avatar } from "@/features/users/avatar";
-import { useRuntime } from "@/shared/runtime/runtime";
+import { selectIsOffline } from "@/shared/api/connectivity-slice";
 import { useCurrentUser } from "@/shared/session/use-current-user";
-import { Button } from "@/shared/ui/button";
-import { ListRow } from "@/shared/ui/list-row";
-import { ScrollContent } from "@/shared/ui/scroll-content";
+import { IconButton } from "@/shared/ui/icon-button";
+import { QueryView } from "@/shared/ui/query-view";
 import { TabScreen } from "@/shared/ui/tab-screen";
 
+import { BannerBackdrop } from "./banner";
+import { ProfileView } from "./profile-view";
+import { ShareProfileButton } from "./share-profile-button";
 import { t } from "./translator";
+import { useOwnProfile } from "./use-own-profile";
 
 export function OwnProfileScreen(): ReactNode {
-  const runtime = useRuntime();
   const user = useCurrentUser();
+  const isOffline = useSelector(selectIsOffline);
+  const scrollOffset = useSharedValue(0);
+  const profileQuery = useOwnProfile();
+  const { refetch } = profileQuery;
+
+  // The tab stays mounted, and league achievements change without invalidating the profile.
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+
   return (
-    <TabScreen title={t("title")}>
-      <ScrollContent>
-        <ListRow
-          leading={<Avatar user={user} />}
-          subtitle={`@${user.handle}`}
-          title={user.displayName}
-        />
-        <Button label={t("sign_out")} onPress={() => signOut(runtime)} variant="secondary" />
-      </ScrollContent>
+    <TabScreen
+      backdrop={<BannerBackdrop scrollOffset={scrollOffset} user={user} />}
+      headerActions={
+        <>
+          <ShareProfileButton userId={user.id} />
+          <IconButton
+            icon="edit"
+            isDisabled={isOffline}
+            label={t("edit_profile")}
+            onPress={() => router.push("/profile/edit")}
+          />
+          <IconButton
+            icon="settings"
+            label={t("settings")}
+            onPress={() => router.push("/settings")}
+          />
+        </>
+      }
+    >
+      <QueryView query={profileQuery}>
+        {(profile) => (
+          <ProfileView onRefresh={refetch} profile={profile} scrollOffset={scrollOffset} />
+        )}
+      </QueryView>
     </TabScreen>
   );
 }

@@ -1,3 +1,11 @@
 import type { Feature } from "@/shared/runtime/feature";
 
-export const profilesFeature: Feature = { name: "profiles" };
+import { useOwnProfile } from "./use-own-profile";
+
+/** Saves the profile for offline use, even if the user never opens the Profile tab. */
+function OwnProfileSync(): null {
+  useOwnProfile();
+  return null;
+}
+
+export const profilesFeature: Feature = { name: "profiles", SessionEffect: OwnProfileSync };

@@ -1,20 +1,40 @@
+import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { MovieSearchResults } from "@/features/movies/movie-search-results";
+import { FollowableUserRow } from "@/features/relationships/followable-user-row";
+import { UserSearchResults } from "@/features/users/user-search-results";
 import { Screen } from "@/shared/ui/screen";
 import { SearchField } from "@/shared/ui/search-field";
+import { Section } from "@/shared/ui/section";
+import { SegmentedControl } from "@/shared/ui/segmented-control";
 import { Toolbar } from "@/shared/ui/toolbar";
 
+import { FilmmakerSearchResults } from "./filmmaker-search-results";
 import { t } from "./translator";
 
+const VIEWS = ["movies", "members", "filmmakers"] as const;
+
 export function SearchScreen(): ReactNode {
+  const params = useLocalSearchParams<{ view?: string }>();
+  const view = VIEWS.find((candidate) => candidate === params.view) ?? "movies";
   const [query, setQuery] = useState("");
   return (
     <Screen title={t("title")}>
       <Toolbar>
-        <SearchField autoFocus label={t("movies_label")} onSearch={setQuery} />
+        <SearchField autoFocus label={t(`${view}_label`)} onSearch={setQuery} />
+        <SegmentedControl
+          onChange={(selectedView) => router.setParams({ view: selectedView })}
+          segments={VIEWS.map((value) => ({ value, label: t(value) }))}
+          value={view}
+        />
+        {!query && <Section title={t(`${view}_browse`)} />}
       </Toolbar>
-      <MovieSearchResults query={query} />
+      {view === "movies" && <MovieSearchResults query={query} />}
+      {view === "members" && (
+        <UserSearchResults query={query} renderUser={(user) => <FollowableUserRow user={user} />} />
+      )}
+      {view === "filmmakers" && <FilmmakerSearchResults query={query} />}
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { FilmmakerScreen as default } from "@/features/search/filmmaker-screen";

@@ -1,0 +1,1 @@
+export { TopMoviesScreen as default } from "@/features/profiles/top-movies-screen";

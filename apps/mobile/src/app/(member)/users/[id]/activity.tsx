@@ -1,0 +1,1 @@
+export { MemberActivityScreen as default } from "@/features/profiles/member-activity-screen";

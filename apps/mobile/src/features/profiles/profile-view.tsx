@@ -1,0 +1,79 @@
+import type { Profile } from "@draftinee/contract/profiles";
+import { gutter, space } from "@draftinee/design-tokens";
+import { isEarned } from "@draftinee/domain/achievements";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedScrollHandler, type SharedValue } from "react-native-reanimated";
+import { useSelector } from "react-redux";
+
+import { BadgeRow } from "@/features/badges/badge-row";
+import { selectIsOffline } from "@/shared/api/connectivity-slice";
+import { useCurrentUser } from "@/shared/session/use-current-user";
+import { RoundAction } from "@/shared/ui/round-action";
+import { Section } from "@/shared/ui/section";
+import { useRefreshControl } from "@/shared/ui/use-refresh-control";
+
+import { AchievementSection } from "./achievement-section";
+import { ACTIVITY_VIEWS } from "./activity-views";
+import { MemberButtons } from "./member-buttons";
+import { ProfileHeading } from "./profile-heading";
+import { ProfileStats } from "./profile-stats";
+import { TopMovies } from "./top-movies";
+import { t } from "./translator";
+
+type Props = {
+  profile: Profile;
+  /** Receives the scroll position, which `BannerBackdrop` follows. */
+  scrollOffset: SharedValue<number>;
+  onRefresh: () => unknown;
+};
+
+export function ProfileView({ profile, scrollOffset, onRefresh }: Props): ReactNode {
+  const { id, badges, achievements } = profile;
+  const isOwn = useCurrentUser().id === id;
+  const isOffline = useSelector(selectIsOffline);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+
+  return (
+    <Animated.ScrollView
+      contentContainerStyle={styles.content}
+      onScroll={handleScroll}
+      refreshControl={useRefreshControl(onRefresh)}
+    >
+      <ProfileHeading profile={profile} />
+      {!isOwn && <MemberButtons profile={profile} />}
+      <ProfileStats stats={profile.stats} />
+      <TopMovies isEditable={isOwn && !isOffline} movies={profile.topMovies} />
+      <View style={styles.links}>
+        {ACTIVITY_VIEWS.map(({ value, label, icon }) => (
+          <RoundAction
+            icon={icon}
+            key={value}
+            label={label}
+            onPress={() => router.push(`/users/${id}/activity?view=${value}`)}
+          />
+        ))}
+      </View>
+      {badges.length > 0 && (
+        <Section title={t("badges")}>
+          {badges.map((badge) => (
+            <BadgeRow badge={badge} key={badge.id} />
+          ))}
+        </Section>
+      )}
+      <AchievementSection achievements={achievements.filter(isEarned)} title={t("achievements")} />
+      {isOwn && (
+        <AchievementSection
+          achievements={achievements.filter((achievement) => !isEarned(achievement))}
+          title={t("next_achievements")}
+        />
+      )}
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space[3], paddingBottom: space[6], paddingHorizontal: gutter },
+  links: { flexDirection: "row", justifyContent: "space-around", paddingTop: space[2] },
+});

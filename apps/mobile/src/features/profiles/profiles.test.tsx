@@ -1,0 +1,181 @@
+import { buildPage } from "@test/builders/common";
+import { buildMovie } from "@test/builders/movies";
+import { buildProfile } from "@test/builders/profiles";
+import { buildUser, currentUser } from "@test/builders/users";
+import { advanceTime, createTestApp } from "@test/test-app";
+import { fireEvent, screen } from "@testing-library/react-native";
+
+const maya = buildUser("Maya");
+const heat = buildMovie({ title: "Heat" });
+const jaws = buildMovie({ title: "Jaws" });
+
+async function openWithProfile(url, overrides = {}) {
+  const app = createTestApp();
+  app.api.respond("getProfile", buildProfile(overrides));
+  app.api.respond("updateCurrentUser", currentUser);
+  await app.open(url);
+  return app;
+}
+
+async function pressButton(name) {
+  await fireEvent.press(screen.getByRole("button", { name }));
+  await advanceTime(50);
+}
+
+describe("own profile", () => {
+  test("shows the saved profile read-only after an offline restart", async () => {
+    const app = await openWithProfile("/settings", { logline: "One projectionist." });
+
+    await app.setOffline(true);
+    await app.restart("/profile");
+
+    expect(screen.getByText("One projectionist.")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Edit profile" })).toBeDisabled();
+  });
+
+  test("opens the followers from their count", async () => {
+    const app = await openWithProfile("/profile");
+    app.api.respond("listFollowers", buildPage([{ ...maya, isFollowing: false }]));
+
+    await pressButton("128 followers");
+
+    expect(await screen.findByText("@maya")).toBeOnTheScreen();
+  });
+});
+
+describe("Edit profile", () => {
+  test("saves the edited text", async () => {
+    const app = await openWithProfile("/profile/edit");
+
+    await fireEvent.changeText(screen.getByLabelText("Bio"), "Third row.");
+    await pressButton("Save");
+
+    expect(app.api.listBodies("updateCurrentUser")).toEqual([
+      { displayName: "Sam", handle: "sam", logline: "", bio: "Third row." },
+    ]);
+  });
+
+  test("shows the limit under a bio of 301 characters", async () => {
+    await openWithProfile("/profile/edit");
+
+    await fireEvent.changeText(screen.getByLabelText("Bio"), "a".repeat(301));
+    await pressButton("Save");
+
+    expect(screen.getByText("Use 300 characters or fewer")).toBeOnTheScreen();
+  });
+
+  test("opens the photo library only when an image is edited", async () => {
+    const { services } = await openWithProfile("/profile/edit");
+    expect(services.pickImage).not.toHaveBeenCalled();
+
+    await pressButton("Change photo");
+
+    expect(services.pickImage).toHaveBeenCalledTimes(1);
+  });
+
+  test("shows the server's refusal of an image", async () => {
+    const app = await openWithProfile("/profile/edit");
+    app.services.pickImage.mockResolvedValue({
+      uri: "file:///image.jpg",
+      name: "image.jpg",
+      type: "image/jpeg",
+    });
+    app.api.refuse("uploadProfileImage", 413, "Choose a picture under 8 MB");
+
+    await pressButton("Change banner");
+
+    expect(screen.getByText("Choose a picture under 8 MB")).toBeOnTheScreen();
+  });
+});
+
+describe("Top 4", () => {
+  test("saves a new order", async () => {
+    const app = await openWithProfile("/profile/top-movies", { topMovies: [heat, jaws] });
+
+    await fireEvent(screen.getByTestId("drag-list"), "reorder", { from: 1, to: 0 });
+    await pressButton("Save");
+
+    expect(app.api.listBodies("updateCurrentUser")).toEqual([{ top4: [jaws.id, heat.id] }]);
+  });
+
+  test("appends a search result", async () => {
+    const app = await openWithProfile("/profile/top-movies", { topMovies: [heat] });
+    app.api.respond("searchMovies", buildPage([jaws]));
+
+    await fireEvent.changeText(screen.getByLabelText("Search for a film to add"), "jaws");
+    await fireEvent.press(await screen.findByRole("button", { name: /Jaws/ }));
+    await pressButton("Save");
+
+    expect(app.api.listBodies("updateCurrentUser")).toEqual([{ top4: [heat.id, jaws.id] }]);
+  });
+});
+
+describe("another member's profile", () => {
+  test("shows Following after a follow", async () => {
+    const app = await openWithProfile(`/users/${maya.id}`, maya);
+    app.api.respond("followUser", () =>
+      app.api.respond("getProfile", buildProfile({ ...maya, isFollowing: true })),
+    );
+
+    await pressButton("Follow");
+
+    expect(screen.getByRole("button", { name: "Following" })).toBeOnTheScreen();
+  });
+
+  test("offers Unblock after a confirmed block", async () => {
+    const app = await openWithProfile(`/users/${maya.id}`, maya);
+    app.api.respond("blockUser", () =>
+      app.api.refuse("getProfile", 403, "You blocked this member"),
+    );
+
+    await pressButton("More");
+    await pressButton("Block");
+    await pressButton("Block");
+
+    expect(screen.getByRole("button", { name: "Unblock" })).toBeOnTheScreen();
+  });
+
+  test("shows only earned achievements", async () => {
+    const achievements = [
+      { kind: "first_film", progress: 1, target: 1 },
+      { kind: "films_25", progress: 3, target: 25 },
+    ];
+
+    await openWithProfile(`/users/${maya.id}`, { ...maya, achievements });
+
+    expect(screen.getByText("Opening Credits")).toBeOnTheScreen();
+    expect(screen.queryByText("Regular")).not.toBeOnTheScreen();
+  });
+
+  test("sends a report with the chosen reason", async () => {
+    const app = await openWithProfile(`/users/${maya.id}`, maya);
+    app.api.respond("createReport");
+
+    await pressButton("More");
+    await pressButton("Report");
+    await fireEvent.press(screen.getByRole("radio", { name: "Hate speech" }));
+    await pressButton("Send report");
+
+    expect(app.api.listBodies("createReport")).toMatchObject([
+      { targetType: "user", targetId: maya.id, reason: "hate" },
+    ]);
+  });
+});
+
+describe("finding a member", () => {
+  test("searches 300 ms after the last keystroke", async () => {
+    const app = createTestApp();
+    app.api.respond("searchUsers", buildPage([]));
+    await app.open("/search?view=members");
+
+    await fireEvent.changeText(screen.getByLabelText("Search members"), "ma");
+    await advanceTime(299);
+    await fireEvent.changeText(screen.getByLabelText("Search members"), "maya");
+    await advanceTime(300);
+
+    expect(app.api.listRequests("searchUsers").map(({ query }) => query.query)).toEqual([
+      "",
+      "maya",
+    ]);
+  });
+});
