@@ -15,4 +15,4 @@ create table trades (
   foreign key (league_id, from_id) references league_members on delete cascade,
   foreign key (league_id, to_id) references league_members on delete cascade
 );
-create index on trades (league_id, created_at, id);
+create index on trades (league_id, resolved_at, id);

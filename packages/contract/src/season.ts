@@ -79,6 +79,7 @@ export const leagueHomeSchema = z
     activity: createPageSchema(leagueActivitySchema),
     /** The pending offers that the requesting user sent or received. */
     openOffers: z.array(tradeSchema),
+    tradeHistory: createPageSchema(tradeSchema),
     nextSeason: z.object({ leagueId: idSchema, isJoined: z.boolean() }).nullable(),
   })
   .meta({ id: "LeagueHome" });

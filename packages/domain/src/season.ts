@@ -68,3 +68,9 @@ export function getMemberName(
 ): string {
   return members.find(({ user }) => user.id === userId)?.user.displayName ?? FORMER_MEMBER_NAME;
 }
+
+export function sortByDraftSlot<Team extends { draftSlot: number | null }>(
+  teams: readonly Team[],
+): Team[] {
+  return [...teams].sort((first, second) => (first.draftSlot ?? 0) - (second.draftSlot ?? 0));
+}

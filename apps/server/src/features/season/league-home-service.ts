@@ -1,16 +1,16 @@
 import type { LeagueHome } from "@draftinee/contract/season";
-import { countDaysLeft } from "@draftinee/domain/season";
+import { countDaysLeft, sortByDraftSlot } from "@draftinee/domain/season";
 
 import { listLeagueActivity } from "#features/leagues/league-activity-queries";
 import { getLeague } from "#features/leagues/leagues-service";
 import { listRosterEntries } from "#features/leagues/roster-queries";
-import { listOpenOffers } from "#features/trades/trade-read-queries";
+import { listOpenOffers, listResolvedTrades } from "#features/trades/trade-read-queries";
 import type { Database } from "#shared/database/connection";
 import { readSnapshot } from "#shared/database/transaction";
 
 import { getSeasonTimeline } from "./league-home-queries";
 
-const RECENT_ACTIVITY_COUNT = 6;
+const FIRST_PAGE = { limit: 6 };
 
 /** Reads one snapshot, so that the standings agree with the rosters. */
 export function getLeagueHome(
@@ -25,16 +25,15 @@ export function getLeagueHome(
       leagueId,
       userId,
     );
-    const points = league.members
-      .toSorted((first, second) => (first.draftSlot ?? 0) - (second.draftSlot ?? 0))
-      .map((member) => member.points);
+    const points = sortByDraftSlot(league.members).map((member) => member.points);
     return {
       league,
       nextSeason,
       daysLeft: countDaysLeft(league.windowEnd, Date.now()),
       history: [...earlierSamples, { date: lastDate, points }],
       rosterEntries: await listRosterEntries(snapshot, leagueId),
-      activity: await listLeagueActivity(snapshot, leagueId, { limit: RECENT_ACTIVITY_COUNT }),
+      activity: await listLeagueActivity(snapshot, leagueId, FIRST_PAGE),
+      tradeHistory: await listResolvedTrades(snapshot, leagueId, userId, FIRST_PAGE),
       openOffers: await listOpenOffers(snapshot, leagueId, userId),
     };
   });

@@ -82,11 +82,11 @@ export async function listResolvedTrades(
     database,
     `${SELECT_TRADES}
      where league_id = $1 and trades.state <> 'pending' and ${IS_VISIBLE}
-       and (trades.created_at, trades.id) < ($3, $4)
-     order by trades.created_at desc, trades.id desc limit $5`,
+       and (resolved_at, trades.id) < ($3, $4)
+     order by resolved_at desc, trades.id desc limit $5`,
     [leagueId, userId, ...decodeTimeCursor(cursor), limit + 1],
   );
-  return createPage(rows, limit, (row) => [row.createdAt, row.id]);
+  return createPage(rows, limit, (row) => [row.resolvedAt, row.id]);
 }
 
 export function listTradesOfUser(database: Queryable, userId: string): Promise<Trade[]> {

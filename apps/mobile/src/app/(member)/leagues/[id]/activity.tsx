@@ -1,0 +1,1 @@
+export { LeagueActivityScreen as default } from "@/features/season/league-activity-screen";

@@ -1,0 +1,1 @@
+export { NewTradeScreen as default } from "@/features/trades/new-trade-screen";

@@ -1,0 +1,1 @@
+export { NextSeasonScreen as default } from "@/features/season/next-season-screen";

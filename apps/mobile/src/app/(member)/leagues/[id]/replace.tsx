@@ -1,0 +1,1 @@
+export { ReplaceMovieScreen as default } from "@/features/season/replace-movie-screen";

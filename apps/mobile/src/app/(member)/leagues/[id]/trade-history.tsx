@@ -1,0 +1,1 @@
+export { TradeHistoryScreen as default } from "@/features/trades/trade-history-screen";

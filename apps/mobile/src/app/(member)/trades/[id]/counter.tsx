@@ -1,0 +1,1 @@
+export { CounterTradeScreen as default } from "@/features/trades/counter-trade-screen";
