@@ -1,0 +1,211 @@
+import { describe, expect, test } from "vitest";
+
+import { createDraftingLeague, createLeague, getDraft } from "#test/factories/leagues";
+import { createOffer, createSeason } from "#test/factories/seasons";
+import { createUser } from "#test/factories/users";
+import { setUpTestServer } from "#test/test-server";
+import { openSocket } from "#test/test-socket";
+
+const server = setUpTestServer();
+
+function removeMember({ commissioner, path }, member) {
+  return commissioner.delete(`${path}/members/${member.id}`);
+}
+
+function joinByCode({ league }, user) {
+  return user.post("/leagues/join", { inviteCode: league.inviteCode });
+}
+
+test.each(["home", "activity", "trade-history", "replacements"])(
+  "hides a league's %s from an outsider",
+  async (resource) => {
+    const { path } = await createLeague(server, { memberCount: 1 });
+    const outsider = await createUser(server);
+
+    expect(await outsider.get(`${path}/${resource}`)).toEqual({
+      status: 404,
+      body: { error: "League not found" },
+    });
+  },
+);
+
+test("reserves the settings for the commissioner", async () => {
+  const { path, members } = await createLeague(server);
+  const [, member, otherMember] = members;
+
+  const responses = await Promise.all([
+    member.patch(path, { evenTradesOnly: true }),
+    member.delete(`${path}/members/${otherMember.id}`),
+    member.put(`${path}/commissioner`, { userId: member.id }),
+    member.post(`${path}/close`),
+    member.post(`${path}/next-season`, {}),
+    member.delete(path),
+  ]);
+
+  expect(responses.map((response) => response.status)).toEqual([403, 403, 403, 403, 403, 403]);
+});
+
+describe("removing a member", () => {
+  test("frees the seat in setup", async () => {
+    const fixture = await createLeague(server);
+
+    await removeMember(fixture, fixture.members[1]);
+
+    expect((await joinByCode(fixture, await createUser(server))).status).toBe(200);
+  });
+
+  test("keeps them from rejoining by code", async () => {
+    const fixture = await createLeague(server);
+
+    await removeMember(fixture, fixture.members[1]);
+
+    expect((await joinByCode(fixture, fixture.members[1])).body.error).toBe(
+      "The commissioner removed you from this league",
+    );
+  });
+
+  test("lets only the commissioner invite them back", async () => {
+    const fixture = await createLeague(server);
+    const [commissioner, removedMember, otherMember] = fixture.members;
+    await removeMember(fixture, removedMember);
+    const sendInvite = (inviter) =>
+      inviter.post(`${fixture.path}/invites`, { handle: removedMember.handle });
+
+    expect((await sendInvite(otherMember)).status).toBe(403);
+    await sendInvite(commissioner);
+    expect((await removedMember.post(`${fixture.path}/invites/accept`)).status).toBe(200);
+  });
+
+  test("ends their subscription to the draft", async () => {
+    const fixture = await createDraftingLeague(server);
+    const topic = `draft:${fixture.league.id}`;
+    const socket = await openSocket(server, fixture.members[1], topic);
+
+    await removeMember(fixture, fixture.members[1]);
+
+    expect(await socket.waitForFrame("unsubscribed")).toEqual({ type: "unsubscribed", topic });
+  });
+
+  test("ends their access to the league and its chat", async () => {
+    const season = await createSeason(server);
+    const [member] = season.guests;
+    const chatPath = `/conversations/${season.league.id}/messages`;
+    expect((await member.get(chatPath)).status).toBe(200);
+
+    await removeMember(season, member);
+
+    expect((await member.get(season.path)).status).toBe(404);
+    expect((await member.get(chatPath)).status).toBe(404);
+  });
+
+  test("keeps their team in the standings as a former member", async () => {
+    const season = await createSeason(server);
+
+    await removeMember(season, season.guests[0]);
+
+    expect((await season.commissioner.get(season.path)).body.members[3]).toMatchObject({
+      userId: season.guests[0].id,
+      isFormer: true,
+      user: { displayName: "Former member", handle: null },
+    });
+  });
+
+  test("cancels their open offers and no others", async () => {
+    const season = await createSeason(server);
+    const [removedMember, recipient, otherSender] = season.guests;
+    const removedOffer = await createOffer(season, removedMember, recipient);
+    const otherOffer = await createOffer(season, otherSender, recipient);
+
+    await removeMember(season, removedMember);
+
+    expect((await recipient.get(removedOffer.path)).body.state).toBe("cancelled");
+    expect((await recipient.get(otherOffer.path)).body.state).toBe("pending");
+  });
+});
+
+describe("leaving", () => {
+  test("allows rejoining in setup", async () => {
+    const fixture = await createLeague(server);
+
+    expect((await fixture.members[1].post(`${fixture.path}/leave`)).status).toBe(204);
+    expect((await joinByCode(fixture, fixture.members[1])).status).toBe(200);
+  });
+
+  test("picks at once for a manager on the clock", async () => {
+    const { path, managers } = await createDraftingLeague(server);
+
+    await managers[0].post(`${path}/leave`);
+
+    expect((await managers[1].get(`${path}/draft`)).body).toMatchObject({
+      picks: [{ userId: managers[0].id, auto: true }],
+      clock: { overall: 2 },
+    });
+  });
+
+  test("deletes the league of the last member", async () => {
+    const fixture = await createLeague(server, { memberCount: 1 });
+
+    await fixture.commissioner.post(`${fixture.path}/leave`);
+
+    expect((await joinByCode(fixture, fixture.commissioner)).body.error).toBe(
+      "No league has that code",
+    );
+  });
+});
+
+test("transfers the commissioner role to a member", async () => {
+  const { commissioner, members, path } = await createLeague(server);
+
+  await commissioner.put(`${path}/commissioner`, { userId: members[2].id });
+
+  expect((await commissioner.get(path)).body.commissionerId).toBe(members[2].id);
+});
+
+test("refuses to transfer the commissioner role to an outsider", async () => {
+  const { commissioner, path } = await createLeague(server, { memberCount: 1 });
+  const outsider = await createUser(server);
+
+  expect((await commissioner.put(`${path}/commissioner`, { userId: outsider.id })).status).toBe(
+    404,
+  );
+});
+
+test("deletes a league in setup", async () => {
+  const { commissioner, members, path } = await createLeague(server);
+
+  await commissioner.delete(path);
+
+  expect((await members[1].get("/leagues")).body.items).toEqual([]);
+});
+
+test("refuses to delete a league whose draft has started", async () => {
+  const { commissioner, path } = await createDraftingLeague(server);
+
+  expect((await commissioner.delete(path)).status).toBe(409);
+});
+
+describe("deleting an account", () => {
+  test("passes its league to the longest-standing member", async () => {
+    const { commissioner, guests, path } = await createSeason(server);
+
+    await commissioner.delete("/me");
+
+    expect((await guests[2].get(path)).body.commissionerId).toBe(guests[0].id);
+  });
+
+  test("keeps its picks, as those of a former member", async () => {
+    const season = await createSeason(server);
+    const [member] = season.guests;
+
+    await member.delete("/me");
+
+    const { league, picks } = await getDraft(season);
+    expect(picks.filter((pick) => pick.userId === member.id)).toHaveLength(5);
+    expect(league.members[3].user).toEqual({
+      id: member.id,
+      displayName: "Former member",
+      handle: null,
+      photoUrl: null,
+    });
+  });
+});
