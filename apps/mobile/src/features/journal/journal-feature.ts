@@ -3,8 +3,12 @@ import { snapshotsSlice } from "@/shared/outbox/snapshots-slice";
 import { useOutboxSender } from "@/shared/outbox/use-outbox-sender";
 import type { Feature } from "@/shared/runtime/feature";
 
+import { useRecentEntries } from "./use-recent-entries";
+
+/** Sends the outbox, and keeps the recent entries on the phone even if Journal is never opened. */
 function JournalSync(): null {
   useOutboxSender();
+  useRecentEntries();
   return null;
 }
 

@@ -4,7 +4,9 @@ import { parseISO } from "date-fns/parseISO";
 /** A `Date`, an ISO timestamp, or a YYYY-MM-DD date, which is read in the phone's time zone. */
 type DateInput = Date | string;
 
-function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: DateInput) => string {
+export function createDateFormatter(
+  options: Intl.DateTimeFormatOptions,
+): (date: DateInput) => string {
   const formatter = new Intl.DateTimeFormat(undefined, options);
   return (date) => formatter.format(typeof date === "string" ? parseISO(date) : date);
 }

@@ -6,6 +6,8 @@ import { findNextEdit, isUnsent, type Edit } from "./edit";
 
 /** A sent edit is kept, because data saved on the phone lacks it until that data is refetched. */
 const MAX_SENT_EDIT_COUNT = 100;
+/** A smaller change is measurement noise, and storing it would write on every heartbeat. */
+const CLOCK_TOLERANCE_MS = 500;
 
 type OutboxState = {
   edits: Edit[];
@@ -56,7 +58,8 @@ export const outboxSlice = createSlice({
       state.edits = state.edits.filter(({ id }) => id !== editId);
     },
     clockOffsetMeasured: (state, { payload }: PayloadAction<number>) => {
-      state.clockOffsetMs = payload;
+      if (Math.abs(payload - state.clockOffsetMs) > CLOCK_TOLERANCE_MS)
+        state.clockOffsetMs = payload;
     },
   },
   extraReducers: (builder) => {

@@ -1,7 +1,7 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 
 /** The slice is one storage row, and Android cannot read a row over 2 MB. */
-export const MAX_SNAPSHOT_CHARACTERS = 600_000;
+const MAX_SNAPSHOT_CHARACTERS = 600_000;
 const MAX_SNAPSHOT_COUNT = 50;
 
 type NewSnapshot = {
@@ -36,6 +36,10 @@ export const snapshotsSlice = createSlice({
   initialState,
   reducers: {
     snapshotSaved: (state, { payload }: PayloadAction<NewSnapshot>) => {
+      // Each screen that shows a query saves it on mount, usually unchanged.
+      const stored = original(state)?.items.find(({ key }) => key === payload.key);
+      if (stored?.requestedAt === payload.requestedAt && stored.data === payload.data) return;
+
       const snapshot = { ...payload, characterCount: JSON.stringify(payload.data).length };
       const otherSnapshots = state.items.filter(({ key }) => key !== payload.key);
       state.items = evictSnapshots([snapshot, ...otherSnapshots]);

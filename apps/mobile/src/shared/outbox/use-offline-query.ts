@@ -76,10 +76,11 @@ export function useOfflineQuery<Query extends QueryState<unknown>>(
   return useSnapshot(key, query, options);
 }
 
-function trimPages({ pages, pageParams }: Pages): Pages {
+function trimPages(data: Pages): Pages {
+  if (data.pages.length <= MAX_SAVED_PAGE_COUNT) return data;
   return {
-    pages: pages.slice(0, MAX_SAVED_PAGE_COUNT),
-    pageParams: pageParams.slice(0, MAX_SAVED_PAGE_COUNT),
+    pages: data.pages.slice(0, MAX_SAVED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_SAVED_PAGE_COUNT),
   };
 }
 

@@ -10,6 +10,7 @@ import { showToast } from "@/shared/ui/toast";
 
 import type { Edit } from "./edit";
 import {
+  clockOffsetMeasured,
   editAnswered,
   selectFailureCount,
   selectNextEdit,
@@ -49,9 +50,14 @@ async function sendEdit(store: AppStore, edit: Edit): Promise<void> {
 
 /** Sends the edits one at a time, oldest first. A failure retries with backoff, or on reconnect. */
 export function useOutboxSender(): void {
-  const { store } = useRuntime();
+  const { socket, store } = useRuntime();
   const edit = useSelector(selectNextEdit);
   const failureCount = useSelector(selectFailureCount);
+
+  useEffect(
+    () => socket.serverClock.subscribe((offsetMs) => store.dispatch(clockOffsetMeasured(offsetMs))),
+    [socket, store],
+  );
 
   useEffect(() => {
     if (!edit) return undefined;

@@ -8,6 +8,7 @@ import {
   locationPageSchema,
   memberJournalPageSchema,
   rateActionSchema,
+  viewerMovieStateSchema,
   watchedMarkSchema,
 } from "@draftinee/contract/journal";
 import {
@@ -23,6 +24,7 @@ import { listMemberJournal, removeEntry, saveEntry } from "./entry-service";
 import { listOwnEntries, listOwnLocations } from "./journal-queries";
 import { rateMovie } from "./rating-service";
 import { getJournalStats, listWatchedMovies } from "./stats-queries";
+import { getViewerMovieState } from "./viewer-state-queries";
 import { saveWatchedMark } from "./watched-mark-service";
 
 export const journalRoutes: Route[] = [
@@ -80,6 +82,15 @@ export const journalRoutes: Route[] = [
     query: pageQuerySchema,
     response: watchedMoviePageSchema,
     handle: ({ database }, { userId, query }) => listWatchedMovies(database, userId, query),
+  }),
+  defineRoute({
+    operationId: "getViewerMovieState",
+    method: "get",
+    path: "/journal/movies/:id",
+    cacheTags: ["journal"],
+    params: idParamsSchema,
+    response: viewerMovieStateSchema,
+    handle: ({ database }, { userId, params }) => getViewerMovieState(database, userId, params.id),
   }),
   defineRoute({
     operationId: "listMemberJournal",

@@ -12,7 +12,7 @@ const TOP_COUNT = 5;
 type WithMinutes<Stats> = Omit<Stats, "hours"> & { minutes: number };
 
 /** One row per movie that user $1 has watched. A rating or a mark with no entry is one viewing. */
-const WATCHED_EVER_SQL = `
+export const WATCHED_EVER_SQL = `
   select movie_id, coalesce(viewing_count, 1) as viewing_count, rating
   from (select movie_id, count(*)::integer as viewing_count from journal_entries
         where user_id = $1 group by movie_id) logged
@@ -29,6 +29,13 @@ const WATCHED_IN_YEAR_SQL = `
 
 const TOTALS_COLUMNS = `count(*) as film_count, round(avg(rating), 2) as average_rating,
   coalesce(sum(viewing_count * runtime_min), 0) as minutes`;
+
+/** `limit 1` forces a primary key lookup; otherwise a long journal's plan scans the whole catalog. */
+function buildFilmsSql(watchedSql: string): string {
+  return `select viewing_count, rating, movie.* from (${watchedSql}) watched,
+    lateral (select runtime_min, year, genres, director_names from movies
+             where id = movie_id limit 1) movie`;
+}
 
 function buildJsonArraySql(rowsSql: string): string {
   return `(select coalesce(json_agg(item), '[]') from (${rowsSql}) item)`;
@@ -57,7 +64,7 @@ const DECADES_SQL = buildJsonArraySql(
 export async function getProfileStats(database: Queryable, userId: string): Promise<ProfileStats> {
   const { minutes, ...totals } = await queryRow<WithMinutes<ProfileStats>>(
     database,
-    `select ${TOTALS_COLUMNS} from (${WATCHED_EVER_SQL}) watched join movies on id = movie_id`,
+    `select ${TOTALS_COLUMNS} from (${buildFilmsSql(WATCHED_EVER_SQL)}) films`,
     [userId],
   );
   return { ...totals, hours: convertToHours(minutes) };
@@ -71,9 +78,7 @@ export async function getJournalStats(
 ): Promise<JournalStats> {
   const { minutes, ...stats } = await queryRow<WithMinutes<JournalStats>>(
     database,
-    `with films as (
-       select viewing_count, rating, runtime_min, year, genres, director_names
-       from (${year ? WATCHED_IN_YEAR_SQL : WATCHED_EVER_SQL}) watched join movies on id = movie_id)
+    `with films as (${buildFilmsSql(year ? WATCHED_IN_YEAR_SQL : WATCHED_EVER_SQL)})
      select ${TOTALS_COLUMNS}, ${MONTHS_SQL} as months, ${RATINGS_SQL} as ratings,
        ${DECADES_SQL} as decades, ${buildTopNamesSql("genres")} as genres,
        ${buildTopNamesSql("director_names")} as directors

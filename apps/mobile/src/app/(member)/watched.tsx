@@ -1,0 +1,1 @@
+export { WatchedMoviesScreen as default } from "@/features/journal/watched-movies-screen";

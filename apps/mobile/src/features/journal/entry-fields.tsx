@@ -1,0 +1,72 @@
+import { parseISO } from "date-fns/parseISO";
+import type { ReactNode } from "react";
+import { useController, useWatch } from "react-hook-form";
+
+import { ReviewOptions } from "@/features/reviews/review-options";
+import { FormTextField } from "@/shared/forms/form-text-field";
+import { formatIsoDate } from "@/shared/i18n/format";
+import { DateField } from "@/shared/ui/date-field";
+import { FieldRow } from "@/shared/ui/field-row";
+import { renderSheetInput } from "@/shared/ui/sheet";
+import { Switch } from "@/shared/ui/switch";
+
+import type { EntryFormControl } from "./entry-form";
+import { RatingInput } from "./rating-input";
+import { t } from "./translator";
+
+type Props = { control: EntryFormControl };
+
+export function ViewingFields({
+  control,
+  isRewatchPreset,
+}: Props & { isRewatchPreset: boolean }): ReactNode {
+  const rating = useController({ control, name: "rating" });
+  const watchedOn = useController({ control, name: "watchedOn" });
+  const rewatch = useController({ control, name: "rewatch" });
+
+  function changeDate(date: Date): void {
+    watchedOn.field.onChange(formatIsoDate(date));
+    // A picker has no blur event, so a choice is validated at once.
+    watchedOn.field.onBlur();
+  }
+
+  return (
+    <>
+      <RatingInput onChange={rating.field.onChange} value={rating.field.value} />
+      <DateField
+        error={watchedOn.fieldState.error?.message}
+        label={t("watch_date")}
+        mode="date"
+        onChange={changeDate}
+        value={parseISO(watchedOn.field.value)}
+      />
+      <FieldRow label={t("rewatch")}>
+        <Switch
+          label={t("rewatch")}
+          onChange={rewatch.field.onChange}
+          value={rewatch.field.value ?? isRewatchPreset}
+        />
+      </FieldRow>
+    </>
+  );
+}
+
+export function ReviewFields({ control }: Props): ReactNode {
+  const { onChange } = useController({ control, name: "review" }).field;
+  const review = useWatch({ control, name: "review" });
+  return (
+    <>
+      <FormTextField
+        control={control}
+        label={t("review")}
+        multiline
+        name="review.body"
+        placeholder={t("review_placeholder")}
+        render={renderSheetInput}
+      />
+      {review.body !== "" && (
+        <ReviewOptions onChange={(options) => onChange({ ...review, ...options })} value={review} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import {
+  FUTURE_WATCH_DATE_MESSAGE,
+  locationSchema,
+  ratingSchema,
+  watchDateSchema,
+} from "@draftinee/contract/journal";
+import { reviewContentSchema } from "@draftinee/contract/reviews";
+import type { Control } from "react-hook-form";
+import { shallowEqual } from "react-redux";
+import { z } from "zod";
+
+import { formatIsoDate } from "@/shared/i18n/format";
+
+import { DEFAULT_REVIEW_OPTIONS, type DiaryEntry } from "./apply-edits";
+import type { EntryFields } from "./use-journal-edits";
+
+export type EntryFormValues = {
+  watchedOn: string;
+  rating: number | null;
+  /** Null until the user sets it, so that the preset can follow data that is still loading. */
+  rewatch: boolean | null;
+  location: NonNullable<DiaryEntry["location"]>;
+  review: NonNullable<DiaryEntry["review"]>;
+};
+
+export type EntryFormControl = Control<EntryFormValues, unknown, EntryFields>;
+
+const entryFieldsSchema = z.object({
+  watchedOn: watchDateSchema.refine(
+    (date) => date <= formatIsoDate(new Date()),
+    FUTURE_WATCH_DATE_MESSAGE,
+  ),
+  rating: ratingSchema.nullable(),
+  ratedAt: z.string().optional(),
+  rewatch: z.boolean(),
+  location: locationSchema.nullable(),
+  review: reviewContentSchema.nullish(),
+});
+
+export function getDefaultValues(entry: DiaryEntry | undefined, date: string): EntryFormValues {
+  return {
+    watchedOn: entry?.watchedOn ?? date,
+    rating: entry?.rating ?? null,
+    rewatch: entry?.rewatch ?? null,
+    location: { label: "", lat: null, lng: null, ...entry?.location },
+    review: entry?.review ?? { body: "", ...DEFAULT_REVIEW_OPTIONS },
+  };
+}
+
+/** Omits an unchanged review, which may since have been edited elsewhere or be over the limit. */
+function getReviewChange(
+  review: EntryFormValues["review"],
+  entry: DiaryEntry | undefined,
+): EntryFields["review"] {
+  if (review.body.trim() === "") return entry?.review ? null : undefined;
+  return shallowEqual(review, entry?.review) ? undefined : review;
+}
+
+/** Returns a schema that converts the form's values to a request and validates that. */
+export function createEntryFormSchema(
+  entry: DiaryEntry | undefined,
+  isRewatchPreset: boolean,
+): z.ZodType<EntryFields, EntryFormValues> {
+  function convertValues(values: EntryFormValues): z.input<typeof entryFieldsSchema> {
+    const { watchedOn, rating, rewatch, location, review } = values;
+    return {
+      watchedOn,
+      rating,
+      ratedAt: rating === entry?.rating ? entry.ratedAt : undefined,
+      rewatch: rewatch ?? isRewatchPreset,
+      location: location.label.trim() === "" && location.lat === null ? null : location,
+      review: getReviewChange(review, entry),
+    };
+  }
+  return z.transform(convertValues).pipe(entryFieldsSchema);
+}

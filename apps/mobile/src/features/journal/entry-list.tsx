@@ -1,0 +1,72 @@
+import { gutter } from "@draftinee/design-tokens";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { ErrorState } from "@/shared/ui/error-state";
+import { PagedList } from "@/shared/ui/paged-list";
+import { Skeleton } from "@/shared/ui/skeleton";
+
+import type { DiaryEntry } from "./apply-edits";
+import { EntryRow, renderEntryDetails } from "./entry-row";
+import { EditEntrySheet } from "./entry-sheet";
+import { FLOATING_BUTTON_CLEARANCE } from "./floating-log-button";
+import { getMonth, isFirstOfMonth } from "./months";
+import type { EntriesQuery } from "./use-recent-entries";
+
+type Props = {
+  query: EntriesQuery;
+  entries: DiaryEntry[];
+  getMonthHeading: (month: string) => string;
+  header?: ReactElement;
+  emptyState?: ReactElement;
+};
+
+/** Shows `header` and any unsent entries even while `query` is loading or has failed. */
+export function EntryList({
+  query,
+  entries,
+  getMonthHeading,
+  header,
+  emptyState,
+}: Props): ReactNode {
+  const [editedEntry, setEditedEntry] = useState<DiaryEntry>();
+  const data = { pages: [{ items: entries, nextCursor: null }] };
+  const loadState =
+    query.error && !query.isFetching ? (
+      <ErrorState error={query.error} onRetry={query.refetch} />
+    ) : (
+      <Skeleton />
+    );
+  return (
+    <>
+      <PagedList
+        contentContainerStyle={styles.content}
+        keyExtractor={(entry) => entry.id}
+        ListEmptyComponent={query.currentData ? emptyState : loadState}
+        ListHeaderComponent={header}
+        query={{ ...query, data, currentData: data }}
+        renderItem={({ item, index }) => (
+          <EntryRow
+            entry={item}
+            heading={
+              isFirstOfMonth(entries, index) ? getMonthHeading(getMonth(item.watchedOn)) : undefined
+            }
+            onPress={() => setEditedEntry(item)}
+            subtitle={renderEntryDetails(item)}
+          />
+        )}
+      />
+      {editedEntry && (
+        <EditEntrySheet
+          entry={editedEntry}
+          hasMovieLink
+          onDismiss={() => setEditedEntry(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE, paddingHorizontal: gutter },
+});

@@ -1,0 +1,28 @@
+import type { MovieSummary } from "@draftinee/contract/movies";
+import { useState, type ReactNode } from "react";
+
+import { Button } from "@/shared/ui/button";
+
+import type { ViewerState } from "./apply-edits";
+import { EntrySheet } from "./entry-sheet";
+import { t } from "./translator";
+import { hasEarlierViewing } from "./use-viewer-state";
+
+type Props = { movie: MovieSummary; viewerState: ViewerState };
+
+export function LogButton({ movie, viewerState }: Props): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const label = t(viewerState.entries.length > 0 ? "log_again" : "log_this_film");
+  return (
+    <>
+      <Button label={label} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <EntrySheet
+          isRewatchPreset={hasEarlierViewing(viewerState)}
+          movie={movie}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { watchDateSchema } from "@draftinee/contract/journal";
+import type { MovieSummary } from "@draftinee/contract/movies";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState, type ReactNode } from "react";
+
+import { MovieRow } from "@/features/movies/movie-row";
+import { MovieSearchResults } from "@/features/movies/movie-search-results";
+import { useGetViewerMovieStateQuery } from "@/shared/api/generated-api";
+import { useQueryEdits } from "@/shared/outbox/use-offline-query";
+import { Screen } from "@/shared/ui/screen";
+import { SearchField } from "@/shared/ui/search-field";
+import { Toolbar } from "@/shared/ui/toolbar";
+
+import { EntrySheet } from "./entry-sheet";
+import { t } from "./translator";
+import { hasEarlierViewing, useViewerState } from "./use-viewer-state";
+
+type SheetProps = { movie: MovieSummary; date: string | undefined; onDismiss: () => void };
+
+function NewEntrySheet(props: SheetProps): ReactNode {
+  const { id } = props.movie;
+  const stateQuery = useGetViewerMovieStateQuery({ id });
+  const viewerState = useViewerState(id, stateQuery.currentData, useQueryEdits(stateQuery));
+
+  function openDiary(): void {
+    props.onDismiss();
+    router.dismissTo("/journal?view=diary");
+  }
+
+  return (
+    <EntrySheet {...props} isRewatchPreset={hasEarlierViewing(viewerState)} onSaved={openDiary} />
+  );
+}
+
+export function LogScreen(): ReactNode {
+  const date = watchDateSchema.safeParse(useLocalSearchParams().date).data;
+  const [query, setQuery] = useState("");
+  const [chosenMovie, setChosenMovie] = useState<MovieSummary>();
+  return (
+    <Screen title={t("log_film")}>
+      <Toolbar>
+        <SearchField autoFocus label={t("search_films")} onSearch={setQuery} />
+      </Toolbar>
+      <MovieSearchResults
+        query={query}
+        renderMovie={(movie) => <MovieRow movie={movie} onPress={() => setChosenMovie(movie)} />}
+      />
+      {chosenMovie && (
+        <NewEntrySheet
+          date={date}
+          movie={chosenMovie}
+          onDismiss={() => setChosenMovie(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

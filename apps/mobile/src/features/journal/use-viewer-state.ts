@@ -1,0 +1,24 @@
+import type { ViewerMovieState } from "@draftinee/contract/journal";
+
+import type { Edit } from "@/shared/outbox/edit";
+
+import { applyViewerEdits, type ViewerState } from "./apply-edits";
+import { listEntries, useRecentEntries } from "./use-recent-entries";
+
+/** Applies `edits` to `serverState`. With no `serverState`, the saved diary supplies the entries. */
+export function useViewerState(
+  movieId: string,
+  serverState: ViewerMovieState | undefined,
+  edits: Edit[],
+): ViewerState {
+  const recentQuery = useRecentEntries();
+  if (serverState) return applyViewerEdits(movieId, serverState, edits);
+
+  const entries = listEntries(recentQuery);
+  return applyViewerEdits(movieId, { entries, rateAction: null, isMarkedWatched: false }, edits);
+}
+
+/** A rating alone does not count, since people often rate a film just before they log it. */
+export function hasEarlierViewing({ entries, isMarkedWatched }: ViewerState): boolean {
+  return entries.length > 0 || isMarkedWatched;
+}
