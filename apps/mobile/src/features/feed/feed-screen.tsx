@@ -16,7 +16,7 @@ import { t } from "./translator";
 function EmptyFeed(): ReactNode {
   return (
     <EmptyState
-      action={{ label: t("find_members"), onPress: () => router.push("/search?segment=members") }}
+      action={{ label: t("find_members"), onPress: () => router.push("/search?view=members") }}
       illustration="seats"
       message={t("empty_message")}
       title={t("empty_title")}

@@ -62,17 +62,17 @@ function ReviewThread({ firstPage: { review, canReply }, query }: ThreadProps): 
           renderItem={({ item }) => <ReplyRow reply={item} reviewAuthorId={review.userId} />}
         />
       )}
-      <Footer>
-        {canReply ? (
-          <ReplyComposer
-            key={sentReplyCount}
-            onSent={() => setSentReplyCount(sentReplyCount + 1)}
-            reviewId={review.id}
-          />
-        ) : (
+      {canReply ? (
+        <ReplyComposer
+          key={sentReplyCount}
+          onSent={() => setSentReplyCount(sentReplyCount + 1)}
+          reviewId={review.id}
+        />
+      ) : (
+        <Footer>
           <ReplyRestriction review={review} />
-        )}
-      </Footer>
+        </Footer>
+      )}
     </>
   );
 }
