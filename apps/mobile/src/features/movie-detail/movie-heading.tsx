@@ -1,37 +1,36 @@
-import type { Movie } from "@draftinee/contract/movies";
+import type { Movie, MovieSummary } from "@draftinee/contract/movies";
 import { space } from "@draftinee/design-tokens";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { formatRelease, formatRuntime } from "@/features/movies/format-movie";
 import { MoviePoster } from "@/features/movies/movie-poster";
 import { joinDetails } from "@/shared/i18n/format";
+import { PosterHeading } from "@/shared/ui/poster-heading";
 import { Text } from "@/shared/ui/text";
+import { Touchable } from "@/shared/ui/touchable";
 
-const MAX_DISPLAY_TITLE_LENGTH = 28;
+type Props = { movie: MovieSummary & Partial<Pick<Movie, "genres" | "credits">> };
 
-export function MovieHeading({ movie }: { movie: Movie }): ReactNode {
-  const { title, runtimeMin, genres, directorNames } = movie;
+export function MovieHeading({ movie }: Props): ReactNode {
+  const { title, runtimeMin, genres, directorNames, credits = [] } = movie;
+  const directors = credits.filter(({ role }) => role === "director");
   return (
-    <View style={styles.heading}>
-      <MoviePoster movie={movie} width={116} />
-      <View style={styles.text}>
-        <Text
-          role="heading"
-          variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? "title" : "display"}
+    <PosterHeading poster={<MoviePoster movie={movie} width={116} />} title={title}>
+      <Text color="textSecondary" variant="caption">
+        {joinDetails(formatRelease(movie), runtimeMin && formatRuntime(runtimeMin), genres?.[0])}
+      </Text>
+      {directors.map(({ id, name }) => (
+        <Touchable
+          hitSlop={space[3]}
+          key={id}
+          onPress={() => router.push(`/filmmakers/${id}`)}
+          role="link"
         >
-          {title}
-        </Text>
-        <Text color="textSecondary" variant="caption">
-          {joinDetails(formatRelease(movie), runtimeMin && formatRuntime(runtimeMin), genres[0])}
-        </Text>
-        <Text color="accent">{directorNames.join(", ")}</Text>
-      </View>
-    </View>
+          <Text color="accent">{name}</Text>
+        </Touchable>
+      ))}
+      {directors.length === 0 && <Text>{directorNames.join(", ")}</Text>}
+    </PosterHeading>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { alignItems: "flex-end", flexDirection: "row", gap: space[4], paddingBottom: space[1] },
-  text: { flex: 1 },
-});

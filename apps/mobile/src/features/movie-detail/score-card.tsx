@@ -1,4 +1,4 @@
-import type { Movie } from "@draftinee/contract/movies";
+import type { Movie, MovieSummary } from "@draftinee/contract/movies";
 import { space } from "@draftinee/design-tokens";
 import {
   getWeightPercent,
@@ -29,7 +29,10 @@ function SourceScore({ scores, source }: { scores: SourceScores; source: ScoreSo
   );
 }
 
-export function ScoreCard({ movie }: { movie: Movie }): ReactNode {
+type Props = { movie: MovieSummary & Partial<Pick<Movie, "srcScores" | "scoresNote">> };
+
+export function ScoreCard({ movie }: Props): ReactNode {
+  const { srcScores } = movie;
   return (
     <Card>
       <View style={styles.row}>
@@ -41,9 +44,10 @@ export function ScoreCard({ movie }: { movie: Movie }): ReactNode {
             {t(movie.aggregate === null ? "no_score" : "score")}
           </Text>
         </View>
-        {SCORE_SOURCES.map((source) => (
-          <SourceScore key={source} scores={movie.srcScores} source={source} />
-        ))}
+        {srcScores &&
+          SCORE_SOURCES.map((source) => (
+            <SourceScore key={source} scores={srcScores} source={source} />
+          ))}
       </View>
       {movie.scoresNote ? (
         <Text color="textSecondary" variant="caption">

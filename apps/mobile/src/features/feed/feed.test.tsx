@@ -1,0 +1,141 @@
+import { buildFeedPage, buildReply, buildReplyPage, buildReview } from "@test/builders/social";
+import { buildUser } from "@test/builders/users";
+import { advanceTime, createTestApp, pressControl } from "@test/test-app";
+import { screen } from "@testing-library/react-native";
+import { AxiosError } from "axios";
+
+const NOW = "2027-01-08T12:00:00.000Z";
+
+async function openFeed(responder) {
+  const app = createTestApp();
+  jest.setSystemTime(Date.parse(NOW));
+  app.api.respond("getFeed", responder);
+  await app.open("/");
+  return app;
+}
+
+function openPendingAction(kind, dueAt = null) {
+  const pendingAction = { kind, targetId: "target", name: "Back Row Society", dueAt };
+  return openFeed(buildFeedPage([], { pendingAction }));
+}
+
+test("shows who reviewed a film and when", async () => {
+  await openFeed(buildFeedPage([buildReview()]));
+
+  expect(await screen.findByText("Priya reviewed · 2h")).toBeOnTheScreen();
+});
+
+test("shows a like before the server answers", async () => {
+  const app = await openFeed(buildFeedPage([buildReview()]));
+  app.api.respond("likeActivity", () => new Promise(() => {}));
+
+  await pressControl("Like, 14 likes");
+
+  expect(screen.getByRole("button", { name: "Unlike, 15 likes" })).toBeOnTheScreen();
+});
+
+test("reverts a refused like and shows the refusal", async () => {
+  const app = await openFeed(buildFeedPage([buildReview()]));
+  app.api.refuse("likeActivity", 404, "That post is no longer available");
+
+  await pressControl("Like, 14 likes");
+
+  await screen.findByText("That post is no longer available");
+  expect(screen.getByRole("button", { name: "Like, 14 likes" })).toBeOnTheScreen();
+});
+
+test("counts a like once when the server's data includes it", async () => {
+  const review = buildReview();
+  const app = await openFeed(buildFeedPage([review]));
+  app.api.respond("likeActivity");
+  app.api.respond("listReplies", buildReplyPage({ ...review, likeCount: 15, isLiked: true }));
+
+  await pressControl("Like, 14 likes");
+  await pressControl("Replies, 0 replies");
+
+  await screen.findByText("No replies yet.");
+  expect(screen.getByRole("button", { name: "Unlike, 15 likes" })).toBeOnTheScreen();
+});
+
+test("shows the new reply count on return from a review", async () => {
+  const review = buildReview();
+  const app = await openFeed(buildFeedPage([review]));
+  app.api.respond("listReplies", buildReplyPage(review, [buildReply(review, "Agreed.")]));
+
+  await pressControl("Replies, 0 replies");
+  await screen.findByText("Agreed.");
+  await pressControl("Back");
+
+  expect(await screen.findByRole("button", { name: "Replies, 1 reply" })).toBeOnTheScreen();
+});
+
+test("renders no spoiler text, even as a hidden element", async () => {
+  await openFeed(buildFeedPage([buildReview({ spoiler: true })]));
+
+  await screen.findByText("Spoilers · tap to read");
+  expect(screen.queryByText(/devastating/, { includeHiddenElements: true })).toBeNull();
+});
+
+test("reveals a spoiler on a tap", async () => {
+  await openFeed(buildFeedPage([buildReview({ spoiler: true })]));
+
+  await pressControl("Spoilers · tap to read");
+
+  expect(screen.getByText("Quietly devastating.")).toBeOnTheScreen();
+});
+
+test("follows a suggested member from the empty feed", async () => {
+  const user = buildUser("Maya");
+  const app = await openFeed(buildFeedPage([], { suggestions: [{ user, reason: "league" }] }));
+  app.api.respond("followUser");
+
+  await pressControl("Follow");
+
+  expect(app.api.listRequests("followUser")).toMatchObject([{ params: { id: user.id } }]);
+});
+
+test("starts a new feed when the server refuses an expired cursor", async () => {
+  let isExpired = false;
+  const app = createTestApp();
+  app.api.respond("getFeed", ({ query }) => {
+    if (isExpired) return buildFeedPage([buildReview({ body: "Fresh" })]);
+    if (!query.cursor) return buildFeedPage([buildReview()], { nextCursor: "expired" });
+    isExpired = true;
+    throw new AxiosError("", undefined, undefined, undefined, { status: 409, data: null });
+  });
+
+  await app.open("/");
+
+  expect(await screen.findByText("Fresh")).toBeOnTheScreen();
+});
+
+test("shows the last feed after a restart with no connection", async () => {
+  const app = await openFeed(buildFeedPage([buildReview()]));
+
+  await app.setOffline(true);
+  await app.restart("/");
+
+  expect(await screen.findByText("Quietly devastating.")).toBeOnTheScreen();
+});
+
+test("counts down to a draft", async () => {
+  await openPendingAction("draft", "2027-01-08T12:12:00.000Z");
+  await screen.findByText("Draft starts in 12 min");
+
+  await advanceTime(61_000);
+
+  expect(screen.getByText("Draft starts in 11 min")).toBeOnTheScreen();
+});
+
+test.each([
+  ["draft_live", "Enter", "/leagues/target/draft"],
+  ["trade", "Answer", "/trades/target"],
+  ["invite", "View", "/leagues"],
+  ["ballot", "Finish", "/pools/target"],
+])("the %s card's %s button opens %s", async (kind, label, expected) => {
+  const app = await openPendingAction(kind);
+
+  await pressControl(label);
+
+  expect(app.getPathname()).toBe(expected);
+});
