@@ -49,7 +49,9 @@ test("warns before sign-out when an edit is unsent", async () => {
 
   await pressLastButton("Sign out");
 
-  expect(screen.getByText(/^1 change on this phone hasn't been sent yet/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^1 edit or message on this phone hasn't been sent yet/),
+  ).toBeOnTheScreen();
 });
 
 test("stays signed in when Sign out everywhere cannot reach the server", async () => {

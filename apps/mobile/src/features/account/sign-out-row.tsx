@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useSelector } from "react-redux";
 
 import { signOut, signOutEverywhere } from "@/features/auth/sign-out";
+import { selectUnsentMessages } from "@/features/messages/composer-slice";
 import { selectPendingEditCount } from "@/shared/outbox/outbox-slice";
 import { useRuntime } from "@/shared/runtime/runtime";
 import { useConfirmation } from "@/shared/ui/confirmation";
@@ -19,7 +20,8 @@ export function SignOutRow({ scope }: { scope: keyof typeof ACTIONS_BY_SCOPE }):
   const { textKey, icon, endSession } = ACTIONS_BY_SCOPE[scope];
   const runtime = useRuntime();
   const confirmAction = useConfirmation();
-  const unsentCount = useSelector(selectPendingEditCount);
+  const unsentCount =
+    useSelector(selectPendingEditCount) + useSelector(selectUnsentMessages).length;
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirmAction({

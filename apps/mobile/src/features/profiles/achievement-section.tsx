@@ -1,10 +1,8 @@
-import { radius } from "@draftinee/design-tokens";
 import { isEarned, type Achievement, type AchievementKind } from "@draftinee/domain/achievements";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { useColors } from "@/shared/theme/theme";
 import { Icon } from "@/shared/ui/icon";
+import { IconAvatar } from "@/shared/ui/icon-avatar";
 import type { IconName } from "@/shared/ui/icon-symbols";
 import { ListRow } from "@/shared/ui/list-row";
 import { Section } from "@/shared/ui/section";
@@ -28,14 +26,7 @@ function AchievementRow({ achievement }: { achievement: Achievement }): ReactNod
   const { kind, progress, target } = achievement;
   return (
     <ListRow
-      leading={
-        <View style={[styles.icon, { backgroundColor: useColors().surface }]}>
-          <Icon
-            color={isEarned(achievement) ? "accent" : "textSecondary"}
-            name={ICONS_BY_KIND[kind]}
-          />
-        </View>
-      }
+      leading={<IconAvatar icon={ICONS_BY_KIND[kind]} />}
       subtitle={t(`${kind}_goal`, { target })}
       title={t(kind)}
       trailing={
@@ -67,7 +58,3 @@ export function AchievementSection({
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  icon: { borderRadius: radius.pill, padding: 9 },
-});

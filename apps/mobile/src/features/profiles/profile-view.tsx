@@ -8,6 +8,7 @@ import Animated, { useAnimatedScrollHandler, type SharedValue } from "react-nati
 import { useSelector } from "react-redux";
 
 import { BadgeRow } from "@/features/badges/badge-row";
+import { StatTotals } from "@/features/journal/stat-totals";
 import { selectIsOffline } from "@/shared/api/connectivity-slice";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { RoundAction } from "@/shared/ui/round-action";
@@ -18,7 +19,6 @@ import { AchievementSection } from "./achievement-section";
 import { ACTIVITY_VIEWS } from "./activity-views";
 import { MemberButtons } from "./member-buttons";
 import { ProfileHeading } from "./profile-heading";
-import { ProfileStats } from "./profile-stats";
 import { TopMovies } from "./top-movies";
 import { t } from "./translator";
 
@@ -43,7 +43,7 @@ export function ProfileView({ profile, scrollOffset, onRefresh }: Props): ReactN
     >
       <ProfileHeading profile={profile} />
       {!isOwn && <MemberButtons profile={profile} />}
-      <ProfileStats stats={profile.stats} />
+      <StatTotals stats={profile.stats} />
       <TopMovies isEditable={isOwn && !isOffline} movies={profile.topMovies} />
       <View style={styles.links}>
         {ACTIVITY_VIEWS.map(({ value, label, icon }) => (

@@ -2,7 +2,7 @@ import { buildPage } from "@test/builders/common";
 import { buildMovie } from "@test/builders/movies";
 import { buildProfile } from "@test/builders/profiles";
 import { buildUser, currentUser } from "@test/builders/users";
-import { advanceTime, createTestApp } from "@test/test-app";
+import { advanceTime, createTestApp, pressControl } from "@test/test-app";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 const maya = buildUser("Maya");
@@ -15,11 +15,6 @@ async function openWithProfile(url, overrides = {}) {
   app.api.respond("updateCurrentUser", currentUser);
   await app.open(url);
   return app;
-}
-
-async function pressButton(name) {
-  await fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(50);
 }
 
 describe("own profile", () => {
@@ -37,7 +32,7 @@ describe("own profile", () => {
     const app = await openWithProfile("/profile");
     app.api.respond("listFollowers", buildPage([{ ...maya, isFollowing: false }]));
 
-    await pressButton("128 followers");
+    await pressControl("128 followers");
 
     expect(await screen.findByText("@maya")).toBeOnTheScreen();
   });
@@ -48,7 +43,7 @@ describe("Edit profile", () => {
     const app = await openWithProfile("/profile/edit");
 
     await fireEvent.changeText(screen.getByLabelText("Bio"), "Third row.");
-    await pressButton("Save");
+    await pressControl("Save");
 
     expect(app.api.listBodies("updateCurrentUser")).toEqual([
       { displayName: "Sam", handle: "sam", logline: "", bio: "Third row." },
@@ -59,7 +54,7 @@ describe("Edit profile", () => {
     await openWithProfile("/profile/edit");
 
     await fireEvent.changeText(screen.getByLabelText("Bio"), "a".repeat(301));
-    await pressButton("Save");
+    await pressControl("Save");
 
     expect(screen.getByText("Use 300 characters or fewer")).toBeOnTheScreen();
   });
@@ -68,7 +63,7 @@ describe("Edit profile", () => {
     const { services } = await openWithProfile("/profile/edit");
     expect(services.pickImage).not.toHaveBeenCalled();
 
-    await pressButton("Change photo");
+    await pressControl("Change photo");
 
     expect(services.pickImage).toHaveBeenCalledTimes(1);
   });
@@ -82,7 +77,7 @@ describe("Edit profile", () => {
     });
     app.api.refuse("uploadProfileImage", 413, "Choose a picture under 8 MB");
 
-    await pressButton("Change banner");
+    await pressControl("Change banner");
 
     expect(screen.getByText("Choose a picture under 8 MB")).toBeOnTheScreen();
   });
@@ -93,7 +88,7 @@ describe("Top 4", () => {
     const app = await openWithProfile("/profile/top-movies", { topMovies: [heat, jaws] });
 
     await fireEvent(screen.getByTestId("drag-list"), "reorder", { from: 1, to: 0 });
-    await pressButton("Save");
+    await pressControl("Save");
 
     expect(app.api.listBodies("updateCurrentUser")).toEqual([{ top4: [jaws.id, heat.id] }]);
   });
@@ -104,7 +99,7 @@ describe("Top 4", () => {
 
     await fireEvent.changeText(screen.getByLabelText("Search for a film to add"), "jaws");
     await fireEvent.press(await screen.findByRole("button", { name: /Jaws/ }));
-    await pressButton("Save");
+    await pressControl("Save");
 
     expect(app.api.listBodies("updateCurrentUser")).toEqual([{ top4: [heat.id, jaws.id] }]);
   });
@@ -117,7 +112,7 @@ describe("another member's profile", () => {
       app.api.respond("getProfile", buildProfile({ ...maya, isFollowing: true })),
     );
 
-    await pressButton("Follow");
+    await pressControl("Follow");
 
     expect(screen.getByRole("button", { name: "Following" })).toBeOnTheScreen();
   });
@@ -128,9 +123,9 @@ describe("another member's profile", () => {
       app.api.refuse("getProfile", 403, "You blocked this member"),
     );
 
-    await pressButton("More");
-    await pressButton("Block");
-    await pressButton("Block");
+    await pressControl("More");
+    await pressControl("Block");
+    await pressControl("Block");
 
     expect(screen.getByRole("button", { name: "Unblock" })).toBeOnTheScreen();
   });
@@ -151,10 +146,10 @@ describe("another member's profile", () => {
     const app = await openWithProfile(`/users/${maya.id}`, maya);
     app.api.respond("createReport");
 
-    await pressButton("More");
-    await pressButton("Report");
+    await pressControl("More");
+    await pressControl("Report");
     await fireEvent.press(screen.getByRole("radio", { name: "Hate speech" }));
-    await pressButton("Send report");
+    await pressControl("Send report");
 
     expect(app.api.listBodies("createReport")).toMatchObject([
       { targetType: "user", targetId: maya.id, reason: "hate" },

@@ -80,7 +80,7 @@ describe("report", () => {
     expect((await sendReport(await createUser(server), "planet", randomUUID())).status).toBe(400);
   });
 
-  test.each(["user", "review", "reply", "thought", "message"])(
+  test.each(["user", "review", "reply", "thought", "list", "message"])(
     "refuses a %s that does not exist",
     async (targetType) => {
       expect((await sendReport(await createUser(server), targetType, randomUUID())).status).toBe(

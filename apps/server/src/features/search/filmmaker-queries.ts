@@ -1,6 +1,7 @@
 import type { FilmmakerResult, FilmographyItem } from "@draftinee/contract/filmmakers";
 import type { Filmmaker } from "@draftinee/contract/movies";
 
+import { WATCHED_EVER_SQL } from "#features/journal/stats-queries";
 import { buildPrefixQuery } from "#features/movies/movie-search-queries";
 import { MOVIE_SUMMARY_COLUMNS } from "#features/movies/movies-queries";
 import type { Queryable } from "#shared/database/connection";
@@ -88,9 +89,7 @@ export function listFilmography(
   return queryRows(
     database,
     `select ${MOVIE_SUMMARY_COLUMNS}, array_agg(credits.role order by credits.role desc) as roles,
-       movies.id in (select movie_id from journal_entries where user_id = $1
-                     union all select movie_id from ratings where user_id = $1
-                     union all select movie_id from watched_marks where user_id = $1) as is_watched
+       movies.id in (select movie_id from (${WATCHED_EVER_SQL}) watched) as is_watched
      from movie_credits credits join movies on movies.id = credits.movie_id
      where credits.filmmaker_id = $2
      group by movies.id

@@ -1,4 +1,5 @@
 import type { Feature } from "#shared/feature";
+import { deleteEditVersions } from "#shared/sync/edit-version-queries";
 
 import { anonymizeUser, getCurrentUser } from "./users-queries";
 import { usersRoutes } from "./users-routes";
@@ -6,5 +7,9 @@ import { usersRoutes } from "./users-routes";
 export const usersFeature: Feature = {
   routes: usersRoutes,
   exportUserData: async (database, userId) => ({ profile: await getCurrentUser(database, userId) }),
-  deleteUserData: anonymizeUser,
+  async deleteUserData(transaction, userId) {
+    // This feature runs last, after the deletions that leave tombstones.
+    await deleteEditVersions(transaction, userId);
+    await anonymizeUser(transaction, userId);
+  },
 };
