@@ -1,0 +1,274 @@
+import { randomUUID } from "node:crypto";
+
+import { expect, test } from "vitest";
+
+import { runTransaction } from "#shared/database/transaction";
+import { invalidateUserCaches } from "#shared/realtime/publish";
+import {
+  createDirectChat,
+  createGroupChat,
+  listMessageBodies,
+  postMessage,
+} from "#test/factories/conversations";
+import { buildLeagueSetup, createLeague } from "#test/factories/leagues";
+import { createUser, createUsers } from "#test/factories/users";
+import { setUpTestServer } from "#test/test-server";
+import { openSocket } from "#test/test-socket";
+
+import { syncLeagueChat } from "./league-chat-service";
+
+const server = setUpTestServer();
+
+/** Events arrive in commit order, so every earlier one precedes the sentinel that this publishes. */
+async function listChatFrames(socket, user) {
+  await invalidateUserCaches(server.database, [user.id], ["sentinel"]);
+  await socket.waitForFrame("invalidate", ({ cacheTags }) => cacheTags.includes("sentinel"));
+  return socket.frames.filter(({ type }) => type !== "ready" && type !== "invalidate");
+}
+
+async function sendEveryChatEvent(sender, chat) {
+  await sender.post(`${chat.path}/typing`);
+  const { status } = await postMessage(sender, chat, "Secret");
+  await sender.post(`${chat.path}/read`, { sequence: 1 });
+  expect(status).toBe(200);
+}
+
+function restrictMessages(user) {
+  return user.put("/me/message-settings", { messagePolicy: "following" });
+}
+
+async function createLeagueChat() {
+  const { league, members } = await createLeague(server, { movieCount: 0 });
+  return { league, members, path: `/conversations/${league.id}` };
+}
+
+test.each([
+  ["get", "", undefined],
+  ["get", "/messages", undefined],
+  ["post", "/messages", { clientId: "client-1", body: "Hi" }],
+  ["post", "/read", { sequence: 1 }],
+  ["post", "/typing", undefined],
+  ["put", "/mute", { isMuted: true }],
+  ["patch", "", { title: "Mine" }],
+  ["post", "/members", { memberIds: [randomUUID()] }],
+  ["delete", "/members/00000000-0000-0000-0000-000000000000", undefined],
+])("refuses an outsider's %s /conversations/:id%s", async (method, suffix, body) => {
+  const { path } = await createGroupChat(server);
+  const outsider = await createUser(server);
+
+  expect(await outsider[method](path + suffix, body)).toEqual({
+    status: 404,
+    body: { error: "Conversation not found" },
+  });
+});
+
+test("creates one group for a repeated id", async () => {
+  const [ada, bruno] = await createUsers(server, 2);
+  const request = { id: randomUUID(), type: "group", title: "Noir", memberIds: [bruno.id] };
+
+  await ada.post("/conversations", request);
+  const { status } = await ada.post("/conversations", request);
+
+  expect(status).toBe(200);
+  expect((await bruno.get("/conversations")).body.items).toMatchObject([{ title: "Noir" }]);
+});
+
+test.each(["dm", "group"])("refuses a %s with another conversation's id", async (type) => {
+  const { conversation, members } = await createGroupChat(server);
+  const outsider = await createUser(server);
+  const request = { id: conversation.id, type, title: "Mine", memberIds: [members[0].id] };
+
+  expect((await outsider.post("/conversations", request)).status).toBe(409);
+});
+
+test("refuses a league with a conversation's id", async () => {
+  const { conversation } = await createGroupChat(server);
+  const outsider = await createUser(server);
+
+  expect((await outsider.post("/leagues", buildLeagueSetup({ id: conversation.id }))).status).toBe(
+    409,
+  );
+});
+
+test("refuses a group of only its creator", async () => {
+  const ada = await createUser(server);
+
+  const { body } = await ada.post("/conversations", {
+    type: "group",
+    title: "Solo",
+    memberIds: [ada.id],
+  });
+
+  expect(body).toEqual({ error: "A group has 2 to 50 members" });
+});
+
+test("refuses a 51st member", async () => {
+  const { members, path } = await createGroupChat(server, await createUsers(server, 50));
+  const newcomer = await createUser(server);
+
+  const { body } = await members[0].post(`${path}/members`, { memberIds: [newcomer.id] });
+
+  expect(body).toEqual({ error: "A group has 2 to 50 members" });
+});
+
+test("shows an added member the group's history", async () => {
+  const chat = await createGroupChat(server);
+  const newcomer = await createUser(server);
+  await postMessage(chat.members[0], chat, "Earlier");
+
+  await chat.members[1].post(`${chat.path}/members`, { memberIds: [newcomer.id] });
+
+  expect(await listMessageBodies(newcomer, chat)).toEqual(["Earlier"]);
+});
+
+test("lets any member rename a group", async () => {
+  const { members, path } = await createGroupChat(server);
+
+  await members[1].patch(path, { title: "Noir Nights" });
+
+  expect((await members[0].get(path)).body.title).toBe("Noir Nights");
+});
+
+test("refuses a removal by a member who is not the owner", async () => {
+  const { members, path } = await createGroupChat(server);
+
+  expect((await members[1].delete(`${path}/members/${members[2].id}`)).status).toBe(403);
+});
+
+test("passes a group to its longest-standing member when the owner leaves", async () => {
+  const [ada, bruno, carmen] = await createUsers(server, 3);
+  const { path } = await createGroupChat(server, [ada, bruno]);
+  await ada.post(`${path}/members`, { memberIds: [carmen.id] });
+
+  await ada.delete(`${path}/members/${ada.id}`);
+
+  expect((await carmen.get(path)).body).toMatchObject({
+    ownerId: bruno.id,
+    memberIds: [bruno.id, carmen.id],
+  });
+});
+
+test("sends nothing more to a removed member's open socket", async () => {
+  const chat = await createGroupChat(server);
+  const [ada, bruno] = chat.members;
+  const socket = await openSocket(server, bruno);
+
+  await ada.delete(`${chat.path}/members/${bruno.id}`);
+  await sendEveryChatEvent(ada, chat);
+
+  expect(await listChatFrames(socket, bruno)).toEqual([]);
+});
+
+test("sends nothing more from a blocker to the blocked member's open socket", async () => {
+  const chat = await createGroupChat(server);
+  const [ada, bruno] = chat.members;
+  const socket = await openSocket(server, bruno);
+
+  await ada.put(`/users/${bruno.id}/block`);
+  await sendEveryChatEvent(ada, chat);
+
+  expect(await listChatFrames(socket, bruno)).toEqual([]);
+});
+
+test("omits the blocker from a group that the blocked user creates", async () => {
+  const [ada, bruno, carmen] = await createUsers(server, 3);
+  await ada.put(`/users/${bruno.id}/block`);
+  const socket = await openSocket(server, ada);
+
+  const chat = await createGroupChat(server, [bruno, ada, carmen]);
+  await sendEveryChatEvent(carmen, chat);
+
+  expect(chat.conversation.memberIds.toSorted()).toEqual([bruno.id, carmen.id].toSorted());
+  expect(await listChatFrames(socket, ada)).toEqual([]);
+});
+
+test("refuses direct messages in both directions after a block", async () => {
+  const chat = await createDirectChat(server);
+  const [ada, bruno] = chat.members;
+
+  await ada.put(`/users/${bruno.id}/block`);
+
+  expect((await postMessage(ada, chat, "Hi")).status).toBe(403);
+  expect((await postMessage(bruno, chat, "Hi")).status).toBe(403);
+});
+
+test("hides a direct conversation from the list after a block", async () => {
+  const chat = await createDirectChat(server);
+  const [ada, bruno] = chat.members;
+  await postMessage(bruno, chat, "Hi");
+
+  await ada.put(`/users/${bruno.id}/block`);
+
+  expect((await ada.get("/conversations")).body.items).toEqual([]);
+});
+
+test("hides a blocked member's league chat messages from the blocker only", async () => {
+  const chat = await createLeagueChat();
+  const [ada, bruno, carmen] = chat.members;
+  await postMessage(bruno, chat, "Trash talk");
+
+  await ada.put(`/users/${bruno.id}/block`);
+
+  expect(await listMessageBodies(ada, chat)).toEqual([]);
+  expect(await listMessageBodies(carmen, chat)).toEqual(["Trash talk"]);
+});
+
+test("closes a league's chat to a member whom the league no longer lists", async () => {
+  const { league, members, path } = await createLeagueChat();
+  const chat = { leagueId: league.id, title: league.name, memberIds: [members[0].id] };
+
+  await runTransaction(server.database, (transaction) => syncLeagueChat(transaction, chat));
+
+  expect((await members[1].get(`${path}/messages`)).status).toBe(404);
+});
+
+test("refuses to leave a league's chat", async () => {
+  const { members, path } = await createLeagueChat();
+
+  expect((await members[1].delete(`${path}/members/${members[1].id}`)).status).toBe(409);
+});
+
+test.each(["dm", "group"])("the following policy refuses a stranger's %s", async (type) => {
+  const [ada, stranger] = await createUsers(server, 2);
+  await restrictMessages(ada);
+
+  const { status } = await stranger.post("/conversations", {
+    type,
+    title: "Hi",
+    memberIds: [ada.id],
+  });
+
+  expect(status).toBe(403);
+});
+
+test("the following policy closes a conversation that a stranger started", async () => {
+  const chat = await createDirectChat(server);
+  const [stranger, ada] = chat.members;
+  await postMessage(stranger, chat, "Hi");
+
+  await restrictMessages(ada);
+
+  expect((await postMessage(stranger, chat, "Hello?")).body).toEqual({
+    error: "You can't message this member",
+  });
+});
+
+test("the following policy accepts a followed user", async () => {
+  const [ada, friend] = await createUsers(server, 2);
+  await restrictMessages(ada);
+  await ada.put(`/users/${friend.id}/follow`);
+
+  const chat = await createDirectChat(server, [friend, ada]);
+
+  expect((await postMessage(friend, chat, "Hi")).status).toBe(200);
+});
+
+test("the following policy accepts an answer to the user's own first message", async () => {
+  const chat = await createDirectChat(server);
+  const [ada, stranger] = chat.members;
+  await restrictMessages(ada);
+
+  await postMessage(ada, chat, "Loved your review");
+
+  expect((await postMessage(stranger, chat, "Thanks")).status).toBe(200);
+});
