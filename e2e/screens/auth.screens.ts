@@ -6,7 +6,7 @@ import { test } from "../support/fixtures";
 
 test("sign-in", async ({ openApp }) => {
   const page = await openApp();
-  await getText(page, "Draftinee").waitFor();
+  await getText(page, "Continue with Apple").waitFor();
   await captureScreen(page, "sign-in");
 
   await fillField(page, "Email", "screens@example.test");

@@ -2,7 +2,7 @@ import { codeRequestSchema } from "@draftinee/contract/auth";
 import { space } from "@draftinee/design-tokens";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useRequestSignInCodeMutation } from "@/shared/api/generated-api";
 import { FormScreen } from "@/shared/forms/form-screen";
@@ -16,7 +16,11 @@ import { LegalLinks } from "./legal-links";
 import { SocialSignInButtons } from "./social-sign-in-buttons";
 import { t } from "./translator";
 
+/** In a shorter window, the illustration would push the providers' buttons out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 740;
+
 export function SignInScreen(): ReactNode {
+  const { height } = useWindowDimensions();
   const [requestSignInCode] = useRequestSignInCodeMutation();
   const { control, submitForm, isSubmitting } = useSchemaForm({
     schema: codeRequestSchema,
@@ -34,7 +38,7 @@ export function SignInScreen(): ReactNode {
       hasBackButton={false}
     >
       <View style={styles.hero}>
-        <Illustration name="projector" width={220} />
+        {height >= MIN_ILLUSTRATED_HEIGHT ? <Illustration name="projector" width={180} /> : null}
         <Text maxFontSizeMultiplier={1.2} role="heading" style={styles.wordmark} variant="display">
           {t("app_name")}
         </Text>
@@ -65,7 +69,7 @@ const styles = StyleSheet.create({
   hero: {
     alignItems: "center",
     gap: space[2],
-    paddingBottom: space[6],
+    paddingBottom: space[2],
     paddingHorizontal: space[4],
   },
   wordmark: { fontSize: 56, lineHeight: 66 },

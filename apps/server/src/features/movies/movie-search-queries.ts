@@ -32,6 +32,7 @@ export function listPrefixMatches(
   { offset, limit }: RowRange,
 ): Promise<MovieSummary[]> {
   const prefixMatch = "search_vector @@ to_tsquery('simple', $2) and search_title <> $1";
+  const hasWordsInOrder = "position(' ' || $1 in ' ' || search_title) > 0";
   const branches = [
     "search_title = $1",
     `is_popular and ${prefixMatch}`,
@@ -39,7 +40,7 @@ export function listPrefixMatches(
   ].map(
     (condition) =>
       `(select ${MOVIE_SUMMARY_COLUMNS} from movies
-        where ${condition} order by ${RELEVANCE_ORDER} limit $3)`,
+        where ${condition} order by ${hasWordsInOrder} desc, ${RELEVANCE_ORDER} limit $3)`,
   );
   return queryRows(
     database,
