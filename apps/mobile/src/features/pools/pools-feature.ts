@@ -1,3 +1,5 @@
 import type { Feature } from "@/shared/runtime/feature";
 
-export const poolsFeature: Feature = { name: "pools" };
+import { LockReminders } from "./lock-reminders";
+
+export const poolsFeature: Feature = { name: "pools", SessionEffect: LockReminders };

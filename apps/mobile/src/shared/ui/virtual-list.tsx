@@ -1,11 +1,12 @@
 import { gutter, space } from "@draftinee/design-tokens";
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet } from "react-native";
 
 import { useRefreshControl } from "./use-refresh-control";
 
 export type VirtualListProps<Item> = Omit<FlashListProps<Item>, "onRefresh"> & {
+  ref?: Ref<FlashListRef<Item>>;
   onRefresh?: () => unknown;
 };
 

@@ -256,6 +256,19 @@ describe("finalizing", () => {
     ]);
   });
 
+  test("notifies a player of their badge", async () => {
+    const fixture = await createScoredPool([
+      [1, 1],
+      [0, 1],
+    ]);
+
+    await finalizePool(fixture);
+
+    expect((await fixture.guest.get("/notifications")).body.items).toMatchObject([
+      { title: "You earned Pool Champion", body: "Oscar Night, 1 of 2" },
+    ]);
+  });
+
   test("lists the player's final rank", async () => {
     const fixture = await createScoredPool([
       [0, 0],

@@ -5,6 +5,8 @@ import { poolSetupSchema, type CategorySetup } from "@draftinee/contract/pool-se
 import { getPresetPoints } from "@draftinee/domain/pools";
 import { z } from "zod";
 
+import { findRemoteMovies } from "#features/movies/remote-lookup-service";
+import type { ServerContext } from "#shared/context";
 import type { AdminCommand } from "#shared/feature";
 import { OperatorError } from "#shared/operator-error";
 
@@ -40,6 +42,25 @@ async function readCeremonyFile(filePath: string): Promise<CeremonyFile> {
   return parseFileContent(ceremonyFileSchema, content);
 }
 
+/** Returns movie ids by IMDb id. A film that the catalog lacks is added from TMDB, if possible. */
+async function findNominatedMovieIds(
+  context: ServerContext,
+  file: CeremonyFile,
+): Promise<Map<string, string>> {
+  const nominees = file.categories.flatMap((category) => category.nominees);
+  const imdbIds = [...new Set(nominees.flatMap((nominee) => nominee.imdbId ?? []))];
+  const movieIdsByImdbId = await findMovieIdsByImdbId(context.database, imdbIds);
+  for (const imdbId of imdbIds.filter((id) => !movieIdsByImdbId.has(id))) {
+    try {
+      const [movie] = await findRemoteMovies(context, { imdbId });
+      if (movie) movieIdsByImdbId.set(imdbId, movie.id);
+    } catch (error) {
+      context.logger.warn({ err: error, imdbId }, "nominee lookup failed");
+    }
+  }
+  return movieIdsByImdbId;
+}
+
 /** Puts the major awards first, and keeps the file's order otherwise. */
 function buildCategories(
   file: CeremonyFile,
@@ -62,13 +83,10 @@ export const importCeremonyCommand: AdminCommand = {
   name: "import-ceremony",
   parameterNames: ["file"],
   description: "Insert or replace a pool template from a JSON file",
-  async run({ database }, filePath) {
+  async run(context, filePath) {
     const file = await readCeremonyFile(filePath);
-    const imdbIds = file.categories
-      .flatMap((category) => category.nominees)
-      .flatMap((nominee) => nominee.imdbId ?? []);
-    const categories = buildCategories(file, await findMovieIdsByImdbId(database, imdbIds));
-    await upsertTemplate(database, { ...file, categories });
+    const categories = buildCategories(file, await findNominatedMovieIds(context, file));
+    await upsertTemplate(context.database, { ...file, categories });
 
     const nominees = categories.flatMap((category) => category.nominees);
     return [

@@ -162,16 +162,16 @@ test("deletes a pool for every player", async () => {
 });
 
 describe("import-ceremony", () => {
-  async function importText(text) {
+  async function importText(text, context = server.context) {
     const directory = await mkdtemp(join(tmpdir(), "ceremony-"));
     onTestFinished(() => rm(directory, { recursive: true }));
     await writeFile(join(directory, "ceremony.json"), text);
-    return importCeremonyCommand.run(server.context, join(directory, "ceremony.json"));
+    return importCeremonyCommand.run(context, join(directory, "ceremony.json"));
   }
 
-  async function importNominees(nominees) {
+  async function importNominees(nominees, context = server.context) {
     const categories = [{ name: "Directing", nominees }];
-    await importText(JSON.stringify({ ceremony: 99, filmYear: 2026, categories }));
+    await importText(JSON.stringify({ ceremony: 99, filmYear: 2026, categories }), context);
     return (await (await createUser(server)).get("/ceremony-templates")).body.items;
   }
 
@@ -196,6 +196,17 @@ describe("import-ceremony", () => {
     ]);
 
     expect(template.categories[0].nominees).toMatchObject([{ movieId: id }, { movieId: id }]);
+  });
+
+  test("imports a nominee unlinked when the TMDB lookup fails", async () => {
+    const movieProvider = { findByImdbId: () => Promise.reject(new Error("TMDB returned 503")) };
+
+    const [template] = await importNominees(
+      [{ label: "Ada", imdbId: "tt0000043" }, { label: "Dev" }],
+      { ...server.context, movieProvider },
+    );
+
+    expect(template.categories[0].nominees).toEqual([{ name: "Ada" }, { name: "Dev" }]);
   });
 
   test("replaces the template of the same ceremony", async () => {

@@ -56,8 +56,7 @@ export const poolsRoutes: Route[] = [
     operationId: "getPool",
     method: "get",
     path: "/pools/:id",
-    // Not "pools": the topic's events keep the pool itself current without a refetch.
-    cacheTags: ["journal", "watchlist"],
+    // No cache tags: the screen loads it on opening, and the topic's events keep it current.
     params: idParamsSchema,
     response: poolSchema,
     handle: ({ database }, { userId, params }) => getPool(database, params.id, userId),

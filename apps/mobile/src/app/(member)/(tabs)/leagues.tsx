@@ -1,1 +1,1 @@
-export { LeaguesScreen as default } from "@/features/leagues/leagues-screen";
+export { LeaguesTabScreen as default } from "@/features/pools/leagues-tab-screen";

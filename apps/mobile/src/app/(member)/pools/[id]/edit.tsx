@@ -1,0 +1,1 @@
+export { EditPoolScreen as default } from "@/features/pools/edit-pool-screen";

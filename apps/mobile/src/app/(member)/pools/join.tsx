@@ -1,0 +1,1 @@
+export { JoinPoolScreen as default } from "@/features/pools/join-pool-screen";

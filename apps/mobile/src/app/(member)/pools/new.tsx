@@ -1,0 +1,1 @@
+export { CreatePoolScreen as default } from "@/features/pools/create-pool-screen";

@@ -1,0 +1,65 @@
+import type { Pool, PoolNominee } from "@draftinee/contract/pools";
+import { radius, space } from "@draftinee/design-tokens";
+import { splitNomineeName } from "@draftinee/domain/pool-text";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { joinDetails } from "@/shared/i18n/format";
+import { useColors } from "@/shared/theme/theme";
+import { Icon } from "@/shared/ui/icon";
+import { ListRow } from "@/shared/ui/list-row";
+import { Touchable } from "@/shared/ui/touchable";
+
+import { NomineePoster } from "./nominee-poster";
+
+const POSTER_WIDTH = 30;
+
+type Props = {
+  pool: Pool;
+  nominee: PoolNominee;
+  role?: "radio" | "checkbox";
+  note?: string;
+  isChecked: boolean;
+  onPress: () => void;
+};
+
+export function NomineeOption({
+  pool,
+  nominee,
+  role = "radio",
+  note,
+  isChecked,
+  onPress,
+}: Props): ReactNode {
+  const colors = useColors();
+  const [headline, detail] = splitNomineeName(nominee.name);
+  const markColors = isChecked
+    ? { backgroundColor: colors.action, borderColor: colors.action }
+    : { borderColor: colors.outline };
+  return (
+    <Touchable aria-checked={isChecked} onPress={onPress} role={role}>
+      <ListRow
+        leading={<NomineePoster nominee={nominee} pool={pool} width={POSTER_WIDTH} />}
+        subtitle={joinDetails(detail, note)}
+        title={headline}
+        titleColor={isChecked ? "accent" : "textPrimary"}
+        trailing={
+          <View style={[styles.mark, markColors]}>
+            {isChecked && <Icon color="onAction" name="check" size={16} />}
+          </View>
+        }
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: {
+    alignItems: "center",
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    height: space[6],
+    justifyContent: "center",
+    width: space[6],
+  },
+});

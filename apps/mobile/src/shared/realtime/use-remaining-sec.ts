@@ -1,0 +1,24 @@
+import { useSyncExternalStore } from "react";
+
+import { useRuntime } from "@/shared/runtime/runtime";
+
+const TICK_INTERVAL_MS = 200;
+
+function subscribeToTicks(onTick: () => void): () => void {
+  const timer = setInterval(onTick, TICK_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
+
+/**
+ * Returns the seconds until `deadlineAt` on the server's clock, or `pausedRemainingMs` in seconds
+ * when there is no deadline. The calling component re-renders only when the second changes.
+ */
+export function useRemainingSec(deadlineAt: string | null, pausedRemainingMs = 0): number {
+  const { serverClock } = useRuntime().socket;
+  return useSyncExternalStore(subscribeToTicks, () => {
+    const remainingMs = deadlineAt
+      ? Date.parse(deadlineAt) - serverClock.getTime()
+      : pausedRemainingMs;
+    return Math.max(0, Math.ceil(remainingMs / 1000));
+  });
+}
