@@ -31,7 +31,10 @@ test("only the public routes admit an anonymous request", async () => {
 
 test("an expired token opens no more routes than no token", async () => {
   const user = await createUser(server);
-  await server.database.query("update sessions set expires_at = now() - interval '1s' where user_id = $1", [user.id]);
+  await server.database.query(
+    "update sessions set expires_at = now() - interval '1s' where user_id = $1",
+    [user.id],
+  );
 
   expect(await listAdmittedOperations(user, "Sign in to continue")).toEqual(
     await listAdmittedOperations(server.anonymous, "Sign in to continue"),

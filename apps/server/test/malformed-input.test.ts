@@ -14,7 +14,7 @@ const idsByTable = {};
 let client;
 
 /** The tables whose ids suit a field name or a path segment. */
-const TABLES_BY_PATTERN = [
+const TABLES_BY_PATTERN: [RegExp, string[]][] = [
   [/movie|give|get|top4|watch|rating/i, ["movies"]],
   [/user|member|player|collaborator|^toId/i, ["users"]],
   [/league/i, ["leagues"]],
@@ -26,7 +26,10 @@ const TABLES_BY_PATTERN = [
   [/journal/i, ["journal_entries"]],
   [/review/i, ["reviews"]],
   [/conversation/i, ["conversations"]],
-  [/./, ["feed_items", "thoughts", "replies", "messages", "notifications", "filmmakers", "reviews"]],
+  [
+    /./,
+    ["feed_items", "thoughts", "replies", "messages", "notifications", "filmmakers", "reviews"],
+  ],
 ];
 
 /** These take no input, and would end the session. */
@@ -36,7 +39,9 @@ beforeAll(async () => {
   const { context, database, url } = server;
   await seedEmptyDatabase({ context, port: new URL(url).port });
   for (const table of TABLES_BY_PATTERN.flatMap(([, tables]) => tables)) {
-    idsByTable[table] = (await database.query(`select id from ${table} limit 20`)).rows.map((row) => row.id);
+    idsByTable[table] = (await database.query(`select id from ${table} limit 20`)).rows.map(
+      (row) => row.id,
+    );
   }
   const { rows } = await database.query("select id from users where handle = 'sam'");
   client = createApiClient(url, await createSession(database, rows[0].id));
@@ -54,7 +59,9 @@ const orderedOperations = ["get", "post", "patch", "put", "delete"]
   .filter(({ operationId }) => !SESSION_ENDING_OPERATIONS.includes(operationId));
 
 test.each(orderedOperations)("$method $path never fails on malformed input", async (operation) => {
-  const requests = buildRequestArbitrary(operation, (fieldName) => listIds(operation.path, fieldName));
+  const requests = buildRequestArbitrary(operation, (fieldName) =>
+    listIds(operation.path, fieldName),
+  );
   const property = fc.asyncProperty(requests, async ({ url, body }) => {
     expect((await client[operation.method](url, body)).status).toBeLessThan(500);
   });

@@ -3,7 +3,7 @@ import { MAX_SEARCH_QUERY_LENGTH } from "@draftinee/domain/search-text";
 import { z } from "zod";
 
 const DEFAULT_PAGE_SIZE = 30;
-const MAX_PAGE_SIZE = 100;
+export const MAX_PAGE_SIZE = 100;
 
 /** Lowercased, so that an id compares equal to PostgreSQL's text form of it. */
 export const idSchema = z.guid().toLowerCase();

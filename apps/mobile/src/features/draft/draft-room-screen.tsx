@@ -6,6 +6,7 @@ import { useVersionedSync } from "@/shared/realtime/use-versioned-sync";
 import { QueryView } from "@/shared/ui/query-view";
 import { Screen } from "@/shared/ui/screen";
 
+import { ChatButton } from "./chat-button";
 import { CommissionerMenu } from "./commissioner-menu";
 import { draftResource } from "./draft-cache";
 import { DraftRoom } from "./draft-room";
@@ -18,7 +19,12 @@ export function DraftRoomScreen(): ReactNode {
   return (
     <PresenceProvider leagueId={leagueId}>
       <Screen
-        headerActions={draftQuery.data && <CommissionerMenu draft={draftQuery.data} />}
+        headerActions={
+          <>
+            {draftQuery.data && <CommissionerMenu draft={draftQuery.data} />}
+            <ChatButton leagueId={leagueId} />
+          </>
+        }
         title={draftQuery.data?.league.name}
       >
         <QueryView query={draftQuery}>

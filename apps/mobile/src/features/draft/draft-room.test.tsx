@@ -165,6 +165,24 @@ test("saves the queue in its dragged order", async () => {
   expect(app.api.listBodies("saveQueue")).toEqual([{ movieIds: [queue[1].id, queue[0].id] }]);
 });
 
+test("queues the season's films from the watchlist in one tap", async () => {
+  const { app } = await openDraftRoom();
+  const movie = buildMovie();
+  app.api.respond("listWatchlist", ({ query }) => ({
+    ...buildPage(
+      query.releasedFrom === "2024-01-01"
+        ? [{ movieId: movie.id, movie, addedAt: movie.scoresUpdatedAt }]
+        : [],
+    ),
+    totalCount: 1,
+  }));
+  await pressControl("Queue", "tab");
+
+  await pressControl("Queue films from your watchlist");
+
+  expect(app.api.listBodies("saveQueue")).toEqual([{ movieIds: [movie.id] }]);
+});
+
 test("reverts a queue change that fails to save", async () => {
   const { app } = await openDraftRoom();
   app.api.refuse("saveQueue", 500, "Something went wrong");

@@ -82,6 +82,7 @@ export function DraftRoom({ draft, isLive }: { draft: Draft; isLive: boolean }):
       {tab === "queue" && (
         <QueueList
           autoPick={autoPick}
+          draft={draft}
           onBrowse={showAvailable}
           queue={queue}
           selection={selection}

@@ -1,3 +1,4 @@
+import type { Draft } from "@draftinee/contract/draft";
 import type { ReactNode } from "react";
 
 import { DragList } from "@/shared/ui/drag-list";
@@ -7,17 +8,19 @@ import { IconButton } from "@/shared/ui/icon-button";
 import { Switch } from "@/shared/ui/switch";
 
 import { DraftMovieRow, type MovieSelection } from "./draft-movie-row";
+import { QueueWatchlistButton } from "./queue-watchlist-button";
 import { t } from "./translator";
 import type { AutoPickSetting, DraftQueue } from "./use-draft-settings";
 
 type Props = {
+  draft: Draft;
   queue: DraftQueue;
   autoPick: AutoPickSetting;
   selection: MovieSelection | undefined;
   onBrowse: () => void;
 };
 
-export function QueueList({ queue, autoPick, selection, onBrowse }: Props): ReactNode {
+export function QueueList({ draft, queue, autoPick, selection, onBrowse }: Props): ReactNode {
   const emptyState = (
     <EmptyState
       action={{ label: t("browse"), onPress: onBrowse }}
@@ -28,7 +31,12 @@ export function QueueList({ queue, autoPick, selection, onBrowse }: Props): Reac
   );
   return (
     <DragList
-      footer={queue.movies.length === 0 ? emptyState : undefined}
+      footer={
+        <>
+          <QueueWatchlistButton draft={draft} queue={queue} />
+          {queue.movies.length === 0 && emptyState}
+        </>
+      }
       getKey={(movie) => movie.id}
       getLabel={(movie) => movie.title}
       header={

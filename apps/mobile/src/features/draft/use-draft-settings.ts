@@ -1,10 +1,13 @@
 import type { Draft } from "@draftinee/contract/draft";
 import type { MovieSummary } from "@draftinee/contract/movies";
+import { MAX_QUEUE_LENGTH } from "@draftinee/domain/draft";
 import { reorderItems } from "react-native-reorderable-list";
 
 import { useSaveQueueMutation, useSetAutoPickMutation } from "@/shared/api/generated-api";
+import { showToast } from "@/shared/ui/toast";
 
 import { omitDraftedMovies } from "./draft-selectors";
+import { t } from "./translator";
 import { useDraftSetting } from "./use-draft-setting";
 
 export type DraftQueue = {
@@ -31,8 +34,12 @@ export function useDraftQueue(draft: Draft): DraftQueue {
   return {
     movies,
     hasMovie,
-    addMovies: (newMovies) =>
-      setQueue([...queue, ...newMovies.filter((movie) => !hasMovie(movie))]),
+    addMovies: (newMovies) => {
+      const nextQueue = [...queue, ...newMovies.filter((movie) => !hasMovie(movie))];
+      if (nextQueue.length > MAX_QUEUE_LENGTH)
+        showToast(t("queue_full", { count: MAX_QUEUE_LENGTH }));
+      setQueue(nextQueue.slice(0, MAX_QUEUE_LENGTH));
+    },
     removeMovie: (movie) => setQueue(queue.filter(({ id }) => id !== movie.id)),
     moveMovie: (fromIndex, toIndex) => {
       const draftedMovies = queue.filter((movie) => !movies.includes(movie));
