@@ -3,23 +3,24 @@ import { useState, type ReactNode } from "react";
 
 import { Button } from "@/shared/ui/button";
 import { EmptyState } from "@/shared/ui/empty-state";
+import { FloatingAddButton } from "@/shared/ui/floating-add-button";
 import { ScrollContent } from "@/shared/ui/scroll-content";
 
 import { CalendarDiary } from "./calendar-diary";
 import { DiarySearch } from "./diary-search";
-import { FloatingLogButton } from "./floating-log-button";
 import { t } from "./translator";
 import { listEntries, useRecentEntries } from "./use-recent-entries";
 
 export function DiaryView(): ReactNode {
   const [isSearching, setIsSearching] = useState(false);
   const recentQuery = useRecentEntries();
+  const logAction = { label: t("log_film"), onPress: () => router.push("/log") };
 
   if (recentQuery.currentData && listEntries(recentQuery).length === 0) {
     return (
       <ScrollContent onRefresh={recentQuery.refetch}>
         <EmptyState
-          action={{ label: t("log_film"), onPress: () => router.push("/log") }}
+          action={logAction}
           illustration="ticket"
           message={t("empty_message")}
           title={t("empty_title")}
@@ -37,7 +38,7 @@ export function DiaryView(): ReactNode {
   return (
     <>
       <CalendarDiary onSearch={() => setIsSearching(true)} />
-      <FloatingLogButton />
+      <FloatingAddButton {...logAction} />
     </>
   );
 }

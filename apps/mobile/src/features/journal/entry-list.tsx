@@ -1,15 +1,13 @@
-import { gutter } from "@draftinee/design-tokens";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
 import { ErrorState } from "@/shared/ui/error-state";
+import { floatingButtonListStyle } from "@/shared/ui/floating-add-button";
 import { PagedList } from "@/shared/ui/paged-list";
 import { Skeleton } from "@/shared/ui/skeleton";
 
 import type { DiaryEntry } from "./apply-edits";
 import { EntryRow, renderEntryDetails } from "./entry-row";
 import { EditEntrySheet } from "./entry-sheet";
-import { FLOATING_BUTTON_CLEARANCE } from "./floating-log-button";
 import { getMonth, isFirstOfMonth } from "./months";
 import type { EntriesQuery } from "./use-recent-entries";
 
@@ -40,7 +38,7 @@ export function EntryList({
   return (
     <>
       <PagedList
-        contentContainerStyle={styles.content}
+        contentContainerStyle={floatingButtonListStyle}
         keyExtractor={(entry) => entry.id}
         ListEmptyComponent={query.currentData ? emptyState : loadState}
         ListHeaderComponent={header}
@@ -66,7 +64,3 @@ export function EntryList({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE, paddingHorizontal: gutter },
-});

@@ -1,6 +1,8 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
+import { ListsView } from "@/features/lists/lists-view";
+import { WatchlistView } from "@/features/lists/watchlist-view";
 import { OutboxStatus } from "@/shared/outbox/outbox-status";
 import { SegmentedControl } from "@/shared/ui/segmented-control";
 import { TabScreen } from "@/shared/ui/tab-screen";
@@ -26,6 +28,8 @@ export function JournalScreen(): ReactNode {
         <OutboxStatus />
       </Toolbar>
       {view === "diary" && <DiaryView />}
+      {view === "watchlist" && <WatchlistView />}
+      {view === "lists" && <ListsView />}
       {view === "stats" && <StatsView />}
     </TabScreen>
   );

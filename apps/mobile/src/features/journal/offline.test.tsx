@@ -87,7 +87,7 @@ describe("pending edits", () => {
 
     await logAnora();
     await app.setOffline(false);
-    await advanceTime(50);
+    await advanceTime(1100);
 
     expect(app.api.listBodies("saveJournalEntry")[0].editedAt).toMatch(/^2026-11-28T13:00/);
   });

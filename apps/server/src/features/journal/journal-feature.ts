@@ -1,5 +1,4 @@
 import type { Feature } from "#shared/feature";
-import { deleteEditVersions } from "#shared/sync/edit-version-queries";
 
 import { deleteJournal } from "./entry-write-queries";
 import { listAllOwnEntries } from "./journal-queries";
@@ -14,8 +13,5 @@ export const journalFeature: Feature = {
     ratings: await listAllRatings(database, userId),
     watched: await listAllWatchedMarks(database, userId),
   }),
-  deleteUserData: async (transaction, userId) => {
-    await deleteJournal(transaction, userId);
-    await deleteEditVersions(transaction, userId);
-  },
+  deleteUserData: deleteJournal,
 };
