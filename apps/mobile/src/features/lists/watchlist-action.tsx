@@ -6,6 +6,7 @@ import { RoundAction } from "@/shared/ui/round-action";
 
 import { isOnWatchlistAfterEdits } from "./apply-watchlist-edits";
 import { t } from "./translator";
+import { useIsOnSavedWatchlist } from "./use-watchlist";
 import { useWatchlistEdits } from "./use-watchlist-edits";
 
 type Props = {
@@ -16,9 +17,10 @@ type Props = {
   edits: Edit[];
 };
 
-export function WatchlistAction({ movie, isOnWatchlist = false, edits }: Props): ReactNode {
+export function WatchlistAction({ movie, isOnWatchlist, edits }: Props): ReactNode {
   const { addMovies, removeMovie } = useWatchlistEdits();
-  const isActive = isOnWatchlistAfterEdits(movie.id, isOnWatchlist, edits);
+  const isOnSavedWatchlist = useIsOnSavedWatchlist(movie.id);
+  const isActive = isOnWatchlistAfterEdits(movie.id, isOnWatchlist ?? isOnSavedWatchlist, edits);
   return (
     <RoundAction
       accessibilityLabel={t(isActive ? "remove_from_watchlist" : "add_to_watchlist")}

@@ -1,0 +1,110 @@
+import { buildPage } from "@test/builders/common";
+import { buildList, buildWatchlistPage } from "@test/builders/lists";
+import { buildMovie } from "@test/builders/movies";
+import { createTestApp, pressControl } from "@test/test-app";
+import { fireEvent, screen } from "@testing-library/react-native";
+
+const heat = buildMovie({ title: "Heat", runtimeMin: 170 });
+const flow = buildMovie({ title: "Flow", runtimeMin: 85 });
+
+async function openWatchlist(movies = [heat, flow]) {
+  const app = createTestApp();
+  const list = buildList();
+  app.api.respond("listWatchlist", buildWatchlistPage(movies));
+  app.api.respond("listOwnLists", buildPage([list]));
+  await app.open("/journal?view=watchlist");
+  return Object.assign(app, { list });
+}
+
+function getTitles() {
+  return screen.getAllByText(/^(Heat|Flow)$/).map((text) => text.props.children);
+}
+
+describe("watchlist", () => {
+  test("offers to add films when it is empty", async () => {
+    const app = await openWatchlist([]);
+
+    await pressControl("Add films");
+
+    expect(app.getPathname()).toBe("/watchlist/add");
+  });
+
+  test("requests the chosen sort", async () => {
+    const { api } = await openWatchlist();
+
+    await pressControl("Score", "radio");
+
+    expect(api.listRequests("listWatchlist").at(-1).query.sort).toBe("score");
+  });
+
+  test("sorts the saved copy after a restart with no connection", async () => {
+    const app = await openWatchlist();
+    await app.setOffline(true);
+    await app.restart("/journal?view=watchlist");
+
+    await pressControl("Runtime", "radio");
+
+    expect(getTitles()).toEqual(["Flow", "Heat"]);
+  });
+
+  test("removes a film offline", async () => {
+    const app = await openWatchlist();
+    await app.setOffline(true);
+
+    await pressControl("Remove Heat");
+    await pressControl("Remove");
+
+    expect(getTitles()).toEqual(["Flow"]);
+  });
+});
+
+describe("actions on a watchlist film's page, offline", () => {
+  async function openMovieOffline() {
+    const app = await openWatchlist();
+    await app.setOffline(true);
+    await pressControl(/^Heat/);
+    return app;
+  }
+
+  test("shows that the film is on the watchlist", async () => {
+    await openMovieOffline();
+
+    expect(screen.getByRole("button", { name: "Remove from watchlist" })).toBeOnTheScreen();
+  });
+
+  test("sends only the last of several watchlist toggles", async () => {
+    const app = await openMovieOffline();
+    app.api.respond("addToWatchlist");
+    await pressControl("Remove from watchlist");
+    await pressControl("Add to watchlist");
+
+    await app.setOffline(false);
+
+    expect(app.api.listRequests("removeFromWatchlist")).toEqual([]);
+    expect(app.api.listRequests("addToWatchlist")).toMatchObject([{ params: { movieId: heat.id } }]);
+  });
+
+  test("adds the film to an existing list", async () => {
+    const app = await openMovieOffline();
+    app.api.respond("addListItem");
+    await pressControl("Add to list");
+    await pressControl(/Night trains/);
+
+    await app.setOffline(false);
+
+    expect(app.api.listRequests("addListItem")).toMatchObject([{ params: { id: app.list.id, movieId: heat.id } }]);
+  });
+
+  test("starts a new list with the film", async () => {
+    const app = await openMovieOffline();
+    await pressControl("Add to list");
+    await fireEvent.changeText(screen.getByLabelText("New list"), "Heists");
+    await pressControl("Create and add");
+
+    await app.restart("/journal?view=lists");
+
+    expect(screen.getByRole("button", { name: /Heists/ })).toBeOnTheScreen();
+    await pressControl(/Heists/);
+    expect(getTitles()).toEqual(["Heat"]);
+  });
+});
