@@ -40,11 +40,19 @@ const CHATS: SeedChat[] = [
   },
 ];
 
-const LEAGUE_MESSAGES: SeedMessage[] = [
-  ["theo", 320, "Whoever takes Dune first overall is buying the snacks"],
-  ["priya", 310, "My queue is 30 films deep. Good luck, all."],
-  ["sam", 300, "Auto-pick is not a personality, Priya"],
-];
+const MESSAGES_BY_LEAGUE_NAME: Record<string, SeedMessage[]> = {
+  "Opening Night": [
+    ["theo", 320, "Whoever takes Dune first overall is buying the snacks"],
+    ["priya", 310, "My queue is 30 films deep. Good luck, all."],
+    ["sam", 300, "Auto-pick is not a personality, Priya"],
+  ],
+  "Back Row Society": [
+    ["lena", 130, "Open to trades. Serious offers only."],
+    ["sam", 125, "Is two flops and a compliment serious?"],
+    ["jonas", 95, "Veto incoming"],
+  ],
+  "Class of 2023": [["sam", 9000, "Good season, everyone. Same time next year."]],
+};
 
 /** Each sender has read everything up to their own message. */
 async function sendMessages(
@@ -85,7 +93,7 @@ export async function seedMessages(seed: SeedContext): Promise<void> {
   }
 
   const { items: leagues } = await sam.sendRequest<LeaguePage>("get", "/leagues");
-  const league = leagues.find(({ name }) => name === "Opening Night");
-  if (!league) throw new Error('seedLeagues created no league with the name "Opening Night"');
-  await sendMessages(seed, league.id, LEAGUE_MESSAGES);
+  for (const { id, name } of leagues) {
+    await sendMessages(seed, id, MESSAGES_BY_LEAGUE_NAME[name] ?? []);
+  }
 }

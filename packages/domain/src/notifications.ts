@@ -1,5 +1,3 @@
-/** A badge shows a larger count as "99+", so queries stop counting just above it. */
-export const MAX_BADGE_COUNT = 99;
 export const MAX_PREVIEW_LENGTH = 200;
 export const DRAFT_REMINDER_LEAD_MINUTES = 15;
 

@@ -15,8 +15,7 @@ import { undoOnFailure } from "@/shared/api/undo-on-failure";
 import { useRouteId } from "@/shared/hooks/use-route-id";
 import { useAppDispatch } from "@/shared/runtime/runtime";
 import { FieldRow } from "@/shared/ui/field-row";
-import { IconAvatar } from "@/shared/ui/icon-avatar";
-import { ListRow } from "@/shared/ui/list-row";
+import { LinkRow } from "@/shared/ui/link-row";
 import { QueryView } from "@/shared/ui/query-view";
 import { Screen } from "@/shared/ui/screen";
 import { ScrollContent } from "@/shared/ui/scroll-content";
@@ -60,8 +59,8 @@ function LeagueChatDetails({
 }): ReactNode {
   return (
     <>
-      <ListRow
-        leading={<IconAvatar icon="trophy" />}
+      <LinkRow
+        icon="trophy"
         onPress={() => router.push(`/leagues/${id}`)}
         subtitle={t("open_league_hint")}
         title={t("open_league")}

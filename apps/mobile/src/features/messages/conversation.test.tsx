@@ -170,6 +170,14 @@ test("shows a typing status for 5 seconds", async () => {
   expect(screen.queryByText("Maya is typing…")).toBeNull();
 });
 
+test("opens a link without the punctuation after it", async () => {
+  const app = await openConversation([createMessage(1, maya, "See https://rio.test/heat?day=2.")]);
+
+  await fireEvent.press(screen.getByText("https://rio.test/heat?day=2"));
+
+  expect(app.services.openWebPage).toHaveBeenCalledWith("https://rio.test/heat?day=2");
+});
+
 test("copies a message on long press", async () => {
   const app = await openConversation([createMessage(1, maya, "Rio Cinema")]);
 

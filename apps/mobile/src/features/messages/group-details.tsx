@@ -9,9 +9,8 @@ import { useRemoveGroupMemberMutation } from "@/shared/api/generated-api";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { Button } from "@/shared/ui/button";
 import { useConfirmation } from "@/shared/ui/confirmation";
-import { IconAvatar } from "@/shared/ui/icon-avatar";
 import { IconButton } from "@/shared/ui/icon-button";
-import { ListRow } from "@/shared/ui/list-row";
+import { LinkRow } from "@/shared/ui/link-row";
 import { Section } from "@/shared/ui/section";
 import { Text } from "@/shared/ui/text";
 
@@ -62,15 +61,15 @@ export function GroupDetails({ group }: { group: Conversation }): ReactNode {
   return (
     <>
       <View>
-        <ListRow
-          leading={<IconAvatar icon="edit" />}
+        <LinkRow
+          icon="edit"
           onPress={() =>
             router.push({ pathname: `/conversations/${id}/rename`, params: { title } })
           }
           title={t("rename_group")}
         />
-        <ListRow
-          leading={<IconAvatar icon="personAdd" />}
+        <LinkRow
+          icon="personAdd"
           onPress={() => router.push(`/conversations/${id}/add`)}
           title={t("add_people")}
         />

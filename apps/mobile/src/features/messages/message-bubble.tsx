@@ -10,6 +10,7 @@ import { Touchable } from "@/shared/ui/touchable";
 import { formatDay } from "./format-chat";
 import type { MessageRow } from "./message-rows";
 import { MessageStatus } from "./message-status";
+import { MessageText } from "./message-text";
 import { t } from "./translator";
 
 const AVATAR_SIZE = 30;
@@ -83,7 +84,11 @@ export function MessageBubble({ row, isGroup, readMark, onOpenMenu }: Props): Re
             { backgroundColor: isOwn ? colors.action : colors.surfaceRaised },
           ]}
         >
-          <Text color={isOwn ? "onAction" : "textPrimary"}>{body}</Text>
+          <MessageText
+            body={body}
+            color={isOwn ? "onAction" : "textPrimary"}
+            onLongPress={() => onOpenMenu(row)}
+          />
           {showsSender && isClusterEnd && (
             <View style={styles.avatar}>
               <Avatar size={AVATAR_SIZE} user={sender} />

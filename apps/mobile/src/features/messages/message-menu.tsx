@@ -11,6 +11,7 @@ import { showToast } from "@/shared/ui/toast";
 import { selectSendQueue, unsentMessageRemoved } from "./composer-slice";
 import { removeCachedMessage } from "./history-cache";
 import type { MessageRow } from "./message-rows";
+import { splitLinks } from "./split-links";
 import { t } from "./translator";
 
 export function MessageMenu({
@@ -46,6 +47,11 @@ export function MessageMenu({
     }
   }
 
+  // A screen reader treats a bubble as one control, and reaches its link here.
+  const link = splitLinks(message.body).find((segment) => segment.isLink);
+  const linkActions: MenuAction[] = link
+    ? [{ label: t("open_link"), icon: "link", onPress: () => services.openWebPage(link.text) }]
+    : [];
   const copyAction: MenuAction = { label: t("copy"), icon: "copy", onPress: copyMessage };
   const deleteAction: MenuAction = {
     label: t("delete"),
@@ -61,7 +67,7 @@ export function MessageMenu({
   };
   return (
     <ActionMenu
-      actions={[copyAction, isOwn ? deleteAction : reportAction]}
+      actions={[...linkActions, copyAction, isOwn ? deleteAction : reportAction]}
       onDismiss={onDismiss}
       title={t("message_actions")}
     />

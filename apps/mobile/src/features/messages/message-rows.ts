@@ -8,7 +8,7 @@ import type { UnsentMessage } from "./composer-slice";
 const MAX_CLUSTER_GAP_MINUTES = 5;
 
 /** Only a message that the server has confirmed has an `id`. */
-export type ListedMessage = Message | (UnsentMessage & { sender: UserSummary });
+type ListedMessage = Message | (UnsentMessage & { sender: UserSummary });
 
 /** A cluster is a run of one sender's messages, close in time and on one day. */
 export type MessageRow = {

@@ -12,8 +12,10 @@ import { Text } from "@/shared/ui/text";
 import { DETAILS_BY_KIND } from "./notification-kinds";
 import { t } from "./translator";
 
-export function NotificationRow({ notification }: { notification: Notification }): ReactNode {
-  const { actor, kind, title, body, path, isRead, createdAt } = notification;
+type Props = { notification: Notification; isNew: boolean };
+
+export function NotificationRow({ notification, isNew }: Props): ReactNode {
+  const { actor, kind, title, body, path, createdAt } = notification;
   return (
     <ListRow
       leading={actor ? <Avatar user={actor} /> : <IconAvatar icon={DETAILS_BY_KIND[kind].icon} />}
@@ -25,7 +27,7 @@ export function NotificationRow({ notification }: { notification: Notification }
           <Text color="textSecondary" variant="caption">
             {formatAge(createdAt)}
           </Text>
-          {!isRead && (
+          {isNew && (
             <Text color="accent" variant="label">
               {t("new")}
             </Text>

@@ -1,5 +1,6 @@
+import type { Notification } from "@draftinee/contract/notifications";
 import { router, useIsFocused } from "expo-router";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 
 import {
   useListNotificationsPagesInfiniteQuery,
@@ -13,20 +14,27 @@ import { Screen } from "@/shared/ui/screen";
 import { NotificationRow } from "./notification-row";
 import { t } from "./translator";
 
-export function NotificationsScreen(): ReactNode {
-  const inboxQuery = useListNotificationsPagesInfiniteQuery(
-    {},
-    { refetchOnMountOrArgChange: true },
-  );
+/** Marks the inbox as read. Returns the ids that were unread at any time during this visit. */
+function useNewNotificationIds(notifications: Notification[]): string[] {
   const [markNotificationsRead] = useMarkNotificationsReadMutation();
   const isFocused = useIsFocused();
-  const newestUnreadAt = inboxQuery.data?.pages[0]?.items.find(({ isRead }) => !isRead)?.createdAt;
+  const [newIds, setNewIds] = useState<string[]>([]);
+  const unreadNotifications = notifications.filter(({ isRead }) => !isRead);
+  const until = unreadNotifications[0]?.createdAt;
+
+  const addedIds = unreadNotifications.map(({ id }) => id).filter((id) => !newIds.includes(id));
+  if (addedIds.length > 0) setNewIds([...newIds, ...addedIds]);
 
   useEffect(() => {
-    if (isFocused && newestUnreadAt)
-      void markNotificationsRead({ body: { until: newestUnreadAt } });
-  }, [isFocused, markNotificationsRead, newestUnreadAt]);
+    if (isFocused && until) void markNotificationsRead({ body: { until } });
+  }, [isFocused, markNotificationsRead, until]);
 
+  return newIds;
+}
+
+export function NotificationsScreen(): ReactNode {
+  const inboxQuery = useListNotificationsPagesInfiniteQuery({});
+  const newIds = useNewNotificationIds(inboxQuery.data?.pages[0]?.items ?? []);
   return (
     <Screen
       headerActions={
@@ -49,7 +57,9 @@ export function NotificationsScreen(): ReactNode {
           />
         }
         query={inboxQuery}
-        renderItem={({ item }) => <NotificationRow notification={item} />}
+        renderItem={({ item }) => (
+          <NotificationRow isNew={newIds.includes(item.id)} notification={item} />
+        )}
       />
     </Screen>
   );

@@ -41,6 +41,9 @@ async function openInbox() {
     createdAt,
   };
   app.api.respond("listNotifications", buildPage([notification]));
+  app.api.respond("markNotificationsRead", () => {
+    notification.isRead = true;
+  });
   await app.open("/notifications");
   return app;
 }
@@ -73,6 +76,14 @@ test("marks the inbox as read up to its newest notification", async () => {
   expect(app.api.listBodies("markNotificationsRead")).toEqual([
     { until: "2027-01-08T04:00:00.000Z" },
   ]);
+});
+
+test("keeps a row's New mark after the inbox reloads as read", async () => {
+  const app = await openInbox();
+
+  await publishTurn(app);
+
+  expect(screen.getByText("New")).toBeOnTheScreen();
 });
 
 test("opens an inbox row's screen", async () => {

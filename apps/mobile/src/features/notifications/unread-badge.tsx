@@ -1,5 +1,4 @@
 import { radius, space } from "@draftinee/design-tokens";
-import { MAX_BADGE_COUNT } from "@draftinee/domain/notifications";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -7,6 +6,8 @@ import { useColors } from "@/shared/theme/theme";
 import { Text } from "@/shared/ui/text";
 
 import { t } from "./translator";
+
+const MAX_BADGE_COUNT = 99;
 
 export function UnreadBadge({ count }: { count: number }): ReactNode {
   const colors = useColors();

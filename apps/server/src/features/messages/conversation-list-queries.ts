@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from "@draftinee/contract/common";
 import type { ConversationHeader, ConversationSummary } from "@draftinee/contract/messages";
 import type { UnreadCount } from "@draftinee/contract/notifications";
-import { MAX_BADGE_COUNT, MAX_PREVIEW_LENGTH } from "@draftinee/domain/notifications";
+import { MAX_PREVIEW_LENGTH } from "@draftinee/domain/notifications";
 
 import { buildBlockedSql } from "#features/relationships/relationships-queries";
 import { buildUserSummarySql } from "#features/users/users-queries";
@@ -26,12 +26,14 @@ const HEADER_COLUMNS = `${CONVERSATION_COLUMNS}, membership.is_muted,
 const VISIBLE_MESSAGE_CONDITION = `messages.conversation_id = conversations.id
   and ${buildVisibleMessageSql("$1")}`;
 
-const UNREAD_COUNT = `(select count(*) from (
-  select from messages
+/** Only the newest messages are counted, so that the cost does not grow with the history. */
+const MAX_UNREAD_COUNT = 500;
+
+const UNREAD_COUNT = `(
+  select count(*) from messages
   where ${VISIBLE_MESSAGE_CONDITION} and messages.sender_id <> $1
-    and messages.sequence > membership.last_read_sequence
-  order by messages.sequence
-  limit ${MAX_BADGE_COUNT + 1}) unread_messages)`;
+    and messages.sequence
+      > greatest(membership.last_read_sequence, conversations.last_sequence - ${MAX_UNREAD_COUNT}))`;
 
 export function findConversationHeader(
   database: Queryable,

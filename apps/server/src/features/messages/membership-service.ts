@@ -26,7 +26,7 @@ export async function revokeMembership(
   await invalidateUserCaches(transaction, [userId], CHAT_CACHE_TAGS);
 }
 
-/** An owner's conversation passes to its longest-standing member. An empty one is deleted. */
+/** An owner's group passes to its longest-standing member. An empty conversation is deleted. */
 export async function removeFromConversation(
   transaction: Transaction,
   conversation: ConversationRecord,
@@ -36,7 +36,7 @@ export async function removeFromConversation(
   const [successorId] = await listMemberIds(transaction, conversation.id);
   if (!successorId) return deleteConversation(transaction, conversation.id);
 
-  if (conversation.ownerId === userId) {
+  if (conversation.type === "group" && conversation.ownerId === userId) {
     await updateGroup(transaction, { ...conversation, ownerId: successorId });
   }
   await publishConversationChange(transaction, conversation.id);

@@ -31,7 +31,7 @@ export const notificationsRoutes: Route[] = [
     operationId: "countUnreadNotifications",
     method: "get",
     path: "/notifications/unread-count",
-    cacheTags: ["notifications", "notificationCount", "relationships"],
+    cacheTags: ["notifications", "relationships"],
     response: unreadCountSchema,
     handle: ({ database }, { userId }) => countUnreadNotifications(database, userId),
   }),
@@ -39,8 +39,7 @@ export const notificationsRoutes: Route[] = [
     operationId: "markNotificationsRead",
     method: "post",
     path: "/notifications/read",
-    // The open inbox is not refetched, so that it still marks the rows that were new.
-    cacheTags: ["notificationCount"],
+    cacheTags: ["notifications"],
     body: notificationsReadSchema,
     handle: ({ database }, { userId, body }) => markNotificationsRead(database, userId, body.until),
   }),

@@ -4,7 +4,7 @@ import { buildBlockedSql } from "#features/relationships/relationships-queries";
 import type { Database } from "#shared/database/connection";
 import { executeStatement, queryRows } from "#shared/database/query";
 
-export type DuePush = NotificationContent & { id: string; userId: string; createdAt: string };
+type DuePush = NotificationContent & { id: string; userId: string; createdAt: string };
 
 /**
  * Claims pushes by postponing them for a minute, so that a failed or crashed attempt is repeated.
