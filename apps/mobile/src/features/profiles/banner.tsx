@@ -43,8 +43,8 @@ export function BannerBackdrop({ user, scrollOffset }: Props): ReactNode {
     <Animated.View aria-hidden style={[styles.backdrop, { height }, scrollStyle]}>
       <BannerImage user={user} />
       <LinearGradient
-        colors={[`${background}33`, `${background}40`, `${background}D9`, background]}
-        locations={[0, 0.35, 0.75, 1]}
+        colors={[`${background}26`, `${background}80`, `${background}D9`, background]}
+        locations={[0, 0.45, 0.8, 1]}
         style={StyleSheet.absoluteFill}
       />
     </Animated.View>

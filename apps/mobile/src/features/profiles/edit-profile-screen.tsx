@@ -35,6 +35,12 @@ export function EditProfileScreen(): ReactNode {
       title={t("edit_profile")}
     >
       <ImageEditor />
+      <LinkRow
+        icon="star"
+        onPress={() => router.push("/profile/top-movies")}
+        subtitle={t("top_movies_hint")}
+        title={t("top_movies")}
+      />
       <FormTextField
         autoCapitalize="words"
         autoComplete="name"
@@ -61,12 +67,6 @@ export function EditProfileScreen(): ReactNode {
         label={t("bio_label")}
         multiline
         name="bio"
-      />
-      <LinkRow
-        icon="star"
-        onPress={() => router.push("/profile/top-movies")}
-        subtitle={t("top_movies_hint")}
-        title={t("top_movies")}
       />
     </FormScreen>
   );

@@ -8,9 +8,9 @@ export type LegalText = {
 };
 
 const DELETED_DATA =
-  "Your email address, sign-in links, profile and pictures, diary, ratings, reviews, replies, Thoughts, likes, lists, watchlist, imports, follows, blocks and messages. This happens at once and can't be undone.";
+  "Your email address, Google or Apple identifier, profile and pictures, diary, ratings, reviews, replies, Thoughts, likes, lists, watchlist, imports, follows, blocks and messages. This happens at once and can't be undone.";
 const RETAINED_DATA =
-  "So that nobody else's results change, your draft picks, trades, championships and locked ballots stay under the name “Former member”, and films that you added to other people's lists stay there. If someone reported something that you wrote, the report keeps a copy of that text.";
+  "So that nobody else's results change, your draft picks, trades, championships and locked ballots stay under the name “Former member”, and films that you added to other people's lists stay there. Leagues, pools and groups that you ran pass to another member and keep their names. If someone reported something that you wrote, the report keeps a copy of that text.";
 
 const TERMS: LegalText = {
   title: "Terms of use",

@@ -10,41 +10,39 @@ import type { Queryable } from "#shared/database/connection";
 import { queryRows } from "#shared/database/query";
 import { createPage, decodeOffsetCursor } from "#shared/http/pagination";
 
-/**
- * Lists the exact handle, then members whom `viewerId` follows, then the rest, newest first.
- * An empty query matches everyone. The viewer and blocked members are omitted.
- */
+// $1 is the viewer, $2 the offset and $3 the limit.
+const IS_FOLLOWING_SQL = buildFollowingSql("$1", "users.id");
+const VISIBLE_USERS_SQL = `
+  select ${USER_SUMMARY_COLUMNS}, ${IS_FOLLOWING_SQL} as is_following from users
+  where ${ACTIVE_MEMBER_CONDITION} and users.id <> $1 and not ${buildBlockedSql("$1", "users.id")}`;
+
+/** Each branch reads an index; one ordering by `is_following` would sort the whole table. */
+const NEWEST_FIRST_SQL = "order by created_at desc, id desc limit $2::bigint + $3";
+const BROWSE_SQL = `
+  (${VISIBLE_USERS_SQL} and ${IS_FOLLOWING_SQL} ${NEWEST_FIRST_SQL})
+  union all
+  (${VISIBLE_USERS_SQL} and not ${IS_FOLLOWING_SQL} ${NEWEST_FIRST_SQL})
+  offset $2 limit $3`;
+
+/** $4 is the query as a handle, and $5 as a prefix tsquery. */
+const MATCH_SQL = `
+  ${VISIBLE_USERS_SQL} and (handle = $4 or search_vector @@ to_tsquery('simple', $5))
+  order by handle = $4 desc, is_following desc, handle
+  offset $2 limit $3`;
+
+/** An empty query lists followed members, then the newest. The viewer is never listed. */
 export async function searchUsers(
   database: Queryable,
   viewerId: string,
   { query, cursor, limit }: SearchQuery,
 ): Promise<Page<FollowableUser>> {
+  const handle = normalizeHandle(query);
   const searchText = normalizeSearchText(query);
+  const prefixQuery = searchText ? buildPrefixQuery(searchText) : null;
   const offset = decodeOffsetCursor(cursor);
-  const isFollowing = buildFollowingSql("$1", "users.id");
-  const prefixMatch = "($2 = '' or search_vector @@ to_tsquery('simple', $3)) and handle <> $2";
-  const branches = [
-    "handle = $2",
-    `${prefixMatch} and ${isFollowing}`,
-    `${prefixMatch} and not ${isFollowing}`,
-  ].map(
-    (condition) =>
-      `(select ${USER_SUMMARY_COLUMNS}, ${isFollowing} as is_following from users
-        where ${condition} and ${ACTIVE_MEMBER_CONDITION}
-          and users.id <> $1 and not ${buildBlockedSql("$1", "users.id")}
-        order by created_at desc, id desc limit $4::bigint + $5)`,
-  );
-  const rows = await queryRows<FollowableUser>(
-    database,
-    `${branches.join(" union all ")} offset $4 limit $5`,
-    [
-      viewerId,
-      normalizeHandle(query),
-      searchText ? buildPrefixQuery(searchText) : null,
-      offset,
-      limit + 1,
-    ],
-    { prepare: false },
-  );
+  const pageValues = [viewerId, offset, limit + 1];
+  const rows: FollowableUser[] = handle
+    ? await queryRows(database, MATCH_SQL, [...pageValues, handle, prefixQuery], { prepare: false })
+    : await queryRows(database, BROWSE_SQL, pageValues, { prepare: false });
   return createPage(rows, limit, () => offset + limit);
 }
