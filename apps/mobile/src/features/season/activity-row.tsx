@@ -2,39 +2,31 @@ import type { League } from "@draftinee/contract/leagues";
 import type { LeagueActivity, LeagueEvent } from "@draftinee/contract/season";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { MoviePoster } from "@/features/movies/movie-poster";
 import { formatAge } from "@/shared/i18n/format-age";
-import { Icon } from "@/shared/ui/icon";
-import type { IconName } from "@/shared/ui/icon-symbols";
+import { IconAvatar } from "@/shared/ui/icon-avatar";
 import { ListRow, type ListRowProps } from "@/shared/ui/list-row";
 import { Text } from "@/shared/ui/text";
 
 import { describeEvent } from "./describe-event";
 
-function EventIcon({ name }: { name: IconName }): ReactNode {
-  return (
-    <View style={styles.icon}>
-      <Icon color="accent" name={name} />
-    </View>
-  );
-}
+const POSTER_WIDTH = 38;
 
 function getSubjectProps(event: LeagueEvent): Pick<ListRowProps, "leading" | "onPress"> {
   if ("movie" in event) {
     return {
-      leading: <MoviePoster movie={event.movie} />,
+      leading: <MoviePoster movie={event.movie} width={POSTER_WIDTH} />,
       onPress: () => router.push(`/movies/${event.movie.id}`),
     };
   }
   if ("tradeId" in event) {
     return {
-      leading: <EventIcon name={event.kind === "veto" ? "undo" : "swap"} />,
+      leading: <IconAvatar icon={event.kind === "veto" ? "undo" : "swap"} size={POSTER_WIDTH} />,
       onPress: () => router.push(`/trades/${event.tradeId}`),
     };
   }
-  return { leading: <EventIcon name="trophy" /> };
+  return { leading: <IconAvatar icon="trophy" size={POSTER_WIDTH} /> };
 }
 
 export function ActivityRow({
@@ -58,7 +50,3 @@ export function ActivityRow({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  icon: { alignItems: "center", width: 38 },
-});

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react";
 
 import { LeagueLobby } from "@/features/leagues/league-lobby";
 import { ConversationView } from "@/features/messages/conversation-view";
+import { useUnreadMessageCount } from "@/features/messages/use-unread-message-count";
 import { isAwaitingAnswer } from "@/features/trades/format-trade";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { ScrollContent } from "@/shared/ui/scroll-content";
@@ -24,11 +25,9 @@ function selectTab(tab: HomeTab): void {
   router.setParams({ tab });
 }
 
-function formatTabLabel(tab: HomeTab, offerCount: number): string {
+function formatTabLabel(tab: HomeTab, count = 0): string {
   const label = t(`tab_${tab}`);
-  return tab === "trades" && offerCount > 0
-    ? t("tab_with_count", { label, count: offerCount })
-    : label;
+  return count > 0 ? t("tab_with_count", { label, count }) : label;
 }
 
 export function LeagueHomeView({
@@ -46,8 +45,11 @@ export function LeagueHomeView({
   const tabs = listHomeTabs(league.state);
   const tab = tabs.find((candidate) => candidate === requestedTab) ?? tabs[0];
 
-  const offerCount = home.openOffers.filter((offer) => isAwaitingAnswer(offer, userId)).length;
-  const segments = tabs.map((value) => ({ value, label: formatTabLabel(value, offerCount) }));
+  const counts: Partial<Record<HomeTab, number>> = {
+    trades: home.openOffers.filter((offer) => isAwaitingAnswer(offer, userId)).length,
+    chat: useUnreadMessageCount(league.id),
+  };
+  const segments = tabs.map((value) => ({ value, label: formatTabLabel(value, counts[value]) }));
   const tabControl = <SegmentedControl onChange={selectTab} segments={segments} value={tab} />;
 
   function openRoster(ownerId: string): void {
