@@ -47,7 +47,8 @@ test("two members follow, review, like, reply and block", async ({ openApp, serv
 
   await test.step("she blocks him, which hides each from the other", async () => {
     await pressButton(authorPage, "Reply by Ravi");
-    await pressButton(authorPage, "Block Ravi");
+    await pressButton(authorPage, "Block");
+    await getText(authorPage, "Block Ravi?").waitFor();
     await pressButton(authorPage, "Block");
     await expect(getText(authorPage, "No replies yet.")).toBeVisible();
     await readerPage.reload();

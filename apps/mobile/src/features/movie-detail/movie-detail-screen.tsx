@@ -10,6 +10,7 @@ import { useSavedMovie } from "@/features/movies/use-saved-movies";
 import { MovieOwners } from "@/features/season/movie-owners";
 import { useGetMovieQuery } from "@/shared/api/generated-api";
 import { useRouteId } from "@/shared/hooks/use-route-id";
+import { OutboxStatus } from "@/shared/outbox/outbox-status";
 import { useOfflineQuery } from "@/shared/outbox/use-offline-query";
 import { useServices } from "@/shared/runtime/runtime";
 import { useColors, useThemeName } from "@/shared/theme/theme";
@@ -72,6 +73,7 @@ export function MovieDetailScreen(): ReactNode {
             movie={movie}
             viewerState={viewerState}
           />
+          <OutboxStatus />
           {!detail && detailQuery.isError && (
             <Notice icon="offline" message={t("details_unavailable")} />
           )}
