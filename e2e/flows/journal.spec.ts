@@ -26,7 +26,10 @@ async function dragRating(page, fromRating, toRating) {
   });
 }
 
-test("acceptance 1: a first log appears in Journal and counts on the profile", async ({ openApp, server }) => {
+test("acceptance 1: a first log appears in Journal and counts on the profile", async ({
+  openApp,
+  server,
+}) => {
   const page = await openApp(await createUser(server), "/journal");
   await expect(getText(page, "Log your first film.")).toBeVisible();
 
@@ -40,7 +43,10 @@ test("acceptance 1: a first log appears in Journal and counts on the profile", a
   await expect(page.getByLabel("Films: 1")).toBeVisible();
 });
 
-test("offline logs and edits survive a restart and are applied exactly once", async ({ openApp, server }) => {
+test("offline logs and edits survive a restart and are applied exactly once", async ({
+  openApp,
+  server,
+}) => {
   const user = await createUser(server);
   await postEntry(user, await createMovie(server, { title: "Harbor Lights" }), { rating: 2 });
   const page = await openApp(user, "/log");

@@ -1,4 +1,8 @@
-import { createCollaborativeList, createList, getTitles } from "@draftinee/server/test/factories/lists";
+import {
+  createCollaborativeList,
+  createList,
+  getTitles,
+} from "@draftinee/server/test/factories/lists";
 import { createMovie } from "@draftinee/server/test/factories/movies";
 import { createUser } from "@draftinee/server/test/factories/users";
 import { expect } from "@playwright/test";
@@ -12,12 +16,16 @@ function recordListWrites(page) {
   const methods = [];
   page.on("response", (response) => {
     const method = response.request().method();
-    if (response.url().includes("/lists/") && !["GET", "OPTIONS"].includes(method)) methods.push(method);
+    if (response.url().includes("/lists/") && !["GET", "OPTIONS"].includes(method))
+      methods.push(method);
   });
   return methods;
 }
 
-test("list edits made offline survive a restart and apply once, beside a collaborator's", async ({ openApp, server }) => {
+test("list edits made offline survive a restart and apply once, beside a collaborator's", async ({
+  openApp,
+  server,
+}) => {
   const { owner, collaborator, path } = await createCollaborativeList(server, {
     ranked: true,
     titles: ["Reel A", "Reel B", "Reel C", "Reel D"],
@@ -49,8 +57,15 @@ test("list edits made offline survive a restart and apply once, beside a collabo
   await expect.poll(() => writeMethods).toEqual(["PATCH", "DELETE"]);
 });
 
-test("a shared list titled <script> shows as text on its page and opens in the app", async ({ openApp, server }) => {
-  const { list } = await createList(server, { title: "<script>", visibility: "link", titles: ["Reel F"] });
+test("a shared list titled <script> shows as text on its page and opens in the app", async ({
+  openApp,
+  server,
+}) => {
+  const { list } = await createList(server, {
+    title: "<script>",
+    visibility: "link",
+    titles: ["Reel F"],
+  });
   const page = await openApp(await createUser(server), `${server.url}/s/lists/${list.shareSlug}`);
   await expect(page.getByRole("heading")).toHaveText("<script>");
 

@@ -66,8 +66,14 @@ test("empty states and a new list", async ({ openApp, server }) => {
 });
 
 test("another member's long list", async ({ openApp, server }) => {
-  const title = "Every film that you must see before you die, in the order in which you really ought to see it";
-  const { list, path } = await createList(server, { title, ranked: true, visibility: "public", titles: [] });
+  const title =
+    "Every film that you must see before you die, in the order in which you really ought to see it";
+  const { list, path } = await createList(server, {
+    title,
+    ranked: true,
+    visibility: "public",
+    titles: [],
+  });
   const overrides = Array.from({ length: 1001 }, (_, index) => (index === 1 ? { title } : {}));
   await insertListItems(server, list, await createMovies(server, overrides));
   const page = await openApp(await createUser(server), path);

@@ -21,13 +21,13 @@ const malformedValues = fc.oneof(
     "x".repeat(6000),
   ),
   fc.constantFrom(-1, 0, 0.3, 2 ** 31, 2 ** 53 - 1, 1e308, UNKNOWN_ID, "not-an-id"),
-  ...[
+  fc.constantFrom(
     "0000-01-01",
     "9999-12-31",
     "2027-02-30",
     "0000-01-01T00:00:00Z",
     "9999-12-31T23:59:59-23:59",
-  ],
+  ),
 );
 const malformedCursors = fc
   .oneof(

@@ -8,7 +8,10 @@ import { buildMovie } from "./movies";
 import { currentUser } from "./users";
 
 /** A private ranked list of the current user. Its items have the sort keys 1, 2, 3. */
-export function buildList(overrides: Partial<List> = {}, titles = ["Alien", "Brazil", "Casino"]): List {
+export function buildList(
+  overrides: Partial<List> = {},
+  titles = ["Alien", "Brazil", "Casino"],
+): List {
   const owner = overrides.owner ?? currentUser;
   const movies = titles.map((title) => buildMovie({ title }));
   return {
@@ -41,6 +44,10 @@ export function buildList(overrides: Partial<List> = {}, titles = ["Alien", "Bra
 }
 
 export function buildWatchlistPage(movies: MovieSummary[]): WatchlistPage {
-  const items = movies.map((movie) => ({ movieId: movie.id, movie, addedAt: "2026-01-01T00:00:00.000Z" }));
+  const items = movies.map((movie) => ({
+    movieId: movie.id,
+    movie,
+    addedAt: "2026-01-01T00:00:00.000Z",
+  }));
   return { items, nextCursor: null, totalCount: items.length };
 }

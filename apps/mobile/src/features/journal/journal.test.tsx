@@ -171,11 +171,12 @@ describe("diary", () => {
 
   test("jumps to a month before the loaded entries", async () => {
     const app = createJournalApp();
-    app.api.respond("listJournal", ({ query }) =>
-      query.until === "2025-02-28"
-        ? buildPage([buildEntry("Alien", { watchedOn: "2025-02-14" })])
-        : query.cursor ? new Promise(() => {}) : buildPage(entries, "next"),
-    );
+    app.api.respond("listJournal", ({ query }) => {
+      if (query.until === "2025-02-28") {
+        return buildPage([buildEntry("Alien", { watchedOn: "2025-02-14" })]);
+      }
+      return query.cursor ? new Promise(() => {}) : buildPage(entries, "next");
+    });
     await app.open("/journal");
 
     await pressControl(/Choose a month/);
@@ -205,7 +206,9 @@ describe("diary", () => {
     await pressControl("Delete entry");
     await pressControl("Delete");
 
-    expect(app.api.listRequests("deleteJournalEntry")).toMatchObject([{ params: { id: entries[0].id } }]);
+    expect(app.api.listRequests("deleteJournalEntry")).toMatchObject([
+      { params: { id: entries[0].id } },
+    ]);
   });
 });
 

@@ -229,12 +229,15 @@ describe("saved data", () => {
   test("stays under 500,000 characters after 10,000 entries are loaded", async () => {
     const { api } = require("@/shared/api/generated-api");
     const app = createJournalApp();
-    const buildEntries = () => Array.from({ length: 100 }, () => buildEntry("Heat", { movie: buildMovie() }));
+    const buildEntries = () =>
+      Array.from({ length: 100 }, () => buildEntry("Heat", { movie: buildMovie() }));
     app.api.respond("listJournal", () => buildPage(buildEntries(), "next"));
     await app.open("/log");
 
     for (let pageCount = 1; pageCount < 100; pageCount++) {
-      app.runtime.store.dispatch(api.endpoints.listJournalPages.initiate({ limit: 100 }, { direction: "forward" }));
+      app.runtime.store.dispatch(
+        api.endpoints.listJournalPages.initiate({ limit: 100 }, { direction: "forward" }),
+      );
       await advanceTime(20);
     }
     await app.runtime.persistor.flush();

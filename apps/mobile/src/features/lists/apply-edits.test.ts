@@ -14,7 +14,11 @@ function buildEdit(endpointName, arg, overrides = {}) {
 }
 
 function buildItemEdit(endpointName, list, movie, overrides = {}) {
-  return buildEdit(endpointName, { id: list.id, movieId: movie.id }, { movies: [movie], ...overrides });
+  return buildEdit(
+    endpointName,
+    { id: list.id, movieId: movie.id },
+    { movies: [movie], ...overrides },
+  );
 }
 
 describe("applyListEdits", () => {
@@ -22,7 +26,11 @@ describe("applyListEdits", () => {
     const list = buildList();
     const edit = buildItemEdit("addListItem", list, list.items[0].movie);
 
-    expect(getTitles(applyListEdits([list], [edit], currentUser))).toEqual(["Alien", "Brazil", "Casino"]);
+    expect(getTitles(applyListEdits([list], [edit], currentUser))).toEqual([
+      "Alien",
+      "Brazil",
+      "Casino",
+    ]);
   });
 
   test("counts an add that belongs on an unloaded page, without giving it a rank", () => {
@@ -50,15 +58,25 @@ describe("applyListEdits", () => {
 describe("applySummaryEdits", () => {
   test("shows a pending creation once when the server already has the list", () => {
     const list = buildList();
-    const edit = buildEdit("saveList", { body: { id: list.id, title: "Heists" } }, { isCreation: true });
+    const edit = buildEdit(
+      "saveList",
+      { body: { id: list.id, title: "Heists" } },
+      { isCreation: true },
+    );
 
-    expect(applySummaryEdits([list], [edit], currentUser)).toMatchObject([{ title: "Heists", itemCount: 3 }]);
+    expect(applySummaryEdits([list], [edit], currentUser)).toMatchObject([
+      { title: "Heists", itemCount: 3 },
+    ]);
   });
 
   test("adds a pending item to the count and the posters", () => {
     const list = buildList({}, []);
 
-    const lists = applySummaryEdits([list], [buildItemEdit("addListItem", list, diva)], currentUser);
+    const lists = applySummaryEdits(
+      [list],
+      [buildItemEdit("addListItem", list, diva)],
+      currentUser,
+    );
 
     expect(lists).toMatchObject([{ itemCount: 1, previewMovies: [{ title: "Diva" }] }]);
   });
@@ -71,11 +89,16 @@ describe("applyWatchlistEdits", () => {
   ])("%s", (_name, isCreation, expected) => {
     const edit = buildEdit("saveJournalEntry", { body: { movieId: diva.id } }, { isCreation });
 
-    expect(getTitles(applyWatchlistEdits([buildWatchlistPage([diva])], [edit], "added"))).toEqual(expected);
+    expect(getTitles(applyWatchlistEdits([buildWatchlistPage([diva])], [edit], "added"))).toEqual(
+      expected,
+    );
   });
 
   test.each(["score", "runtime"])("sorts a movie with no %s last", (sort) => {
-    const page = buildWatchlistPage([buildMovie({ title: "Announced", aggregate: null, runtimeMin: null }), diva]);
+    const page = buildWatchlistPage([
+      buildMovie({ title: "Announced", aggregate: null, runtimeMin: null }),
+      diva,
+    ]);
 
     expect(getTitles(applyWatchlistEdits([page], [], sort))).toEqual(["Diva", "Announced"]);
   });

@@ -31,7 +31,9 @@ describe("items", () => {
 
     await dragItem(2, 1);
 
-    expect(api.listBodies("moveListItems")).toMatchObject([{ moves: [{ movieId: list.items[2].movieId, sortKey: 1.5 }] }]);
+    expect(api.listBodies("moveListItems")).toMatchObject([
+      { moves: [{ movieId: list.items[2].movieId, sortKey: 1.5 }] },
+    ]);
   });
 
   test("keeps a drop at the end of the loaded items before the next page", async () => {
@@ -93,7 +95,9 @@ describe("items", () => {
     await openList({ owner: maya, visibility: "public", canEdit: false });
 
     expect(getTitles()).toEqual(["Alien", "Brazil", "Casino"]);
-    expect(screen.queryAllByRole("button", { name: /^(Add films|Reorder|Options for)/ })).toEqual([]);
+    expect(screen.queryAllByRole("button", { name: /^(Add films|Reorder|Options for)/ })).toEqual(
+      [],
+    );
   });
 
   test("hides the list when a collaborator's access ends", async () => {
@@ -130,7 +134,9 @@ describe("editor", () => {
 
     await app.setOffline(false);
 
-    expect(app.api.listBodies("saveList")).toMatchObject([{ title: "Heists", ranked: true, visibility: "private" }]);
+    expect(app.api.listBodies("saveList")).toMatchObject([
+      { title: "Heists", ranked: true, visibility: "private" },
+    ]);
   });
 
   test("asks for a title", async () => {
@@ -170,7 +176,9 @@ describe("sharing", () => {
 
     await pressControl("Share list");
 
-    expect(services.shareText).toHaveBeenCalledWith("Night trains, a list on Draftinee: https://draftinee.test/s/lists/abc");
+    expect(services.shareText).toHaveBeenCalledWith(
+      "Night trains, a list on Draftinee: https://draftinee.test/s/lists/abc",
+    );
   });
 
   test("asks before sharing a private list", async () => {
@@ -212,7 +220,9 @@ describe("collaborators", () => {
     await pressControl("Invite collaborators");
     await pressControl("Invite Maya");
 
-    expect(api.listRequests("inviteListCollaborator")).toMatchObject([{ params: { id: list.id, userId: maya.id } }]);
+    expect(api.listRequests("inviteListCollaborator")).toMatchObject([
+      { params: { id: list.id, userId: maya.id } },
+    ]);
   });
 
   test("removes a collaborator after confirmation", async () => {
@@ -223,6 +233,8 @@ describe("collaborators", () => {
     await pressControl("Remove Maya");
     await pressControl("Remove");
 
-    expect(api.listRequests("removeListCollaborator")).toMatchObject([{ params: { userId: maya.id } }]);
+    expect(api.listRequests("removeListCollaborator")).toMatchObject([
+      { params: { userId: maya.id } },
+    ]);
   });
 });

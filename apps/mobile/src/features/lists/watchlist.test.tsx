@@ -81,7 +81,9 @@ describe("actions on a watchlist film's page, offline", () => {
     await app.setOffline(false);
 
     expect(app.api.listRequests("removeFromWatchlist")).toEqual([]);
-    expect(app.api.listRequests("addToWatchlist")).toMatchObject([{ params: { movieId: heat.id } }]);
+    expect(app.api.listRequests("addToWatchlist")).toMatchObject([
+      { params: { movieId: heat.id } },
+    ]);
   });
 
   test("adds the film to an existing list", async () => {
@@ -92,7 +94,9 @@ describe("actions on a watchlist film's page, offline", () => {
 
     await app.setOffline(false);
 
-    expect(app.api.listRequests("addListItem")).toMatchObject([{ params: { id: app.list.id, movieId: heat.id } }]);
+    expect(app.api.listRequests("addListItem")).toMatchObject([
+      { params: { id: app.list.id, movieId: heat.id } },
+    ]);
   });
 
   test("starts a new list with the film", async () => {

@@ -23,7 +23,10 @@ function buildStandings(mayaPoints, samPoints) {
 
 async function openLeague(subpath, leagueOverrides = {}, homeOverrides = {}) {
   const app = createTestApp();
-  app.api.respond("getLeagueHome", buildLeagueHome({ ...league, ...leagueOverrides }, homeOverrides));
+  app.api.respond(
+    "getLeagueHome",
+    buildLeagueHome({ ...league, ...leagueOverrides }, homeOverrides),
+  );
   await app.open(`/leagues/${league.id}${subpath}`);
   return app;
 }
@@ -65,21 +68,28 @@ test.each([
   [4.24, 4.21, -0.4, "Flow −0.4", "Letterboxd fell to 4.21"],
   [null, 4.2, 2.4, "Flow +2.4", "Letterboxd opened at 4.2"],
   [4.2, null, -2.4, "Flow −2.4", "Letterboxd no longer has a score"],
-])("explains a Letterboxd change from %s to %s", (previous, current, pointsChange, title, detail) => {
-  const event = {
-    kind: "score",
-    movie: { title: "Flow" },
-    pointsChange,
-    previousScores: { lb: previous, imdb: 8, tmdb: 8 },
-    scores: { lb: current, imdb: 8, tmdb: 8 },
-  };
+])(
+  "explains a Letterboxd change from %s to %s",
+  (previous, current, pointsChange, title, detail) => {
+    const event = {
+      kind: "score",
+      movie: { title: "Flow" },
+      pointsChange,
+      previousScores: { lb: previous, imdb: 8, tmdb: 8 },
+      scores: { lb: current, imdb: 8, tmdb: 8 },
+    };
 
-  expect(describeEvent(event, league)).toEqual({ title, detail });
-});
+    expect(describeEvent(event, league)).toEqual({ title, detail });
+  },
+);
 
 describe("rosters", () => {
   test("show an unscored movie with a dash and its release date", async () => {
-    const entry = buildRosterEntry(sam, { title: "Moth", aggregate: null, releaseDate: "2099-05-01" });
+    const entry = buildRosterEntry(sam, {
+      title: "Moth",
+      aggregate: null,
+      releaseDate: "2099-05-01",
+    });
 
     await openLeague("?tab=rosters", {}, { rosterEntries: [entry] });
 
@@ -97,16 +107,24 @@ describe("rosters", () => {
     await pressControl("Choose Moth");
     await pressControl("Replace");
 
-    expect(app.api.listBodies("replaceDelayedMovie")).toEqual([{ movieId: entry.movie.id, replacementId: replacement.id }]);
+    expect(app.api.listBodies("replaceDelayedMovie")).toEqual([
+      { movieId: entry.movie.id, replacementId: replacement.id },
+    ]);
   });
 });
 
 describe("a complete league", () => {
   test("explains a title won on the tie rule", async () => {
-    await openLeague("", { state: "complete", championId: maya.userId, members: buildStandings(380, 380) });
+    await openLeague("", {
+      state: "complete",
+      championId: maya.userId,
+      members: buildStandings(380, 380),
+    });
 
     expect(screen.getByRole("heading", { name: "Maya" })).toBeOnTheScreen();
-    expect(screen.getByText("380.0 points · won the tie with the earlier draft slot")).toBeOnTheScreen();
+    expect(
+      screen.getByText("380.0 points · won the tie with the earlier draft slot"),
+    ).toBeOnTheScreen();
   });
 
   test("starts its next season with the same settings", async () => {
@@ -116,7 +134,9 @@ describe("a complete league", () => {
     await pressControl("Start next season");
     await pressControl("Create and invite everyone");
 
-    expect(app.api.listBodies("startNextSeason")).toMatchObject([{ name: "Back Row Society", teamCount: 4, rounds: 7 }]);
+    expect(app.api.listBodies("startNextSeason")).toMatchObject([
+      { name: "Back Row Society", teamCount: 4, rounds: 7 },
+    ]);
   });
 });
 
@@ -137,7 +157,9 @@ describe("settings", () => {
 
     await pressControl("Remove");
 
-    expect(app.api.listRequests("removeLeagueMember")).toMatchObject([{ params: { userId: maya.userId } }]);
+    expect(app.api.listRequests("removeLeagueMember")).toMatchObject([
+      { params: { userId: maya.userId } },
+    ]);
   });
 
   test("turn Even trades only back off when saving fails", async () => {

@@ -13,7 +13,10 @@ const rosterEntries = [flow, wicked, anora, conclave];
 
 async function openNewTrade(leagueOverrides = {}) {
   const app = createTestApp();
-  app.api.respond("getLeagueHome", buildLeagueHome({ ...league, ...leagueOverrides }, { rosterEntries }));
+  app.api.respond(
+    "getLeagueHome",
+    buildLeagueHome({ ...league, ...leagueOverrides }, { rosterEntries }),
+  );
   await app.open(`/leagues/${league.id}/new-trade`);
   await pressControl(/Flow/);
   await pressControl(/Anora/);
@@ -71,7 +74,9 @@ describe("a new offer", () => {
     await pressControl(/Wicked/);
 
     expect(screen.getByRole("button", { name: "Send offer" })).toBeDisabled();
-    expect(screen.getByText("In this league, both sides trade the same number of films")).toBeOnTheScreen();
+    expect(
+      screen.getByText("In this league, both sides trade the same number of films"),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -95,7 +100,9 @@ describe("a received offer", () => {
     await pressControl(/Wicked/);
     await pressControl("Send counteroffer");
 
-    expect(app.api.listBodies("counterTrade")).toMatchObject([{ give: [wicked.movie.id], get: [anora.movie.id] }]);
+    expect(app.api.listBodies("counterTrade")).toMatchObject([
+      { give: [wicked.movie.id], get: [anora.movie.id] },
+    ]);
   });
 });
 

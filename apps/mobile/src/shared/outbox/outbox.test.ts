@@ -50,12 +50,18 @@ describe("snapshots", () => {
   }
 
   test("evicts the oldest unpinned snapshot past the size limit", () => {
-    const actions = [saveText("pinned", 250_000, true), saveText("old", 250_000), saveText("new", 250_000)];
+    const actions = [
+      saveText("pinned", 250_000, true),
+      saveText("old", 250_000),
+      saveText("new", 250_000),
+    ];
 
     expect(listKeys(actions)).toEqual(["pinned", "new"]);
   });
 
   test("keeps at most 50 snapshots", () => {
-    expect(listKeys(Array.from({ length: 80 }, (_, index) => saveText(String(index), 10)))).toHaveLength(50);
+    expect(
+      listKeys(Array.from({ length: 80 }, (_, index) => saveText(String(index), 10))),
+    ).toHaveLength(50);
   });
 });
