@@ -15,6 +15,8 @@ type ComposerState = {
   sendQueue: string[];
 };
 
+export type ComposerRootState = { composer: ComposerState };
+
 const initialState: ComposerState = { drafts: {}, unsentMessages: [], sendQueue: [] };
 
 export const composerSlice = createSlice({
@@ -56,6 +58,11 @@ export const composerSlice = createSlice({
     selectDrafts: (state) => state.drafts,
     selectUnsentMessages: (state) => state.unsentMessages,
     selectSendQueue: (state) => state.sendQueue,
+    selectHasFailedMessage: ({ unsentMessages, sendQueue }, conversationId: string) =>
+      unsentMessages.some(
+        (message) =>
+          message.conversationId === conversationId && !sendQueue.includes(message.clientId),
+      ),
     selectNextQueuedMessage: ({ unsentMessages, sendQueue }) =>
       unsentMessages.find(({ clientId }) => clientId === sendQueue[0]),
   },
@@ -68,5 +75,10 @@ export const {
   messageFailed,
   unsentMessageRemoved,
 } = composerSlice.actions;
-export const { selectDrafts, selectUnsentMessages, selectSendQueue, selectNextQueuedMessage } =
-  composerSlice.selectors;
+export const {
+  selectDrafts,
+  selectUnsentMessages,
+  selectSendQueue,
+  selectHasFailedMessage,
+  selectNextQueuedMessage,
+} = composerSlice.selectors;

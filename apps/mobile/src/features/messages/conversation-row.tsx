@@ -4,6 +4,7 @@ import { createPreview } from "@draftinee/domain/notifications";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
 
 import { UnreadBadge } from "@/features/notifications/unread-badge";
 import { formatAge } from "@/shared/i18n/format-age";
@@ -12,9 +13,12 @@ import { Icon } from "@/shared/ui/icon";
 import { ListRow } from "@/shared/ui/list-row";
 import { Text } from "@/shared/ui/text";
 
+import { selectHasFailedMessage, type ComposerRootState } from "./composer-slice";
 import { ConversationAvatar } from "./conversation-avatar";
 import { getConversationTitle } from "./format-chat";
 import { t } from "./translator";
+
+type Props = { conversation: ConversationSummary };
 
 function formatPreview({ type, lastMessage }: ConversationSummary, viewerId: string): string {
   if (!lastMessage) return t("no_messages");
@@ -24,18 +28,27 @@ function formatPreview({ type, lastMessage }: ConversationSummary, viewerId: str
   return type === "dm" ? body : t("preview", { name: sender.displayName, body });
 }
 
-export function ConversationRow({
-  conversation,
-}: {
-  conversation: ConversationSummary;
-}): ReactNode {
+/** A send can fail after the user has left the conversation, so the list reports it too. */
+function ConversationPreview({ conversation }: Props): ReactNode {
+  const { id: viewerId } = useCurrentUser();
+  const hasFailedMessage = useSelector((state: ComposerRootState) =>
+    selectHasFailedMessage(state, conversation.id),
+  );
+  const previewColor = conversation.unreadCount > 0 ? "textPrimary" : "textSecondary";
+  return (
+    <Text color={hasFailedMessage ? "error" : previewColor} variant="caption">
+      {hasFailedMessage ? t("preview_not_sent") : formatPreview(conversation, viewerId)}
+    </Text>
+  );
+}
+
+export function ConversationRow({ conversation }: Props): ReactNode {
   const { id, isMuted, lastMessage, unreadCount } = conversation;
-  const preview = formatPreview(conversation, useCurrentUser().id);
   return (
     <ListRow
       leading={<ConversationAvatar conversation={conversation} size={48} />}
       onPress={() => router.push(`/conversations/${id}`)}
-      subtitle={unreadCount > 0 ? <Text variant="caption">{preview}</Text> : preview}
+      subtitle={<ConversationPreview conversation={conversation} />}
       title={getConversationTitle(conversation)}
       trailing={
         <View style={styles.status}>

@@ -104,6 +104,7 @@ test("keeps a refused message with the server's reason", async () => {
 test("keeps the composer's text across a restart", async () => {
   const app = await openConversation();
   await fireEvent.changeText(screen.getByLabelText("Message"), "Half a tho");
+  await advanceTime(50);
 
   await app.restart(path);
 
@@ -217,15 +218,62 @@ test("hides the history once the user is removed", async () => {
   expect(screen.getByText("Conversation not found")).toBeOnTheScreen();
 });
 
-test("removes a member from the group's details after a confirmation", async () => {
+test("reports a failed message in the conversation list", async () => {
   const app = await openConversation();
-  app.api.respond("getConversation", conversation);
-  await pressControl("Chat details");
+  const summary = { ...conversation, unreadCount: 0, lastMessage: null };
+  app.api.respond("listConversations", buildPage([summary]));
+  app.api.refuse("sendMessage", 503, "Unavailable");
+  await sendText("Hi");
 
-  await pressControl("Remove Theo");
-  await pressControl("Remove");
+  await app.navigate("/messages");
 
-  expect(app.api.listRequests("removeGroupMember")).toMatchObject([
-    { params: { userId: theo.id } },
-  ]);
+  expect(screen.getByText("A message wasn't sent")).toBeOnTheScreen();
+});
+
+describe("group details", () => {
+  async function openDetails() {
+    const app = createTestApp();
+    app.api.respond("getConversation", conversation);
+    await app.open(`${path}/details`);
+    return app;
+  }
+
+  test("removes a member after a confirmation", async () => {
+    const app = await openDetails();
+
+    await pressControl("Remove Theo");
+    await pressControl("Remove");
+
+    expect(app.api.listRequests("removeGroupMember")).toMatchObject([
+      { params: { userId: theo.id } },
+    ]);
+  });
+
+  test("returns to Messages after leaving", async () => {
+    const app = await openDetails();
+    app.api.respond("removeGroupMember");
+
+    await pressControl("Leave group");
+    await pressControl("Leave");
+
+    expect(app.getPathname()).toBe("/messages");
+  });
+
+  test("renames the group", async () => {
+    const app = await openDetails();
+    await pressControl("Rename group");
+    await fireEvent.changeText(screen.getByLabelText("Group name"), "Noir Nights");
+
+    await pressControl("Save");
+
+    expect(app.api.listBodies("renameGroup")).toEqual([{ title: "Noir Nights" }]);
+  });
+
+  test("mutes the group", async () => {
+    const app = await openDetails();
+
+    await pressControl("Mute", "switch");
+
+    expect(app.api.listBodies("muteConversation")).toEqual([{ isMuted: true }]);
+  });
 });

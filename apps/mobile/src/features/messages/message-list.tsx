@@ -7,7 +7,7 @@ import { useServices } from "@/shared/runtime/runtime";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { ErrorState } from "@/shared/ui/error-state";
 import { IconButton } from "@/shared/ui/icon-button";
-import { NextPageStatus } from "@/shared/ui/paged-list";
+import { loadNextPage, NextPageStatus } from "@/shared/ui/paged-list";
 
 import { formatReadMark } from "./format-chat";
 import { MessageBubble } from "./message-bubble";
@@ -61,7 +61,7 @@ export function MessageList({ history, ref, onJumpToLatest }: Props): ReactNode 
           minIndexForVisible: 0,
           autoscrollToTopThreshold: FOLLOW_THRESHOLD,
         }}
-        onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+        onEndReached={() => loadNextPage(query)}
         onScroll={({ nativeEvent }) =>
           setIsAtLatest(nativeEvent.contentOffset.y <= FOLLOW_THRESHOLD)
         }

@@ -1,6 +1,6 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useSelector } from "react-redux";
-import { router } from "expo-router";
 
 import { api } from "@/shared/api/generated-api";
 import { useRuntime } from "@/shared/runtime/runtime";
@@ -14,13 +14,9 @@ import type { MessageRow } from "./message-rows";
 import { splitLinks } from "./split-links";
 import { t } from "./translator";
 
-export function MessageMenu({
-  row,
-  onDismiss,
-}: {
-  row: MessageRow;
-  onDismiss: () => void;
-}): ReactNode {
+type Props = { row: MessageRow; onDismiss: () => void };
+
+export function MessageMenu({ row, onDismiss }: Props): ReactNode {
   const { message, isOwn } = row;
   const { services, store } = useRuntime();
   const confirmAction = useConfirmation();

@@ -27,7 +27,7 @@ function useTypists(conversationId: string): Typist[] {
           ...current.filter(({ userId }) => userId !== typist.userId),
           typist,
         ]);
-      } else if (event.type === "message") {
+      } else if (event.type === "message" && event.conversationId === conversationId) {
         setTypists((current) => current.filter(({ userId }) => userId !== event.message.senderId));
       }
     },

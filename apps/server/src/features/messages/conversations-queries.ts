@@ -7,7 +7,7 @@ export const CONVERSATION_COLUMNS = `
   conversations.id, conversations.type, conversations.title, conversations.owner_id,
   conversations.league_id, conversations.last_message_at`;
 
-/** Every new message and every change of members takes this lock first. */
+/** Every change to a conversation's messages or members takes this lock first. */
 export function lockConversation(
   transaction: Transaction,
   conversationId: string,

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Conversation, NewConversation } from "@draftinee/contract/messages";
 
+import { lockCurrentUser } from "#features/users/users-service";
 import type { Database, Queryable, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
 import { BadRequestError, ConflictError, ForbiddenError, NotFoundError } from "#shared/http/errors";
@@ -84,6 +85,7 @@ export function createConversation(
     inviteeIds: [...new Set(request.memberIds)].filter((memberId) => memberId !== userId),
   };
   return runTransaction(database, async (transaction) => {
+    await lockCurrentUser(transaction, userId);
     const conversationId =
       request.type === "dm"
         ? await createDirectConversation(transaction, creation)

@@ -23,6 +23,7 @@ import {
   lockConversationAsMember,
   UNREACHABLE_MESSAGE,
 } from "./conversation-access";
+import { lockConversation } from "./conversations-queries";
 import { getConversation } from "./conversations-service";
 import { listMembers, listRecipients, type Recipient } from "./membership-queries";
 import {
@@ -104,6 +105,7 @@ export function sendMessage(database: Database, outgoing: OutgoingMessage): Prom
 /** Erases the message for every member, with the notifications that may quote it. */
 async function eraseMessage(transaction: Transaction, message: MessageRecord): Promise<void> {
   const { id: messageId, conversationId, senderId } = message;
+  await lockConversation(transaction, conversationId);
   await eraseMessageBody(transaction, messageId);
   await deleteNotifications(transaction, conversationId, { kind: "message", actorId: senderId });
   const recipients = await listRecipients(transaction, conversationId, senderId);
