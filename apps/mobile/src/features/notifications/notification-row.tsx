@@ -1,5 +1,4 @@
 import type { Notification } from "@draftinee/contract/notifications";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -10,6 +9,7 @@ import { ListRow } from "@/shared/ui/list-row";
 import { Text } from "@/shared/ui/text";
 
 import { DETAILS_BY_KIND } from "./notification-kinds";
+import { openNotification } from "./open-notification";
 import { t } from "./translator";
 
 type Props = { notification: Notification; isNew: boolean };
@@ -19,7 +19,7 @@ export function NotificationRow({ notification, isNew }: Props): ReactNode {
   return (
     <ListRow
       leading={actor ? <Avatar user={actor} /> : <IconAvatar icon={DETAILS_BY_KIND[kind].icon} />}
-      onPress={() => router.navigate(path)}
+      onPress={() => openNotification(path)}
       subtitle={body}
       title={title}
       trailing={

@@ -1,4 +1,4 @@
-import { router, usePathname } from "expo-router";
+import { usePathname } from "expo-router";
 import { useEffect } from "react";
 import { useSelector } from "react-redux";
 
@@ -11,6 +11,7 @@ import { selectToken } from "@/shared/session/session-slice";
 import { showToast } from "@/shared/ui/toast";
 
 import { DETAILS_BY_KIND } from "./notification-kinds";
+import { openNotification } from "./open-notification";
 import { permissionChanged, selectPermission } from "./permission-slice";
 
 /** The user can change the permission in the system's settings while the app is in the background. */
@@ -58,7 +59,7 @@ export function NotificationsSync(): null {
   useDeviceRegistration();
   useResetAtSignOut();
 
-  useEffect(() => notifications.watchTaps((path) => router.navigate(path)), [notifications]);
+  useEffect(() => notifications.watchTaps(openNotification), [notifications]);
 
   useUserTopic({
     onEvent: (event) => {

@@ -4,6 +4,7 @@ import { currentUser } from "@test/builders/users";
 import { createFakeNotifications } from "@test/fake-notifications";
 import { advanceTime, createTestApp, pressControl } from "@test/test-app";
 import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { clearSession } from "@/shared/session/session";
 
@@ -94,13 +95,21 @@ test("opens an inbox row's screen", async () => {
   expect(app.getPathname()).toBe("/messages");
 });
 
-test("opens a tapped system notification's screen", async () => {
+test("returns to the existing tabs for a row whose screen is a tab", async () => {
+  await openInbox();
+
+  await pressControl(/You're on the clock/);
+
+  expect(router.canDismiss()).toBe(false);
+});
+
+test.each(["/settings/messages", "/profile"])("opens %s for a tapped banner", async (path) => {
   const app = await openApp("/messages");
 
-  await act(() => app.services.notifications.tapNotification("/settings/messages"));
+  await act(() => app.services.notifications.tapNotification(path));
   await advanceTime(50);
 
-  expect(app.getPathname()).toBe("/settings/messages");
+  expect(app.getPathname()).toBe(path);
 });
 
 test.each([
