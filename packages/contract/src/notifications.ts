@@ -11,6 +11,7 @@ export const notificationKindSchema = z
     "trade",
     "delayed_movie",
     "season",
+    "pool",
     "badge",
     "follow",
     "like",

@@ -18,6 +18,7 @@ export const DETAILS_BY_KIND: Record<NotificationKind, KindDetails> = {
   trade: { icon: "swap", section: "games" },
   delayed_movie: { icon: "calendar", section: "games" },
   season: { icon: "trophy", section: "games" },
+  pool: { icon: "film", section: "games" },
   badge: { icon: "medal", section: "games" },
   follow: { icon: "personAdd", section: "social" },
   like: { icon: "star", section: "social" },

@@ -9,6 +9,7 @@ import { listCategories, updateWinners } from "./category-queries";
 import { listPlayers, updateFinalRanks } from "./player-queries";
 import { lockPoolAsHost, requireUnfinished } from "./pool-access";
 import { invalidatePoolLists, publishPoolChange } from "./pool-events";
+import { notifyPlayers } from "./pool-notifications";
 import { setLockTimeToNow, updatePool } from "./pools-queries";
 
 /** Moves `lockAt` to the present. It changes nothing once `lockAt` has passed. */
@@ -74,6 +75,7 @@ export function finalizePool(database: Database, poolId: string, userId: string)
 
     await updatePool(transaction, poolId, { state: "final" });
     await updateFinalRanks(transaction, poolId, standings);
+    await notifyPlayers(transaction, pool, standings, "finalized");
     await awardBadges(transaction, badges);
     await publishPoolChange(transaction, poolId, { type: "final" });
     await invalidatePoolLists(transaction, poolId);

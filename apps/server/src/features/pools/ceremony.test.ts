@@ -264,8 +264,18 @@ describe("finalizing", () => {
 
     await finalizePool(fixture);
 
+    expect((await fixture.guest.get("/notifications")).body.items).toContainEqual(
+      expect.objectContaining({ title: "You earned Pool Champion", body: "Oscar Night, 1 of 2" }),
+    );
+  });
+
+  test("notifies a player with no badge that the results are final", async () => {
+    const fixture = await createScoredPool([[0], [1]]);
+
+    await finalizePool(fixture);
+
     expect((await fixture.guest.get("/notifications")).body.items).toMatchObject([
-      { title: "You earned Pool Champion", body: "Oscar Night, 1 of 2" },
+      { title: "Oscar Night", body: "The final results are in", path: fixture.path },
     ]);
   });
 

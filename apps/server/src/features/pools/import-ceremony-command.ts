@@ -89,10 +89,13 @@ export const importCeremonyCommand: AdminCommand = {
     await upsertTemplate(context.database, { ...file, categories });
 
     const nominees = categories.flatMap((category) => category.nominees);
+    const warnings = nominees
+      .filter(({ movieId }) => !movieId)
+      .map(({ name }) => `Not in the catalog: ${name}`);
+    if (!file.startsAt)
+      warnings.push("The file has no startsAt, so each host must set the lock time.");
     return [
-      ...nominees
-        .filter(({ movieId }) => !movieId)
-        .map(({ name }) => `Not in the catalog: ${name}`),
+      ...warnings,
       `Ceremony ${file.ceremony} imported. Categories: ${categories.length}. Nominees: ${nominees.length}.`,
     ].join("\n");
   },

@@ -1,6 +1,8 @@
 import type { Pool, PoolRecord } from "@draftinee/contract/pools";
 import { MAX_PLAYER_COUNT } from "@draftinee/domain/pools";
 
+import { deleteNotifications } from "#features/notifications/notifications-service";
+import { lockCurrentUser } from "#features/users/users-service";
 import type { Database, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
 import { ConflictError, ForbiddenError, NotFoundError } from "#shared/http/errors";
@@ -43,6 +45,7 @@ export async function joinPool(
   userId: string,
 ): Promise<Pool> {
   const poolId = await runTransaction(database, async (transaction) => {
+    await lockCurrentUser(transaction, userId);
     const pool = await lockPoolRowByInviteCode(transaction, inviteCode);
     if (!pool) throw new NotFoundError("No pool has that code");
     const isPlayer = (await findPoolOfPlayer(transaction, pool.id, userId)) !== undefined;
@@ -57,8 +60,9 @@ async function removePlayer(
   poolId: string,
   userId: string,
 ): Promise<void> {
-  if (!(await deletePlayer(transaction, poolId, userId)))
-    throw new NotFoundError("Player not found");
+  const wasPlayer = await deletePlayer(transaction, poolId, userId);
+  if (!wasPlayer) throw new NotFoundError("Player not found");
+  await deleteNotifications(transaction, poolId, { kind: "pool", userId });
   await revokeSubscription(transaction, getPoolTopic(poolId), userId);
   await invalidateUserCaches(transaction, [userId], ["pools"]);
   await publishPoolChange(transaction, poolId, { type: "playerRemoved", userId });

@@ -24,6 +24,10 @@ function buildSound(nomineeNames, overrides = {}) {
   };
 }
 
+async function listNotificationBodies(user) {
+  return (await user.get("/notifications")).body.items.map(({ body }) => body);
+}
+
 describe("creating", () => {
   test("returns an open pool with the host as its player", async () => {
     const { pool, host } = await createPool(server);
@@ -128,6 +132,34 @@ describe("editing", () => {
     expect(await getGuestPicks()).toEqual({ [animation.id]: animation.nominees[0].id });
   });
 
+  test("notifies a player whose complete ballot lost a pick", async () => {
+    const { host, guest, path, picture, animation } = await createPoolWithBallot();
+    picture.nominees.shift();
+
+    await host.patch(path, { categories: [picture, animation] });
+
+    expect(await listNotificationBodies(guest)).toEqual([
+      "The ballot changed, and you have a pick to make",
+    ]);
+  });
+
+  test("notifies nobody of an edit that keeps lockAt and their picks", async () => {
+    const { host, guest, path, pool, picture, animation } = await createPoolWithBallot();
+    picture.nominees.pop();
+
+    await host.patch(path, { lockAt: pool.lockAt, categories: [picture, animation] });
+
+    expect(await listNotificationBodies(guest)).toEqual([]);
+  });
+
+  test("notifies the players of a new lockAt", async () => {
+    const { host, guest, path } = await createPool(server);
+
+    await host.patch(path, { lockAt: "2100-01-01T00:00:00Z" });
+
+    expect(await listNotificationBodies(guest)).toEqual(["The host changed when ballots lock"]);
+  });
+
   test("leaves another pool unchanged when its ids are sent", async () => {
     const [other, { host, path }] = [await createPool(server), await createPool(server)];
 
@@ -159,6 +191,18 @@ test("deletes a pool for every player", async () => {
   await host.delete(path);
 
   expect((await guest.get("/pools")).body.items).toEqual([]);
+});
+
+test.each([
+  ["is deleted", ({ host, path }) => host.delete(path)],
+  ["loses that player", ({ guest, path }) => guest.post(`${path}/leave`)],
+])("deletes a player's notification when its pool %s", async (_cause, sendRequest) => {
+  const fixture = await createPool(server);
+  await fixture.host.patch(fixture.path, { lockAt: "2100-01-01T00:00:00Z" });
+
+  await sendRequest(fixture);
+
+  expect(await listNotificationBodies(fixture.guest)).toEqual([]);
 });
 
 describe("import-ceremony", () => {
