@@ -10,11 +10,12 @@ import { BallotList } from "./ballot-list";
 import { LockCard } from "./lock-card";
 import { PlayerList } from "./player-list";
 import { t } from "./translator";
-import type { EditableBallot } from "./use-ballot";
+import { useBallot } from "./use-ballot";
 
-type Props = { pool: Pool; ballot: EditableBallot; onInvite: () => void; onRefresh: () => unknown };
+type Props = { pool: Pool; onInvite: () => void; onRefresh: () => unknown };
 
-export function OpenPool({ pool, ballot, onInvite, onRefresh }: Props): ReactNode {
+export function OpenPool({ pool, onInvite, onRefresh }: Props): ReactNode {
+  const ballot = useBallot(pool);
   // A host who has just created the pool starts on the tab that invites friends.
   const isNew = pool.players.length === 1 && !pool.ballot.submittedAt;
   const [tab, setTab] = useState<"ballot" | "players">(isNew ? "players" : "ballot");

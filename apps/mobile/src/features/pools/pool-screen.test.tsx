@@ -7,7 +7,10 @@ import { screen } from "@testing-library/react-native";
 
 async function openPool(pool, app = createTestApp()) {
   app.api.respond("getPool", pool);
-  app.api.respond("saveBallot", ({ body }) => ({ ...pool.ballot, ...body }));
+  app.api.respond("saveBallot", ({ body }) => {
+    Object.assign(pool.ballot.picks, body.picks);
+    return pool.ballot;
+  });
   app.api.respond("setWinners");
   await app.open(`/pools/${pool.id}`);
   return app;
@@ -48,6 +51,30 @@ describe("an open pool", () => {
 
     await screen.findByText("Saved");
     expect(screen.getByText("2 of 2 picked")).toBeOnTheScreen();
+  });
+
+  test("saves an offline pick after a restart on another screen", async () => {
+    const pool = buildPool();
+    const [{ id, nominees }] = pool.categories;
+    const app = await openPool(pool);
+    await app.setOffline(true);
+    await pressControl(/Anora/, "radio");
+    await app.restart("/messages");
+
+    await app.setOffline(false);
+    await advanceTime(1000);
+
+    expect(app.api.listBodies("saveBallot")).toEqual([{ picks: { [id]: nominees[0].id } }]);
+  });
+
+  test("sends a changed pick only after the earlier one is saved", async () => {
+    const app = await openPool(buildPool());
+    app.api.respond("saveBallot", () => new Promise(() => {}));
+
+    await pressControl(/Anora/, "radio");
+    await pressControl(/Conclave/, "radio");
+
+    expect(app.api.listRequests("saveBallot")).toHaveLength(1);
   });
 
   test("reverts a pick that the server refuses", async () => {

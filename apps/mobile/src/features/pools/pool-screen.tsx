@@ -1,11 +1,8 @@
-import type { Pool } from "@draftinee/contract/pools";
 import { useState, type ReactNode } from "react";
 
 import { isRefusal } from "@/shared/api/api-error";
 import { useGetPoolQuery } from "@/shared/api/generated-api";
-import { useDiscardGuard } from "@/shared/forms/use-discard-guard";
 import { useRouteId } from "@/shared/hooks/use-route-id";
-import { navigateBack } from "@/shared/navigation/navigate-back";
 import { useVersionedSync } from "@/shared/realtime/use-versioned-sync";
 import { IconButton } from "@/shared/ui/icon-button";
 import { QueryView } from "@/shared/ui/query-view";
@@ -17,21 +14,6 @@ import { OpenPool } from "./open-pool";
 import { poolResource } from "./pool-cache";
 import { PoolMenu } from "./pool-menu";
 import { t } from "./translator";
-import { useBallot } from "./use-ballot";
-
-type ContentProps = { pool: Pool; isLive: boolean; onInvite: () => void; onRefresh: () => unknown };
-
-/** Holds the ballot through the lock, so that a pick that missed it is refused and not just lost. */
-function PoolContent({ pool, isLive, onInvite, onRefresh }: ContentProps): ReactNode {
-  const ballot = useBallot(pool, isLive);
-  const hasUnsavedInput = ballot.saveStatus === "failed";
-  useDiscardGuard({ hasUnsavedInput, isSaved: false, onSaved: navigateBack });
-  return pool.state === "open" ? (
-    <OpenPool ballot={ballot} onInvite={onInvite} onRefresh={onRefresh} pool={pool} />
-  ) : (
-    <LockedPool isLive={isLive} onRefresh={onRefresh} pool={pool} />
-  );
-}
 
 export function PoolScreen(): ReactNode {
   const id = useRouteId();
@@ -53,14 +35,17 @@ export function PoolScreen(): ReactNode {
   return (
     <Screen headerActions={headerActions} title={pool?.name}>
       <QueryView query={poolQuery}>
-        {(loadedPool) => (
-          <PoolContent
-            isLive={syncStatus === "live"}
-            onInvite={openInvite}
-            onRefresh={poolQuery.refetch}
-            pool={loadedPool}
-          />
-        )}
+        {(loadedPool) =>
+          loadedPool.state === "open" ? (
+            <OpenPool onInvite={openInvite} onRefresh={poolQuery.refetch} pool={loadedPool} />
+          ) : (
+            <LockedPool
+              isLive={syncStatus === "live"}
+              onRefresh={poolQuery.refetch}
+              pool={loadedPool}
+            />
+          )
+        }
       </QueryView>
       {pool && isInviteOpen && <InviteSheet onDismiss={() => setIsInviteOpen(false)} pool={pool} />}
     </Screen>

@@ -1,5 +1,17 @@
 import type { Feature } from "@/shared/runtime/feature";
 
-import { LockReminders } from "./lock-reminders";
+import { ballotSlice } from "./ballot-slice";
+import { useBallotSender } from "./use-ballot-sender";
+import { useLockReminders } from "./use-lock-reminders";
 
-export const poolsFeature: Feature = { name: "pools", SessionEffect: LockReminders };
+function PoolsSync(): null {
+  useBallotSender();
+  useLockReminders();
+  return null;
+}
+
+export const poolsFeature: Feature = {
+  name: "pools",
+  persistedSlices: [{ slice: ballotSlice, version: 1, transientKeys: ["hasSaveFailed"] }],
+  SessionEffect: PoolsSync,
+};
