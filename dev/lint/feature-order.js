@@ -1,5 +1,6 @@
 /** A feature imports only the features before it, in both apps. */
 export const FEATURE_ORDER = [
+  "text-filter",
   "users",
   "relationships",
   "movies",

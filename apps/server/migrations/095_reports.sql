@@ -14,3 +14,7 @@ create table reports (
 );
 create index on reports (target_id) where resolved_at is null;
 create index on reports (reporter_id);
+
+create index on users (id) where suspended_at is not null;
+
+create table blocked_terms (term text primary key);

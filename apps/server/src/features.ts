@@ -19,6 +19,7 @@ import { relationshipsFeature } from "#features/relationships/relationships-feat
 import { reviewsFeature } from "#features/reviews/reviews-feature";
 import { searchFeature } from "#features/search/search-feature";
 import { seasonFeature } from "#features/season/season-feature";
+import { textFilterFeature } from "#features/text-filter/text-filter-feature";
 import { thoughtsFeature } from "#features/thoughts/thoughts-feature";
 import { tradesFeature } from "#features/trades/trades-feature";
 import { usersFeature } from "#features/users/users-feature";
@@ -26,6 +27,7 @@ import type { Feature } from "#shared/feature";
 import { infrastructureFeature } from "#shared/infrastructure-feature";
 
 const contentFeatures: Feature[] = [
+  textFilterFeature,
   usersFeature,
   relationshipsFeature,
   moviesFeature,

@@ -4,7 +4,13 @@ import { usersFeature } from "#features/users/users-feature";
 import { runAdminCommand } from "#test/admin-command";
 import { createFullAccount, TEXT_MARKER } from "#test/factories/full-account";
 import { listMessageBodies } from "#test/factories/conversations";
-import { listItems } from "#test/factories/social";
+import {
+  createFollowPair,
+  listItems,
+  postReply,
+  postReview,
+  postThought,
+} from "#test/factories/social";
 import { createUser } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 import { openSocket } from "#test/test-socket";
@@ -164,6 +170,19 @@ describe("account deletion", () => {
 
     await expect(deletion).rejects.toThrow("disk full");
     expect((await user.get("/me")).body.handle).toBe(user.handle);
+  });
+
+  test.each([
+    ["review", (user, review) => postReview(user, review.movie)],
+    ["reply", postReply],
+    ["Thought", (user, review) => postThought(user, review.movie)],
+    ["like", async (user, { id }) => (await user.put(`/likes/reviewed/${id}`)).body],
+  ])("refuses a %s whose request was already authenticated", async (_, postContent) => {
+    const { author, reader, movie } = await createFollowPair(server);
+    const review = await postReview(author, movie);
+    await server.database.query("update users set deleted_at = now() where id = $1", [reader.id]);
+
+    expect((await postContent(reader, review)).error).toBe("This account has been deleted");
   });
 
   test("runs from the delete-account command", async () => {

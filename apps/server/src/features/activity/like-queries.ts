@@ -81,7 +81,7 @@ export async function deleteLikesByUser(
   return rows.map((row) => row.objectId);
 }
 
-export function exportLikes(database: Queryable, userId: string): Promise<unknown[]> {
+export function listLikesForExport(database: Queryable, userId: string): Promise<unknown[]> {
   return queryRows(
     database,
     "select verb, object_id, created_at from likes where user_id = $1 order by created_at",

@@ -5,6 +5,7 @@ import {
   deleteNotifications,
 } from "#features/notifications/notifications-service";
 import { getCurrentUser } from "#features/users/users-queries";
+import { lockCurrentUser } from "#features/users/users-service";
 import type { Database } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
 import { NotFoundError } from "#shared/http/errors";
@@ -24,6 +25,7 @@ const NOUNS_BY_VERB: Record<ActivityVerb, string> = {
 
 export function likeActivity(database: Database, key: ActivityKey, userId: string): Promise<void> {
   return runTransaction(database, async (transaction) => {
+    await lockCurrentUser(transaction, userId);
     const target = await lockLikeTarget(transaction, key, userId);
     if (!target) throw new NotFoundError("That post is no longer available");
     if (!(await insertLike(transaction, key, userId))) return;

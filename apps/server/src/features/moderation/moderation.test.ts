@@ -5,6 +5,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { runAdminCommand } from "#test/admin-command";
 import { createImage, uploadImage } from "#test/factories/images";
 import { createMovie } from "#test/factories/movies";
+import { createFollowPair, listItems, postReview } from "#test/factories/social";
 import { createUser, createUsers } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 import { openSocket } from "#test/test-socket";
@@ -25,12 +26,7 @@ function sendReport(reporter, targetType, targetId, overrides = {}) {
 
 async function createReportedReview(text = "Buy cheap tickets") {
   const [author, reporter] = await createUsers(server, 2);
-  const { body: review } = await author.post("/reviews", {
-    movieId: (await createMovie(server)).id,
-    body: text,
-    spoiler: false,
-    replyPolicy: "everyone",
-  });
+  const review = await postReview(author, await createMovie(server), { body: text });
   const reportId = randomUUID();
   await sendReport(reporter, "review", review.id, { id: reportId });
   return { author, reporter, review, reportId };
@@ -181,6 +177,22 @@ describe("suspension", () => {
 
     expect((await viewer.get(`/users/${user.id}`)).status).toBe(404);
     expect((await viewer.get(`/users?query=${user.handle}`)).body.items).toEqual([]);
+  });
+
+  test("removes the user from follow lists", async () => {
+    const { author, reader } = await createFollowPair(server);
+
+    await runAdminCommand(server, "suspend-user", reader.handle);
+
+    expect(await listItems(author, `/users/${author.id}/followers`)).toEqual([]);
+  });
+
+  test("removes the user from follow counts", async () => {
+    const { author, reader } = await createFollowPair(server);
+
+    await runAdminCommand(server, "suspend-user", reader.handle);
+
+    expect((await author.get(`/users/${author.id}`)).body.followerCount).toBe(0);
   });
 
   test("ends with unsuspend-user", async () => {

@@ -1,14 +1,10 @@
 import { createPageSchema, idParamsSchema, pageQuerySchema } from "@draftinee/contract/common";
 import { followableUserSchema } from "@draftinee/contract/relationships";
 
-import {
-  deleteFollow,
-  listFollows,
-  type FollowDirection,
-} from "#features/relationships/follow-queries";
+import { listFollows, type FollowDirection } from "#features/relationships/follow-queries";
 import { defineRoute, type Route } from "#shared/http/route";
 
-import { followUser } from "./follow-service";
+import { followUser, unfollowUser } from "./follow-service";
 import { requireVisibleProfile } from "./profile-service";
 
 function defineListRoute(operationId: string, direction: FollowDirection): Route {
@@ -44,6 +40,6 @@ export const followRoutes: Route[] = [
     path: "/users/:id/follow",
     cacheTags: ["relationships"],
     params: idParamsSchema,
-    handle: ({ database }, { userId, params }) => deleteFollow(database, userId, params.id),
+    handle: ({ database }, { userId, params }) => unfollowUser(database, userId, params.id),
   }),
 ];

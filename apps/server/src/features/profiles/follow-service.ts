@@ -1,5 +1,8 @@
-import { createNotifications } from "#features/notifications/notifications-service";
-import { insertFollow } from "#features/relationships/follow-queries";
+import {
+  createNotifications,
+  deleteNotifications,
+} from "#features/notifications/notifications-service";
+import { deleteFollow, insertFollow } from "#features/relationships/follow-queries";
 import { isBlocked } from "#features/relationships/relationships-queries";
 import { getCurrentUser, lockActiveMembers } from "#features/users/users-queries";
 import { UNAVAILABLE_MEMBER_MESSAGE } from "#features/users/users-service";
@@ -32,6 +35,19 @@ export async function followUser(
       body: `@${follower.handle}`,
       path: `/users/${followerId}`,
     });
+    await invalidateUserCaches(transaction, [followeeId], ["users"]);
+  });
+}
+
+export function unfollowUser(
+  database: Database,
+  followerId: string,
+  followeeId: string,
+): Promise<void> {
+  return runTransaction(database, async (transaction) => {
+    if (!(await deleteFollow(transaction, followerId, followeeId))) return;
+
+    await deleteNotifications(transaction, followerId, { kind: "follow", userId: followeeId });
     await invalidateUserCaches(transaction, [followeeId], ["users"]);
   });
 }

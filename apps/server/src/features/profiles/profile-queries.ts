@@ -2,6 +2,7 @@ import type { Profile } from "@draftinee/contract/profiles";
 import type { AchievementCounts } from "@draftinee/domain/achievements";
 
 import { buildMovieSummarySql } from "#features/movies/movies-queries";
+import { buildFollowCountSql } from "#features/relationships/follow-queries";
 import { buildBlockedSql, buildFollowingSql } from "#features/relationships/relationships-queries";
 import { ACTIVE_MEMBER_CONDITION, USER_COLUMNS } from "#features/users/users-queries";
 import type { Queryable, Transaction } from "#shared/database/connection";
@@ -33,8 +34,8 @@ export function getProfileRecord(
        (select coalesce(json_agg(${buildMovieSummarySql("movies")}
                                  order by array_position(users.top4, movies.id)), '[]')
         from movies where movies.id = any(users.top4)) as top_movies,
-       (select count(*) from follows where followee_id = $1) as follower_count,
-       (select count(*) from follows where follower_id = $1) as following_count,
+       ${buildFollowCountSql("followers", "$1")} as follower_count,
+       ${buildFollowCountSql("following", "$1")} as following_count,
        ${buildFollowingSql("$2", "$1")} as is_following,
        ${buildFollowingSql("$1", "$2")} as is_follower
      from users where id = $1`,

@@ -15,6 +15,16 @@ const COLUMNS_BY_DIRECTION = {
   following: { ownerColumn: "follows.follower_id", listedColumn: "follows.followee_id" },
 };
 
+/** A suspended member keeps their follows, which count again when the suspension ends. */
+export const SUSPENDED_USER_IDS_SQL = "select id from users where suspended_at is not null";
+
+/** Returns the SQL expression of a user's number of followers or followees. */
+export function buildFollowCountSql(direction: FollowDirection, userIdSql: string): string {
+  const { ownerColumn, listedColumn } = COLUMNS_BY_DIRECTION[direction];
+  return `(select count(*) from follows
+    where ${ownerColumn} = ${userIdSql} and ${listedColumn} not in (${SUSPENDED_USER_IDS_SQL}))`;
+}
+
 /** Returns false when the follow already exists. */
 export async function insertFollow(
   transaction: Transaction,
@@ -29,16 +39,18 @@ export async function insertFollow(
   return rowCount === 1;
 }
 
+/** Returns whether the follow existed. */
 export async function deleteFollow(
-  database: Queryable,
+  transaction: Transaction,
   followerId: string,
   followeeId: string,
-): Promise<void> {
-  await executeStatement(
-    database,
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    transaction,
     "delete from follows where follower_id = $1 and followee_id = $2",
     [followerId, followeeId],
   );
+  return rowCount === 1;
 }
 
 export async function deleteFollowsOfUser(transaction: Transaction, userId: string): Promise<void> {
@@ -49,7 +61,7 @@ export async function deleteFollowsOfUser(transaction: Transaction, userId: stri
   );
 }
 
-/** Lists the newest follows first, without the members that a block hides from `viewerId`. */
+/** Lists the newest follows first, without the members that a block or a suspension hides. */
 export async function listFollows(
   database: Queryable,
   direction: FollowDirection,
@@ -64,7 +76,7 @@ export async function listFollows(
        ${buildFollowingSql("$2", "users.id")} as is_following
      from follows join users on users.id = ${listedColumn}
      where ${ownerColumn} = $1 and (follows.created_at, ${listedColumn}) < ($3, $4)
-       and not ${buildBlockedSql("$2", "users.id")}
+       and users.suspended_at is null and not ${buildBlockedSql("$2", "users.id")}
      order by follows.created_at desc, ${listedColumn} desc
      limit $5`,
     [userId, viewerId, ...decodeTimeCursor(cursor), limit + 1],

@@ -40,12 +40,19 @@ describe("follow", () => {
     expect(await listFolloweeIds(follower)).toEqual([]);
   });
 
-  test("leaves one notification after a follow, an unfollow and a follow", async () => {
+  test("deletes the notification on unfollow", async () => {
+    const [follower, followee] = await createUsers(server, 2);
+    await follower.put(`/users/${followee.id}/follow`);
+
+    await follower.delete(`/users/${followee.id}/follow`);
+
+    expect((await followee.get("/notifications")).body.items).toEqual([]);
+  });
+
+  test("notifies the followee", async () => {
     const follower = await createUser(server, { displayName: "Nora" });
     const followee = await createUser(server);
 
-    await follower.put(`/users/${followee.id}/follow`);
-    await follower.delete(`/users/${followee.id}/follow`);
     await follower.put(`/users/${followee.id}/follow`);
 
     const { body } = await followee.get("/notifications");

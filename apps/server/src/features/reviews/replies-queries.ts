@@ -2,17 +2,27 @@ import type { Page, PageQuery } from "@draftinee/contract/common";
 import type { Reply } from "@draftinee/contract/reviews";
 
 import { buildAuthorVisibleSql } from "#features/activity/visibility-queries";
+import { buildBlockedSql } from "#features/relationships/relationships-queries";
 import { buildUserSummarySql } from "#features/users/users-queries";
 import type { Queryable, Transaction } from "#shared/database/connection";
 import { executeStatement, queryOptionalRow, queryRows } from "#shared/database/query";
 import { createPage, decodeTimeCursor } from "#shared/http/pagination";
 
+/**
+ * Whether the viewer $1 may see a reply by `repliers` to `reviews`. A block between those two
+ * authors hides it from everyone, since the review's author can no longer read or delete it.
+ */
+export const IS_REPLY_VISIBLE_SQL = `${buildAuthorVisibleSql("repliers", "$1")}
+  and not ${buildBlockedSql("reviews.user_id", "repliers.id")}`;
+
 /** Selects each `Reply` that the viewer $1 may see. A query appends its own conditions. */
 const VISIBLE_REPLIES_SQL = `
   select replies.id, replies.review_id, replies.user_id, replies.body, replies.created_at,
-    ${buildUserSummarySql("users")} as user
-  from replies join users on users.id = replies.user_id
-  where ${buildAuthorVisibleSql("users", "$1")}`;
+    ${buildUserSummarySql("repliers")} as user
+  from replies
+  join reviews on reviews.id = replies.review_id
+  join users repliers on repliers.id = replies.user_id
+  where ${IS_REPLY_VISIBLE_SQL}`;
 
 export async function listReplies(
   database: Queryable,
@@ -94,7 +104,7 @@ export async function deleteRepliesByUser(
   return rows.map((row) => row.reviewId);
 }
 
-export function exportReplies(database: Queryable, userId: string): Promise<unknown[]> {
+export function listRepliesForExport(database: Queryable, userId: string): Promise<unknown[]> {
   return queryRows(
     database,
     "select id, review_id, body, created_at from replies where user_id = $1 order by created_at",

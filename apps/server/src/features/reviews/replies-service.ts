@@ -11,9 +11,12 @@ import {
   deleteNotifications,
 } from "#features/notifications/notifications-service";
 import { isFollowing } from "#features/relationships/relationships-queries";
+import { requireAllowedText } from "#features/text-filter/text-filter-service";
+import { lockCurrentUser } from "#features/users/users-service";
 import type { Database, Queryable, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
 import { ConflictError, ForbiddenError, NotFoundError } from "#shared/http/errors";
+import { invalidateUserCaches } from "#shared/realtime/publish";
 
 import {
   deleteReply,
@@ -41,10 +44,12 @@ async function notifyOfReply(
 ): Promise<void> {
   const isByAuthor = reply.userId === review.userId;
   const { title } = review.movie;
+  const userIds = isByAuthor
+    ? await listRecentReplierIds(transaction, review.id, NOTIFIED_REPLY_COUNT)
+    : [review.userId];
+  await invalidateUserCaches(transaction, userIds, ["reviews"]);
   await createNotifications(transaction, {
-    userIds: isByAuthor
-      ? await listRecentReplierIds(transaction, review.id, NOTIFIED_REPLY_COUNT)
-      : [review.userId],
+    userIds,
     kind: "reply",
     actorId: reply.userId,
     subjectId: getNotificationSubjectId({ verb: "reviewed", objectId: review.id }),
@@ -74,6 +79,7 @@ export function createReply(
   { id = randomUUID(), body }: NewReply,
 ): Promise<Reply> {
   return runTransaction(database, async (transaction) => {
+    await lockCurrentUser(transaction, userId);
     const review = await requireReview(transaction, reviewId, userId);
     if (!(await canUserReply(transaction, review, userId))) {
       throw new ForbiddenError(
@@ -82,6 +88,7 @@ export function createReply(
           : "Only followers can reply to this review",
       );
     }
+    await requireAllowedText(transaction, body);
 
     const isNew = await insertReply(transaction, { id, reviewId, userId, body });
     const reply = await findReply(transaction, id, userId);

@@ -9,6 +9,8 @@ import type { Queryable } from "#shared/database/connection";
 import { queryOptionalRow, queryRows } from "#shared/database/query";
 import { createPage, decodeTimeCursor } from "#shared/http/pagination";
 
+import { IS_REPLY_VISIBLE_SQL } from "./replies-queries";
+
 /** Selects each `Review` that the viewer $1 may see. A query appends its own conditions. */
 const VISIBLE_REVIEWS_SQL = `
   select reviews.id, reviews.user_id, reviews.movie_id, reviews.body, reviews.spoiler,
@@ -21,7 +23,7 @@ const VISIBLE_REVIEWS_SQL = `
     ) as rating,
     ${buildLikeStateSql("'reviewed'", "reviews.id", "$1")},
     (select count(*) from replies join users repliers on repliers.id = replies.user_id
-     where review_id = reviews.id and ${buildAuthorVisibleSql("repliers", "$1")}) as reply_count
+     where review_id = reviews.id and ${IS_REPLY_VISIBLE_SQL}) as reply_count
   from reviews join users on users.id = reviews.user_id
   where ${buildAuthorVisibleSql("users", "$1")}`;
 

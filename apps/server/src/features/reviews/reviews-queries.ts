@@ -1,7 +1,7 @@
 import type { ReviewContent } from "@draftinee/contract/reviews";
 
 import type { Queryable, Transaction } from "#shared/database/connection";
-import { executeStatement, queryRows } from "#shared/database/query";
+import { executeStatement, queryOptionalRow, queryRows } from "#shared/database/query";
 
 type ReviewKey = { id: string; userId: string };
 export type ReviewRecord = ReviewKey & ReviewContent & { movieId: string };
@@ -23,11 +23,11 @@ export async function insertReview(
 
 /** Omitted fields keep their values. Returns false when `userId` has no review with `id`. */
 export async function updateReview(
-  database: Queryable,
+  transaction: Transaction,
   { id, userId, body, spoiler, replyPolicy }: ReviewKey & Partial<ReviewContent>,
 ): Promise<boolean> {
   const rowCount = await executeStatement(
-    database,
+    transaction,
     `update reviews
      set body = coalesce($3, body),
          spoiler = coalesce($4, spoiler),
@@ -37,6 +37,18 @@ export async function updateReview(
     [id, userId, body, spoiler, replyPolicy],
   );
   return rowCount === 1;
+}
+
+/** Returns the journal entry that the review belongs to. */
+export function findReviewEntry(
+  database: Queryable,
+  reviewId: string,
+): Promise<{ id: string; userId: string } | undefined> {
+  return queryOptionalRow(
+    database,
+    "select id, user_id from journal_entries where review_id = $1",
+    [reviewId],
+  );
 }
 
 export async function deleteReview(transaction: Transaction, reviewId: string): Promise<void> {
@@ -56,7 +68,7 @@ export async function deleteReviewsByUser(
   return rows.map((row) => row.id);
 }
 
-export function exportReviews(database: Queryable, userId: string): Promise<unknown[]> {
+export function listReviewsForExport(database: Queryable, userId: string): Promise<unknown[]> {
   return queryRows(
     database,
     `select reviews.id, movie_id, title, year, body, spoiler, reply_policy, reviews.created_at,

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { beforeEach, describe, expect, test } from "vitest";
 
+import { createEntry } from "#test/factories/journal";
 import { createFollowPair, listItems, postReply, postReview } from "#test/factories/social";
 import { createUser } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
@@ -116,6 +117,30 @@ describe("reviews", () => {
   });
 });
 
+describe("a stale offline edit of a journal entry", () => {
+  let user, entry, editEntry;
+
+  beforeEach(async () => {
+    ({ user, entry, editEntry } = await createEntry(server, { review: { body: "Original" } }));
+  });
+
+  test("does not overwrite a newer edit of its review", async () => {
+    await user.patch(`/reviews/${entry.reviewId}`, { body: "Newer" });
+
+    await editEntry(1, { review: { body: "Stale" } });
+
+    expect(await listItems(user, `/users/${user.id}/reviews`)).toMatchObject([{ body: "Newer" }]);
+  });
+
+  test("does not restore its deleted review", async () => {
+    await user.delete(`/reviews/${entry.reviewId}`);
+
+    await editEntry(1, { review: { body: "Stale" } });
+
+    expect(await listItems(user, `/users/${user.id}/reviews`)).toEqual([]);
+  });
+});
+
 describe("reply policy", () => {
   test("acceptance 11: refuses a direct reply when nobody may reply", async () => {
     const { path } = await postReview(author, movie, { replyPolicy: "nobody" });
@@ -207,6 +232,18 @@ describe("replies", () => {
     const stranger = await createUser(server);
 
     expect((await stranger.delete(`/replies/${id}`)).status).toBe(403);
+  });
+
+  test.each([
+    ["the replier blocks the author", () => reader.put(`/users/${author.id}/block`)],
+    ["the author blocks the replier", () => author.put(`/users/${reader.id}/block`)],
+  ])("hides a reply from a third user when %s", async (_, blockUser) => {
+    await postReply(reader, review);
+    await blockUser();
+
+    const { body } = await (await createUser(server)).get(`${review.path}/replies`);
+
+    expect(body).toMatchObject({ items: [], review: { replyCount: 0 } });
   });
 
   test("notifies the review's author", async () => {

@@ -1,7 +1,7 @@
 import { createReportablePost } from "#features/activity/reportable-post";
 import type { Feature } from "#shared/feature";
 
-import { deleteThoughtsByUser, exportThoughts, findThought } from "./thoughts-queries";
+import { deleteThoughtsByUser, listThoughtsForExport, findThought } from "./thoughts-queries";
 import { thoughtsRoutes } from "./thoughts-routes";
 import { removeThought } from "./thoughts-service";
 
@@ -9,7 +9,7 @@ export const thoughtsFeature: Feature = {
   routes: thoughtsRoutes,
   reportableContent: [createReportablePost("thought", findThought, removeThought)],
   exportUserData: async (database, userId) => ({
-    thoughts: await exportThoughts(database, userId),
+    thoughts: await listThoughtsForExport(database, userId),
   }),
   deleteUserData: deleteThoughtsByUser,
 };

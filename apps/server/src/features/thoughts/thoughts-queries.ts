@@ -103,7 +103,7 @@ export async function deleteThoughtsByUser(
   await executeStatement(transaction, "delete from thoughts where user_id = $1", [userId]);
 }
 
-export function exportThoughts(database: Queryable, userId: string): Promise<Thought[]> {
+export function listThoughtsForExport(database: Queryable, userId: string): Promise<Thought[]> {
   return queryRows(
     database,
     `${VISIBLE_THOUGHTS_SQL} and thoughts.user_id = $1 order by thoughts.created_at`,

@@ -3,6 +3,8 @@ import { randomUUID } from "node:crypto";
 import type { NewThought, SubjectKey, Thought, ThoughtSubject } from "@draftinee/contract/thoughts";
 
 import { deleteFeedItem, saveFeedItem } from "#features/activity/feed-item-service";
+import { requireAllowedText } from "#features/text-filter/text-filter-service";
+import { lockCurrentUser } from "#features/users/users-service";
 import type { Database, Queryable, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
 import { ConflictError, ForbiddenError, NotFoundError } from "#shared/http/errors";
@@ -27,7 +29,9 @@ export function createThought(
   { id = randomUUID(), ...content }: NewThought,
 ): Promise<Thought> {
   return runTransaction(database, async (transaction) => {
+    await lockCurrentUser(transaction, userId);
     await requireSubject(transaction, content);
+    await requireAllowedText(transaction, content.body);
     await insertThought(transaction, { ...content, id, userId });
     const thought = await findThought(transaction, id, userId);
     if (thought?.userId !== userId) throw new ConflictError(OTHER_AUTHOR_MESSAGE);
