@@ -65,7 +65,7 @@ async function seedThought(seed: SeedContext, sample: SampleThought): Promise<vo
 export async function seedSocial(seed: SeedContext): Promise<void> {
   for (const sample of SAMPLE_REVIEWS) await seedReview(seed, sample);
   for (const sample of SAMPLE_THOUGHTS) await seedThought(seed, sample);
-  // Each rating precedes its review.
+  // Each rating precedes its review, which was dated in the past.
   await seed.context.database.query(
     "update feed_items set created_at = now() - interval '4 days' where verb = 'rated'",
   );

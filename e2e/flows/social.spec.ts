@@ -21,8 +21,8 @@ test("two members follow, review, like, reply and block", async ({ openApp, serv
   });
 
   await test.step("Ravi follows her and reads the review in his feed", async () => {
-    await pressButton(readerPage, "Follow");
-    await getButton(readerPage, "Following").waitFor();
+    await pressButton(readerPage, "Follow Noor");
+    await getButton(readerPage, "Following Noor").waitFor();
     await pressButton(readerPage, "Back");
     await pressButton(readerPage, "Spoilers · tap to read");
     await expect(getText(readerPage, "The captain did it.")).toBeVisible();
@@ -38,8 +38,7 @@ test("two members follow, review, like, reply and block", async ({ openApp, serv
     await expect(getButton(readerPage, "Replies, 1 reply")).toBeVisible();
   });
 
-  await test.step("Noor sees the like and the reply", async () => {
-    await authorPage.reload();
+  await test.step("Noor sees the like and the reply without a refresh", async () => {
     await pressButton(authorPage, "Spoilers · tap to read");
     await expect(getButton(authorPage, "Like, 1 like")).toBeVisible();
     await expect(getText(authorPage, "I knew it.")).toBeVisible();
@@ -51,7 +50,6 @@ test("two members follow, review, like, reply and block", async ({ openApp, serv
     await getText(authorPage, "Block Ravi?").waitFor();
     await pressButton(authorPage, "Block");
     await expect(getText(authorPage, "No replies yet.")).toBeVisible();
-    await readerPage.reload();
     await expect(getText(readerPage, "Nothing playing yet")).toBeVisible();
   });
 });

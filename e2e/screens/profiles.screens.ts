@@ -95,7 +95,7 @@ test("Browse, Search and Filmmaker detail", async ({ openApp, server }) => {
 
   await fillField(page, "Search filmmakers", "villen");
   await pressButton(page, /Denis Villeneuve/);
-  await getText(page, "Post a Thought").waitFor();
+  await getText(page, "Post a thought").waitFor();
   await captureScreen(page, "search-filmmaker-detail");
 
   await selectTab(page, "Thoughts");

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { likeStateSchema } from "./activity";
-import { createPageSchema, idSchema, timestampSchema } from "./common";
+import { createPageSchema, dateSchema, idSchema, timestampSchema } from "./common";
 import { movieSummarySchema } from "./movies";
 import { reviewSchema } from "./reviews";
 import { thoughtSchema } from "./thoughts";
@@ -25,6 +25,8 @@ const viewingItemSchema = baseItemSchema.extend({
     movie: movieSummarySchema,
     rating: z.number().nullable(),
     rewatch: z.boolean(),
+    /** Null for a rating. */
+    watchedOn: dateSchema.nullable(),
   }),
 });
 export type ViewingFeedItem = z.infer<typeof viewingItemSchema>;
@@ -50,7 +52,14 @@ const feedItemSchema = z
 export type FeedItem = z.infer<typeof feedItemSchema>;
 
 /** Most important first. */
-export const PENDING_ACTION_KINDS = ["draft_live", "trade", "draft", "invite", "ballot"] as const;
+export const PENDING_ACTION_KINDS = [
+  "draft_live",
+  "trade",
+  "draft",
+  "invite",
+  "draft_missed",
+  "ballot",
+] as const;
 
 const pendingActionSchema = z
   .object({
@@ -65,6 +74,10 @@ const pendingActionSchema = z
   .meta({ id: "PendingAction" });
 export type PendingAction = z.infer<typeof pendingActionSchema>;
 
+export const pendingActionResultSchema = z.object({
+  pendingAction: pendingActionSchema.nullable(),
+});
+
 /** Strongest first. */
 export const SUGGESTION_REASONS = ["league", "pool", "follower", "network", "active"] as const;
 
@@ -73,9 +86,8 @@ const suggestionSchema = z
   .meta({ id: "FollowSuggestion" });
 export type FollowSuggestion = z.infer<typeof suggestionSchema>;
 
-/** Only a first page has a `pendingAction`, and only that of a short feed has `suggestions`. */
+/** Only the first page of a short feed has `suggestions`. */
 export const feedPageSchema = createPageSchema(feedItemSchema).extend({
-  pendingAction: pendingActionSchema.nullable(),
   suggestions: z.array(suggestionSchema),
 });
 export type FeedPage = z.infer<typeof feedPageSchema>;

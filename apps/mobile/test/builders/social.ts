@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import type { FeedItem, FeedPage } from "@draftinee/contract/feed";
 import type { MovieDetail } from "@draftinee/contract/movie-detail";
 import type { Reply, ReplyPage, Review } from "@draftinee/contract/reviews";
+import type { Thought } from "@draftinee/contract/thoughts";
 
 import { buildPage } from "./common";
 import { buildMovie } from "./movies";
@@ -45,6 +46,21 @@ export function buildReplyPage(review: Review, replies: Reply[] = []): ReplyPage
   };
 }
 
+export function buildThought(user = buildUser("Priya")): Thought {
+  return {
+    id: randomUUID(),
+    userId: user.id,
+    user,
+    subjectType: "movie",
+    subjectId: "anora",
+    subject: { name: "Anora", imageUrl: null },
+    body: "Igor deserved a coat.",
+    likeCount: 0,
+    isLiked: false,
+    createdAt: "2027-01-08T10:00:00.000Z",
+  };
+}
+
 function buildFeedItem(review: Review): FeedItem {
   const { id: objectId, user: actor, createdAt, likeCount, isLiked } = review;
   const item = { id: randomUUID(), actorId: actor.id, actor, objectId, createdAt, heat: 1 };
@@ -53,7 +69,7 @@ function buildFeedItem(review: Review): FeedItem {
 
 export function buildFeedPage(reviews: Review[] = [], overrides: Partial<FeedPage> = {}): FeedPage {
   const page = buildPage(reviews.map(buildFeedItem));
-  return { ...page, pendingAction: null, suggestions: [], ...overrides };
+  return { ...page, suggestions: [], ...overrides };
 }
 
 export function buildMovieDetail(overrides: Partial<MovieDetail> = {}): MovieDetail {

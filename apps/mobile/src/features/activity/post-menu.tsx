@@ -1,11 +1,10 @@
 import type { UserSummary } from "@draftinee/contract/users";
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { useBlockAction } from "@/features/relationships/use-block-action";
 import { useCurrentUser } from "@/shared/session/use-current-user";
-import { ActionMenu, type MenuAction } from "@/shared/ui/action-menu";
-import { IconButton } from "@/shared/ui/icon-button";
+import { MenuButton, type MenuAction } from "@/shared/ui/action-menu";
 
 import { t } from "./translator";
 
@@ -19,9 +18,7 @@ type Props = {
 
 /** Offers `actions`, and on another member's post also Report and Block. */
 export function PostMenu({ author, targetType, targetId, actions = [] }: Props): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
   const isOwnPost = useCurrentUser().id === author.id;
-  const title = t(`menu_${targetType}`, { name: author.displayName });
   const blockAction = useBlockAction(author);
   const reportAction: MenuAction = {
     label: t(`report_${targetType}`, { name: author.displayName }),
@@ -30,21 +27,12 @@ export function PostMenu({ author, targetType, targetId, actions = [] }: Props):
   };
 
   return (
-    <>
-      <IconButton
-        color="textSecondary"
-        icon="more"
-        isPlain
-        label={title}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ActionMenu
-          actions={isOwnPost ? actions : [...actions, reportAction, blockAction]}
-          onDismiss={() => setIsOpen(false)}
-          title={title}
-        />
-      )}
-    </>
+    <MenuButton
+      actions={isOwnPost ? actions : [...actions, reportAction, blockAction]}
+      isPlain
+      // The key closes the menu when the list recycles the row for another post.
+      key={targetId}
+      title={t(`menu_${targetType}`, { name: author.displayName })}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import type { FeedItem, ListFeedItem, ViewingFeedItem } from "@draftinee/contract/feed";
 import { space } from "@draftinee/design-tokens";
+import { differenceInDays } from "date-fns/differenceInDays";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -10,12 +11,19 @@ import { buildMovieSubject } from "@/features/activity/post-subject";
 import { MoviePoster } from "@/features/movies/movie-poster";
 import { ReviewRow } from "@/features/reviews/review-row";
 import { ThoughtRow } from "@/features/thoughts/thought-row";
+import { formatDate } from "@/shared/i18n/format";
 import { Text } from "@/shared/ui/text";
 
 import { t } from "./translator";
 
+/** A log made later than this after its viewing shows the watch date. */
+const MAX_UNDATED_LOG_DELAY_DAYS = 2;
+
 function ViewingItemRow({ item }: { item: ViewingFeedItem }): ReactNode {
-  const { actor, verb, objectId, viewing } = item;
+  const { actor, verb, objectId, createdAt, viewing } = item;
+  const { watchedOn } = viewing;
+  const isBackdated =
+    watchedOn !== null && differenceInDays(createdAt, watchedOn) > MAX_UNDATED_LOG_DELAY_DAYS;
   return (
     <PostRow
       actions={
@@ -24,12 +32,18 @@ function ViewingItemRow({ item }: { item: ViewingFeedItem }): ReactNode {
           <PostMenu author={actor} targetId={actor.id} targetType="user" />
         </>
       }
-      createdAt={item.createdAt}
+      createdAt={createdAt}
       rating={viewing.rating}
       subject={buildMovieSubject(viewing.movie)}
       user={actor}
       verb={viewing.rewatch ? "rewatched" : verb}
-    />
+    >
+      {isBackdated && (
+        <Text color="textSecondary" variant="caption">
+          {t("watched_on", { date: formatDate(watchedOn) })}
+        </Text>
+      )}
+    </PostRow>
   );
 }
 

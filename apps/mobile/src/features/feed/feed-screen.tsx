@@ -1,11 +1,13 @@
+import type { FollowSuggestion } from "@draftinee/contract/feed";
 import { router } from "expo-router";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 
 import { isRefusal } from "@/shared/api/api-error";
-import { useGetFeedPagesInfiniteQuery } from "@/shared/api/generated-api";
+import { useGetFeedPagesInfiniteQuery, useGetPendingActionQuery } from "@/shared/api/generated-api";
 import { useOfflinePages } from "@/shared/outbox/use-offline-query";
 import { EmptyState } from "@/shared/ui/empty-state";
-import { PagedList } from "@/shared/ui/paged-list";
+import { NextPageStatus, PagedList } from "@/shared/ui/paged-list";
+import { ScrollContent } from "@/shared/ui/scroll-content";
 import { TabScreen } from "@/shared/ui/tab-screen";
 
 import { FeedItemRow } from "./feed-item-row";
@@ -13,20 +15,28 @@ import { FollowSuggestions } from "./follow-suggestions";
 import { PendingActionCard } from "./pending-action-card";
 import { t } from "./translator";
 
-function EmptyFeed(): ReactNode {
+type IntroductionProps = { hasItems: boolean; onShowFeed: () => void };
+
+function FeedIntroduction({ hasItems, onShowFeed }: IntroductionProps): ReactNode {
+  const action = hasItems
+    ? { label: t("show_feed"), onPress: onShowFeed }
+    : { label: t("find_members"), onPress: () => router.push("/search?view=members") };
   return (
     <EmptyState
-      action={{ label: t("find_members"), onPress: () => router.push("/search?view=members") }}
+      action={action}
       illustration="seats"
       message={t("empty_message")}
-      title={t("empty_title")}
+      title={t(hasItems ? "ready_title" : "empty_title")}
     />
   );
 }
 
 export function FeedScreen(): ReactNode {
   const feedQuery = useOfflinePages("feed", useGetFeedPagesInfiniteQuery({}));
-  const { pendingAction, suggestions = [] } = feedQuery.data?.pages[0] ?? {};
+  // A query of its own, so that a change in a league or a pool does not reorder the feed.
+  const pendingActionQuery = useGetPendingActionQuery();
+  // The first follow can fill the feed. The suggestions stay until the user has finished with them.
+  const [retainedSuggestions, setRetainedSuggestions] = useState<FollowSuggestion[]>();
 
   // The server refuses a next page once its snapshot has expired; a refetch starts a new one.
   const { error, isFetchNextPageError, refetch } = feedQuery;
@@ -35,19 +45,46 @@ export function FeedScreen(): ReactNode {
     if (isSnapshotExpired) void refetch();
   }, [isSnapshotExpired, refetch]);
 
+  function refreshFeed(): Promise<unknown> {
+    setRetainedSuggestions(undefined);
+    return Promise.all([refetch(), pendingActionQuery.refetch()]);
+  }
+
+  const { items, suggestions = [] } = feedQuery.data?.pages[0] ?? {};
+  const isEmpty = items?.length === 0;
+  const pendingAction = pendingActionQuery.data?.pendingAction;
+  const pendingActionCard = pendingAction && <PendingActionCard action={pendingAction} />;
+
   return (
     <TabScreen title={t("title")}>
-      <PagedList
-        getItemType={(item) => item.verb}
-        keyExtractor={(item) => item.id}
-        ListEmptyComponent={EmptyFeed}
-        ListHeaderComponent={pendingAction && <PendingActionCard action={pendingAction} />}
-        query={feedQuery}
-        renderItem={({ item }) => <FeedItemRow item={item} />}
-        {...(suggestions.length > 0 && {
-          ListFooterComponent: <FollowSuggestions suggestions={suggestions} />,
-        })}
-      />
+      {isEmpty || retainedSuggestions ? (
+        <ScrollContent onRefresh={refreshFeed}>
+          {pendingActionCard}
+          <FeedIntroduction
+            hasItems={!isEmpty}
+            onShowFeed={() => setRetainedSuggestions(undefined)}
+          />
+          <FollowSuggestions
+            onToggleFollow={() => setRetainedSuggestions(retainedSuggestions ?? suggestions)}
+            suggestions={retainedSuggestions ?? suggestions}
+          />
+        </ScrollContent>
+      ) : (
+        <PagedList
+          getItemType={(item) => item.verb}
+          keyExtractor={(item) => item.id}
+          ListFooterComponent={
+            <>
+              <NextPageStatus query={feedQuery} />
+              <FollowSuggestions suggestions={suggestions} />
+            </>
+          }
+          ListHeaderComponent={pendingActionCard}
+          onRefresh={refreshFeed}
+          query={feedQuery}
+          renderItem={({ item }) => <FeedItemRow item={item} />}
+        />
+      )}
     </TabScreen>
   );
 }

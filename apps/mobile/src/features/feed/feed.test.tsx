@@ -1,22 +1,23 @@
 import { buildFeedPage, buildReply, buildReplyPage, buildReview } from "@test/builders/social";
-import { buildUser } from "@test/builders/users";
+import { buildUser, currentUser } from "@test/builders/users";
 import { advanceTime, createTestApp, pressControl } from "@test/test-app";
 import { screen } from "@testing-library/react-native";
 import { AxiosError } from "axios";
 
 const NOW = "2027-01-08T12:00:00.000Z";
 
-async function openFeed(responder) {
+async function openFeed(responder, pendingAction = null) {
   const app = createTestApp();
   jest.setSystemTime(Date.parse(NOW));
   app.api.respond("getFeed", responder);
+  app.api.respond("getPendingAction", { pendingAction });
   await app.open("/");
   return app;
 }
 
 function openPendingAction(kind, dueAt = null) {
   const pendingAction = { kind, targetId: "target", name: "Back Row Society", dueAt };
-  return openFeed(buildFeedPage([], { pendingAction }));
+  return openFeed(buildFeedPage([buildReview()]), pendingAction);
 }
 
 test("shows who reviewed a film and when", async () => {
@@ -84,14 +85,38 @@ test("reveals a spoiler on a tap", async () => {
   expect(screen.getByText("Quietly devastating.")).toBeOnTheScreen();
 });
 
-test("follows a suggested member from the empty feed", async () => {
-  const user = buildUser("Maya");
-  const app = await openFeed(buildFeedPage([], { suggestions: [{ user, reason: "league" }] }));
-  app.api.respond("followUser");
+describe("after a first follow from the empty feed", () => {
+  beforeEach(async () => {
+    const suggestions = ["Maya", "Theo"].map((name) => ({
+      user: buildUser(name),
+      reason: "league",
+    }));
+    const { api } = await openFeed(buildFeedPage([], { suggestions }));
+    api.respond("followUser", () => api.respond("getFeed", buildFeedPage([buildReview()])));
+    await pressControl("Follow Maya");
+  });
 
-  await pressControl("Follow");
+  test("keeps the suggestions", () => {
+    expect(screen.getByRole("button", { name: "Following Maya" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Follow Theo" })).toBeOnTheScreen();
+  });
 
-  expect(app.api.listRequests("followUser")).toMatchObject([{ params: { id: user.id } }]);
+  test("shows the feed on request", async () => {
+    await pressControl("Show my feed");
+
+    expect(screen.getByText("Quietly devastating.")).toBeOnTheScreen();
+  });
+});
+
+test("updates the card and not the feed when a league changes", async () => {
+  const { api, publishEvent } = await openPendingAction("trade");
+  api.respond("getFeed", buildFeedPage());
+  api.respond("getPendingAction", { pendingAction: null });
+
+  await publishEvent(`user:${currentUser.id}`, { type: "invalidate", cacheTags: ["leagues"] });
+
+  expect(screen.queryByText("Trade offer")).toBeNull();
+  expect(screen.getByText("Quietly devastating.")).toBeOnTheScreen();
 });
 
 test("starts a new feed when the server refuses an expired cursor", async () => {

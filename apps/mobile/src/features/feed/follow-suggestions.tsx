@@ -1,21 +1,23 @@
 import type { FollowSuggestion } from "@draftinee/contract/feed";
 import type { ReactNode } from "react";
 
-import { FollowButton } from "@/features/relationships/follow-button";
-import { UserRow } from "@/features/users/user-row";
+import { FollowableUserRow } from "@/features/relationships/followable-user-row";
 import { Section } from "@/shared/ui/section";
 
 import { t } from "./translator";
 
-export function FollowSuggestions({ suggestions }: { suggestions: FollowSuggestion[] }): ReactNode {
+type Props = { suggestions: FollowSuggestion[]; onToggleFollow?: () => void };
+
+export function FollowSuggestions({ suggestions, onToggleFollow }: Props): ReactNode {
+  if (suggestions.length === 0) return null;
   return (
     <Section title={t("suggestions")}>
       {suggestions.map(({ user, reason }) => (
-        <UserRow
-          actions={<FollowButton isFollowing={false} userId={user.id} />}
+        <FollowableUserRow
           key={user.id}
+          onToggleFollow={onToggleFollow}
           subtitle={t(`reason_${reason}`)}
-          user={user}
+          user={{ ...user, isFollowing: false }}
         />
       ))}
     </Section>

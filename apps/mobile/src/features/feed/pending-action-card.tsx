@@ -19,6 +19,8 @@ function getPath({ kind, targetId }: PendingAction): string {
     case "draft_live":
     case "draft":
       return `/leagues/${targetId}/draft`;
+    case "draft_missed":
+      return `/leagues/${targetId}`;
     case "trade":
       return `/trades/${targetId}`;
     case "invite":

@@ -21,7 +21,7 @@ export function MemberButtons({ profile }: { profile: Profile }): ReactNode {
 
   return (
     <ButtonRow>
-      <FollowButton isFollowing={profile.isFollowing} userId={profile.id} />
+      <FollowButton user={profile} />
       <Button isCompact label={t("message")} onPress={openDirectConversation} variant="secondary" />
     </ButtonRow>
   );

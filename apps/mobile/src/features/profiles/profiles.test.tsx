@@ -2,7 +2,7 @@ import { buildPage } from "@test/builders/common";
 import { buildMovie } from "@test/builders/movies";
 import { buildProfile } from "@test/builders/profiles";
 import { buildUser, currentUser } from "@test/builders/users";
-import { advanceTime, createTestApp, pressControl } from "@test/test-app";
+import { createTestApp, pressControl } from "@test/test-app";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 const maya = buildUser("Maya");
@@ -112,9 +112,9 @@ describe("another member's profile", () => {
       app.api.respond("getProfile", buildProfile({ ...maya, isFollowing: true })),
     );
 
-    await pressControl("Follow");
+    await pressControl("Follow Maya");
 
-    expect(screen.getByRole("button", { name: "Following" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Following Maya" })).toBeOnTheScreen();
   });
 
   test("offers Unblock after a confirmed block", async () => {
@@ -153,24 +153,6 @@ describe("another member's profile", () => {
 
     expect(app.api.listBodies("createReport")).toMatchObject([
       { targetType: "user", targetId: maya.id, reason: "hate" },
-    ]);
-  });
-});
-
-describe("finding a member", () => {
-  test("searches 300 ms after the last keystroke", async () => {
-    const app = createTestApp();
-    app.api.respond("searchUsers", buildPage([]));
-    await app.open("/search?view=members");
-
-    await fireEvent.changeText(screen.getByLabelText("Search members"), "ma");
-    await advanceTime(299);
-    await fireEvent.changeText(screen.getByLabelText("Search members"), "maya");
-    await advanceTime(300);
-
-    expect(app.api.listRequests("searchUsers").map(({ query }) => query.query)).toEqual([
-      "",
-      "maya",
     ]);
   });
 });

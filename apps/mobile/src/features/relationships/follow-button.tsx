@@ -1,3 +1,5 @@
+import type { FollowableUser } from "@draftinee/contract/relationships";
+import { useRecyclingState } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 
 import { useFollowUserMutation, useUnfollowUserMutation } from "@/shared/api/generated-api";
@@ -6,25 +8,30 @@ import { Button } from "@/shared/ui/button";
 
 import { t } from "./translator";
 
-type Props = {
-  userId: string;
-  /** From a query with the `relationships` cache tag, which a press refetches. */
-  isFollowing: boolean;
-};
+export type FollowButtonProps = { user: FollowableUser; onToggleFollow?: () => void };
 
 /** Renders nothing for the signed-in user. */
-export function FollowButton({ userId, isFollowing }: Props): ReactNode {
+export function FollowButton({ user, onToggleFollow }: FollowButtonProps): ReactNode {
   const currentUser = useCurrentUser();
   const [followUser] = useFollowUserMutation();
   const [unfollowUser] = useUnfollowUserMutation();
-  if (userId === currentUser.id) return null;
+  // The result of a press shows until a refetch changes `user`.
+  const [isFollowing, setIsFollowing] = useRecyclingState(user.isFollowing, [user.isFollowing]);
+  if (user.id === currentUser.id) return null;
 
-  const toggleFollow = isFollowing ? unfollowUser : followUser;
+  async function toggleFollow(): Promise<void> {
+    onToggleFollow?.();
+    await (isFollowing ? unfollowUser : followUser)({ id: user.id }).unwrap();
+    setIsFollowing(!isFollowing);
+  }
+
+  const textKey = isFollowing ? "following" : "follow";
   return (
     <Button
+      accessibilityLabel={t(`${textKey}_member`, { name: user.displayName })}
       isCompact
-      label={t(isFollowing ? "following" : "follow")}
-      onPress={() => toggleFollow({ id: userId }).unwrap()}
+      label={t(textKey)}
+      onPress={toggleFollow}
       variant={isFollowing ? "secondary" : "primary"}
     />
   );

@@ -1,22 +1,24 @@
-import type { FollowableUser } from "@draftinee/contract/relationships";
 import { space } from "@draftinee/design-tokens";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { UserRow } from "@/features/users/user-row";
 
-import { FollowButton } from "./follow-button";
+import { FollowButton, type FollowButtonProps } from "./follow-button";
 
-export function FollowableUserRow({ user }: { user: FollowableUser }): ReactNode {
+type Props = FollowButtonProps & { subtitle?: string };
+
+export function FollowableUserRow({ user, onToggleFollow, ...overrides }: Props): ReactNode {
   return (
     <UserRow
       actions={
-        // The key resets the button's busy state when the list recycles the row.
+        // The key resets the button's state when the list recycles the row.
         <View key={user.id} style={styles.button}>
-          <FollowButton isFollowing={user.isFollowing} userId={user.id} />
+          <FollowButton onToggleFollow={onToggleFollow} user={user} />
         </View>
       }
       user={user}
+      {...overrides}
     />
   );
 }

@@ -1,3 +1,4 @@
+import type { ReviewContent } from "@draftinee/contract/reviews";
 import type { ReactNode } from "react";
 
 import { useGetReviewQuery, useUpdateReviewMutation } from "@/shared/api/generated-api";
@@ -22,12 +23,18 @@ export function EditReviewScreen(): ReactNode {
   }
 
   const { movie, body, spoiler, replyPolicy } = reviewQuery.data;
+
+  function saveContent(content: ReviewContent): Promise<unknown> {
+    const changedBody = content.body === body ? undefined : content.body;
+    return updateReview({ id, body: { ...content, body: changedBody } }).unwrap();
+  }
+
   return (
     <ReviewForm
-      initialContent={{ body, spoiler, replyPolicy }}
       movie={movie}
       onSaved={navigateBack}
-      saveContent={(content) => updateReview({ id, body: content }).unwrap()}
+      saveContent={saveContent}
+      savedContent={{ body, spoiler, replyPolicy }}
       submitLabel={t("save")}
       title={t("edit")}
     />

@@ -3,7 +3,9 @@ import { useState, type ReactNode } from "react";
 
 import { useListMovieReviewsPagesInfiniteQuery } from "@/shared/api/generated-api";
 import { useRouteId } from "@/shared/hooks/use-route-id";
+import { Button } from "@/shared/ui/button";
 import { EmptyState } from "@/shared/ui/empty-state";
+import { Footer } from "@/shared/ui/footer";
 import { PagedList } from "@/shared/ui/paged-list";
 import { Screen } from "@/shared/ui/screen";
 import { SegmentedControl } from "@/shared/ui/segmented-control";
@@ -32,10 +34,6 @@ export function MovieReviewsScreen(): ReactNode {
         keyExtractor={(review) => review.id}
         ListEmptyComponent={
           <EmptyState
-            action={{
-              label: t("new_title"),
-              onPress: () => router.push(`/reviews/new?movieId=${movieId}`),
-            }}
             illustration="speech"
             message={t(`empty_${authors}`)}
             title={t("empty_title")}
@@ -44,6 +42,12 @@ export function MovieReviewsScreen(): ReactNode {
         query={reviewsQuery}
         renderItem={({ item }) => <ReviewRow isMovieHidden review={item} />}
       />
+      <Footer>
+        <Button
+          label={t("new_title")}
+          onPress={() => router.push(`/reviews/new?movieId=${movieId}`)}
+        />
+      </Footer>
     </Screen>
   );
 }

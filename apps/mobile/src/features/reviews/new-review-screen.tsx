@@ -14,7 +14,6 @@ export function NewReviewScreen(): ReactNode {
   const [createReview] = useCreateReviewMutation();
   return (
     <ReviewForm
-      initialContent={{ body: "", spoiler: false, replyPolicy: "everyone" }}
       movie={movie}
       onSaved={() => router.replace(`/reviews/${id}`)}
       saveContent={(content) => createReview({ body: { ...content, id, movieId } }).unwrap()}

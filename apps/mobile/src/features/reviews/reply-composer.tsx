@@ -1,22 +1,29 @@
 import { newReplySchema } from "@draftinee/contract/reviews";
+import { randomUUID } from "expo-crypto";
 import { useState, type ReactNode } from "react";
 
 import { useCreateReplyMutation } from "@/shared/api/generated-api";
 import { useDiscardGuard } from "@/shared/forms/use-discard-guard";
-import { useClientId } from "@/shared/hooks/use-client-id";
 import { ComposerBar } from "@/shared/ui/composer-bar";
 
 import { t } from "./translator";
 
-type Props = { reviewId: string; onSent: () => void };
+type Props = { reviewId: string; onSent: (replyId: string) => void };
 
-/** Sends one reply. Remount it for the next, which needs a new client id. */
 export function ReplyComposer({ reviewId, onSent }: Props): ReactNode {
-  const id = useClientId();
+  const [id, setId] = useState(randomUUID);
   const [body, setBody] = useState("");
-  const [createReply, { isSuccess }] = useCreateReplyMutation();
+  const [createReply, { isSuccess, reset }] = useCreateReplyMutation();
   const hasText = body.trim() !== "";
-  useDiscardGuard({ hasUnsavedInput: hasText, isSaved: isSuccess, onSaved: onSent });
+
+  function startNextReply(): void {
+    onSent(id);
+    setId(randomUUID());
+    setBody("");
+    reset();
+  }
+
+  useDiscardGuard({ hasUnsavedInput: hasText, isSaved: isSuccess, onSaved: startNextReply });
 
   return (
     <ComposerBar

@@ -3,6 +3,7 @@ import { reviewContentSchema, type ReviewContent } from "@draftinee/contract/rev
 import { MAX_REVIEW_LENGTH } from "@draftinee/domain/social";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
+import { z } from "zod";
 
 import { MovieRow } from "@/features/movies/movie-row";
 import { FormScreen } from "@/shared/forms/form-screen";
@@ -14,20 +15,33 @@ import { Button } from "@/shared/ui/button";
 import { ReviewOptions } from "./review-options";
 import { t } from "./translator";
 
+type ContentSchema = z.ZodType<ReviewContent, z.input<typeof reviewContentSchema>>;
+
 type Props = {
   title: string;
   submitLabel: string;
   movie: MovieSummary | undefined;
-  initialContent: ReviewContent;
+  /** Omitted for a new review. */
+  savedContent?: ReviewContent;
   saveContent: (content: ReviewContent) => Promise<unknown>;
   onSaved: () => void;
 };
 
+const EMPTY_CONTENT: ReviewContent = { body: "", spoiler: false, replyPolicy: "everyone" };
+
+/** Also accepts the saved body, which in an imported review can be over the length limit. */
+function createSchema(savedContent: ReviewContent | undefined): ContentSchema {
+  if (!savedContent) return reviewContentSchema;
+  const body = reviewContentSchema.shape.body.or(z.literal(savedContent.body));
+  return reviewContentSchema.extend({ body });
+}
+
 export function ReviewForm(props: Props): ReactNode {
-  const { title, submitLabel, movie, initialContent, saveContent, onSaved } = props;
+  const { title, submitLabel, movie, savedContent, saveContent, onSaved } = props;
+  const initialContent = savedContent ?? EMPTY_CONTENT;
   const [isSaved, setIsSaved] = useState(false);
   const { control, formState, setValue, submitForm, isSubmitting } = useSchemaForm({
-    schema: reviewContentSchema,
+    schema: createSchema(savedContent),
     defaultValues: initialContent,
     onSubmit: (content) => saveContent(content).then(() => setIsSaved(true)),
   });

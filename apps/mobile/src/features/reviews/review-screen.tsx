@@ -1,6 +1,7 @@
 import type { Reply, ReplyPage, Review } from "@draftinee/contract/reviews";
 import { space } from "@draftinee/design-tokens";
-import { useState, type ReactNode } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { FollowButton } from "@/features/relationships/follow-button";
@@ -13,6 +14,7 @@ import { Screen } from "@/shared/ui/screen";
 import { ScrollContent } from "@/shared/ui/scroll-content";
 import { Section } from "@/shared/ui/section";
 import { Text } from "@/shared/ui/text";
+import { showToast } from "@/shared/ui/toast";
 
 import { ReplyComposer } from "./reply-composer";
 import { ReplyRow } from "./reply-row";
@@ -28,7 +30,7 @@ function ReplyRestriction({ review: { replyPolicy, user } }: { review: Review })
       <Text color="textSecondary" style={styles.restrictionText}>
         {t("replies_for_followers", { name: user.displayName })}
       </Text>
-      <FollowButton isFollowing={false} userId={user.id} />
+      <FollowButton user={{ ...user, isFollowing: false }} />
     </View>
   );
 }
@@ -36,10 +38,21 @@ function ReplyRestriction({ review: { replyPolicy, user } }: { review: Review })
 type ThreadProps = { firstPage: ReplyPage; query: PagedQuery<Reply> };
 
 function ReviewThread({ firstPage: { review, canReply }, query }: ThreadProps): ReactNode {
-  const [sentReplyCount, setSentReplyCount] = useState(0);
+  const listRef = useRef<FlashListRef<Reply>>(null);
+  const [sentReplyId, setSentReplyId] = useState<string | null>(null);
   const { isHidden } = useSpoiler(review);
   const reviewRow = <ReviewRow isExpanded review={review} />;
   useFeedReviewSync(review);
+
+  const isSentReplyLast = query.data?.pages.at(-1)?.items.at(-1)?.id === sentReplyId;
+  useEffect(() => {
+    if (isSentReplyLast) listRef.current?.scrollToEnd();
+  }, [isSentReplyLast]);
+
+  function showSentReply(replyId: string): void {
+    if (isHidden || query.hasNextPage) showToast(t("reply_posted"));
+    else setSentReplyId(replyId);
+  }
 
   return (
     <>
@@ -63,11 +76,7 @@ function ReviewThread({ firstPage: { review, canReply }, query }: ThreadProps): 
         />
       )}
       {canReply ? (
-        <ReplyComposer
-          key={sentReplyCount}
-          onSent={() => setSentReplyCount(sentReplyCount + 1)}
-          reviewId={review.id}
-        />
+        <ReplyComposer onSent={showSentReply} reviewId={review.id} />
       ) : (
         <Footer>
           <ReplyRestriction review={review} />

@@ -51,6 +51,15 @@ test("clears the field after a reply is sent", async () => {
   expect(screen.getByLabelText("Write a reply")).toHaveDisplayValue("");
 });
 
+test("confirms a reply that an unrevealed spoiler hides", async () => {
+  const app = await openReview(buildReview({ spoiler: true }));
+  app.api.respond("createReply");
+
+  await sendReply("Agreed.");
+
+  expect(screen.getByText("Reply posted")).toBeOnTheScreen();
+});
+
 test("gives each reply its own id", async () => {
   const app = await openReview(buildReview());
   app.api.respond("createReply");
@@ -122,6 +131,33 @@ test("saves an edit with the review's existing options", async () => {
   expect(app.api.listBodies("updateReview")).toEqual([
     { body: "Loudly devastating.", spoiler: false, replyPolicy: "followers" },
   ]);
+});
+
+describe("an imported review over the length limit", () => {
+  let app;
+
+  beforeEach(async () => {
+    const review = buildReview({ user: currentUser, body: "x".repeat(9000) });
+    app = createTestApp();
+    app.api.respond("getReview", review);
+    await app.open(`/reviews/${review.id}/edit`);
+  });
+
+  test("can be marked as a spoiler", async () => {
+    await pressControl("Contains spoilers", "switch");
+    await pressControl("Save changes");
+
+    expect(app.api.listBodies("updateReview")).toEqual([
+      { spoiler: true, replyPolicy: "everyone" },
+    ]);
+  });
+
+  test("shows the limit once its text changes", async () => {
+    await fireEvent.changeText(screen.getByLabelText("Your review"), "x".repeat(8999));
+    await pressControl("Save changes");
+
+    expect(screen.getByText("Use 5000 characters or fewer")).toBeOnTheScreen();
+  });
 });
 
 test("posts a review with the chosen options", async () => {

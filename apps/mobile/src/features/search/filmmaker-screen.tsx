@@ -1,18 +1,19 @@
 import type { FilmmakerDetail, FilmographyItem } from "@draftinee/contract/filmmakers";
 import { space } from "@draftinee/design-tokens";
-import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatRelease } from "@/features/movies/format-movie";
 import { MovieRow } from "@/features/movies/movie-row";
+import { PostThoughtFooter } from "@/features/thoughts/post-thought-footer";
 import { SubjectThoughts } from "@/features/thoughts/subject-thoughts";
-import { useGetFilmmakerQuery } from "@/shared/api/generated-api";
+import {
+  useGetFilmmakerQuery,
+  useListSubjectThoughtsPagesInfiniteQuery,
+} from "@/shared/api/generated-api";
 import { useRouteId } from "@/shared/hooks/use-route-id";
 import { joinDetails } from "@/shared/i18n/format";
-import { Button } from "@/shared/ui/button";
 import { EmptyState } from "@/shared/ui/empty-state";
-import { Footer } from "@/shared/ui/footer";
 import { QueryView } from "@/shared/ui/query-view";
 import { Screen } from "@/shared/ui/screen";
 import { SegmentedControl } from "@/shared/ui/segmented-control";
@@ -34,14 +35,13 @@ function FilmographyRow({ movie }: { movie: FilmographyItem }): ReactNode {
   );
 }
 
-function FilmmakerLists({
-  filmmaker,
-  onRefresh,
-}: {
-  filmmaker: FilmmakerDetail;
-  onRefresh: () => unknown;
-}): ReactNode {
+type ListsProps = { filmmaker: FilmmakerDetail; onRefresh: () => unknown };
+
+function FilmmakerLists({ filmmaker, onRefresh }: ListsProps): ReactNode {
   const [view, setView] = useState<(typeof VIEWS)[number]>("films");
+  const subjectKey = { subjectType: "filmmaker", subjectId: filmmaker.id } as const;
+  // Loaded in advance, because a list that is still loading would hide the header.
+  useListSubjectThoughtsPagesInfiniteQuery(subjectKey);
   const header = (
     <View style={styles.header}>
       <FilmmakerHeading filmmaker={filmmaker} />
@@ -52,9 +52,7 @@ function FilmmakerLists({
       />
     </View>
   );
-  if (view === "thoughts") {
-    return <SubjectThoughts header={header} subjectId={filmmaker.id} subjectType="filmmaker" />;
-  }
+  if (view === "thoughts") return <SubjectThoughts {...subjectKey} header={header} />;
   return (
     <VirtualList
       data={filmmaker.filmography}
@@ -83,14 +81,7 @@ export function FilmmakerScreen(): ReactNode {
         {(filmmaker) => (
           <>
             <FilmmakerLists filmmaker={filmmaker} onRefresh={filmmakerQuery.refetch} />
-            <Footer>
-              <Button
-                label={t("post_thought")}
-                onPress={() =>
-                  router.push(`/thoughts/new?subjectType=filmmaker&subjectId=${filmmaker.id}`)
-                }
-              />
-            </Footer>
+            <PostThoughtFooter subjectId={filmmaker.id} subjectType="filmmaker" />
           </>
         )}
       </QueryView>

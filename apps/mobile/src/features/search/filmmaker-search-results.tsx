@@ -28,6 +28,8 @@ export function FilmmakerSearchResults({ query }: { query: string }): ReactNode 
   const filmmakersQuery = useSearchFilmmakersPagesInfiniteQuery({ query });
   return (
     <PagedList
+      // The key resets the scroll position.
+      key={query}
       keyExtractor={(filmmaker) => filmmaker.id}
       ListEmptyComponent={
         <EmptyState

@@ -1,5 +1,4 @@
 import type { SubjectKey } from "@draftinee/contract/thoughts";
-import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 
 import { useListSubjectThoughtsPagesInfiniteQuery } from "@/shared/api/generated-api";
@@ -17,15 +16,7 @@ export function SubjectThoughts({ header, ...subjectKey }: Props): ReactNode {
     <PagedList
       keyExtractor={(thought) => thought.id}
       ListEmptyComponent={
-        <EmptyState
-          action={{
-            label: t("new_title"),
-            onPress: () => router.push({ pathname: "/thoughts/new", params: subjectKey }),
-          }}
-          illustration="speech"
-          message={t("empty_subject")}
-          title={t("empty_title")}
-        />
+        <EmptyState illustration="speech" message={t("empty_subject")} title={t("empty_title")} />
       }
       ListHeaderComponent={header}
       query={thoughtsQuery}

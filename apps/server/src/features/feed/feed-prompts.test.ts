@@ -15,6 +15,10 @@ async function getFeed(user) {
   return (await user.get("/feed")).body;
 }
 
+async function getPendingAction(user) {
+  return (await user.get("/me/pending-action")).body.pendingAction;
+}
+
 async function createPool(host, lockAt = getFutureTime(600)) {
   const nominees = [{ name: "Anora" }, { name: "Conclave" }];
   const categories = [{ name: "Best Picture", points: 1, nominees }];
@@ -69,7 +73,7 @@ describe("pending action", () => {
   test("is a draft that starts within a day", async () => {
     const { commissioner, league } = await createLeague(server, { draftAt: getFutureTime(1400) });
 
-    expect((await getFeed(commissioner)).pendingAction).toEqual({
+    expect(await getPendingAction(commissioner)).toEqual({
       kind: "draft",
       targetId: league.id,
       name: "Back Row Society",
@@ -80,14 +84,14 @@ describe("pending action", () => {
   test("is absent for a draft more than a day away", async () => {
     const { commissioner } = await createLeague(server, { draftAt: getFutureTime(1500) });
 
-    expect((await getFeed(commissioner)).pendingAction).toBeNull();
+    expect(await getPendingAction(commissioner)).toBeNull();
   });
 
   test("is a live draft before a ballot that is about to lock", async () => {
     const { commissioner } = await createDraftingLeague(server);
     await createPool(commissioner, getFutureTime(5));
 
-    expect((await getFeed(commissioner)).pendingAction.kind).toBe("draft_live");
+    expect((await getPendingAction(commissioner)).kind).toBe("draft_live");
   });
 
   test("is a trade offer for its recipient only", async () => {
@@ -103,9 +107,22 @@ describe("pending action", () => {
       get: [movies[1].id],
     });
 
-    expect([await getFeed(recipient), await getFeed(sender)]).toMatchObject([
-      { pendingAction: { kind: "trade", targetId: trade.id } },
-      { pendingAction: null },
+    expect([await getPendingAction(recipient), await getPendingAction(sender)]).toMatchObject([
+      { kind: "trade", targetId: trade.id },
+      null,
+    ]);
+  });
+
+  test("is a draft that did not start, for its commissioner only", async () => {
+    const { league, members } = await createLeague(server, { memberCount: 2 });
+    await server.database.query(
+      "update leagues set start_failure = 'missing_teams', draft_at = now() where id = $1",
+      [league.id],
+    );
+
+    expect(await Promise.all(members.map(getPendingAction))).toMatchObject([
+      { kind: "draft_missed", targetId: league.id },
+      null,
     ]);
   });
 
@@ -117,7 +134,7 @@ describe("pending action", () => {
     await inviteToLeague(user);
     await createPool(user, getFutureTime(minutes));
 
-    expect((await getFeed(user)).pendingAction.kind).toBe(expected);
+    expect((await getPendingAction(user)).kind).toBe(expected);
   });
 
   test("is absent for a finished ballot", async () => {
@@ -128,7 +145,7 @@ describe("pending action", () => {
     } = await createPool(user);
     await user.post(`/pools/${id}/ballot`, { picks: { [category.id]: category.nominees[0].id } });
 
-    expect((await getFeed(user)).pendingAction).toBeNull();
+    expect(await getPendingAction(user)).toBeNull();
   });
 
   test("is absent for a locked ballot", async () => {
@@ -136,6 +153,6 @@ describe("pending action", () => {
     const { id } = await createPool(user);
     await server.database.query("update pools set lock_at = '2020-01-01' where id = $1", [id]);
 
-    expect((await getFeed(user)).pendingAction).toBeNull();
+    expect(await getPendingAction(user)).toBeNull();
   });
 });

@@ -23,12 +23,12 @@ export type FeedRow =
 
 const VIEWING_SQL = `
   select json_build_object(
-    'rating', rating, 'rewatch', rewatch,
+    'rating', rating, 'rewatch', rewatch, 'watchedOn', watched_on,
     'movie', (select ${buildMovieSummarySql("movies")} from movies where id = viewing.movie_id))
-  from (select movie_id, rating, rewatch from journal_entries
+  from (select movie_id, rating, rewatch, watched_on from journal_entries
         where items.verb = 'logged' and id = items.object_id
         union all
-        select movie_id, rating, false from ratings
+        select movie_id, rating, false, null from ratings
         where items.verb = 'rated' and id = items.object_id) viewing`;
 
 const LIST_SQL = `
@@ -40,6 +40,20 @@ const LIST_SQL = `
       from list_items join movies on movies.id = movie_id
       where list_id = lists.id order by sort_key, movie_id limit ${LIST_PREVIEW_SIZE}))
   where lists.id is not null`;
+
+/** True for a rating that its author's review or log, at most a day older, already shows. */
+const IS_DUPLICATE_RATING_SQL = `
+  items.verb = 'rated' and exists (
+    select from ratings, lateral (
+      select 'reviewed' as verb, id as object_id from reviews
+      where user_id = ratings.user_id and movie_id = ratings.movie_id
+      union all
+      select 'logged', id from journal_entries
+      where user_id = ratings.user_id and movie_id = ratings.movie_id and rating = ratings.rating
+    ) posts
+    join feed_items post_items using (verb, object_id)
+    where ratings.id = items.object_id
+      and post_items.created_at > items.created_at - interval '1 day')`;
 
 /** Blocks, suspensions and list visibility apply as of now, not as of the snapshot. */
 export async function listSnapshotRows(
@@ -63,6 +77,7 @@ export async function listSnapshotRows(
      left join lists on items.verb = 'listed' and lists.id = items.object_id
      where ranked.position > $3 and ${buildAuthorVisibleSql("users", "$1")}
        and (items.verb <> 'listed' or lists.visibility = 'public')
+       and not (${IS_DUPLICATE_RATING_SQL})
      order by ranked.position
      limit $4`,
     [viewerId, snapshotId, position, limit + 1],

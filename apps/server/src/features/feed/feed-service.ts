@@ -9,7 +9,6 @@ import { ConflictError } from "#shared/http/errors";
 import { decodeCursor } from "#shared/http/pagination";
 
 import { listSnapshotRows, type FeedCursor, type FeedRow } from "./feed-queries";
-import { findPendingAction } from "./pending-action-queries";
 import { createSnapshot, hasSnapshot } from "./snapshot-queries";
 import { listSuggestions } from "./suggestion-queries";
 
@@ -50,15 +49,12 @@ async function listFeedItems(
 }
 
 async function getFirstPage(database: Database, userId: string, limit: number): Promise<FeedPage> {
-  const [snapshot, pendingAction = null] = await Promise.all([
-    createSnapshot(database, userId, new Date()),
-    findPendingAction(database, userId),
-  ]);
+  const snapshot = await createSnapshot(database, userId, new Date());
   const cursor = { snapshotId: snapshot.id, position: 0 };
   const page = await listFeedItems(database, userId, cursor, limit);
   const suggestions =
     snapshot.itemCount < MIN_FULL_FEED_SIZE ? await listSuggestions(database, userId) : [];
-  return { ...page, pendingAction, suggestions };
+  return { ...page, suggestions };
 }
 
 export async function getFeedPage(
@@ -73,5 +69,5 @@ export async function getFeedPage(
     throw new ConflictError("Your feed is out of date. Refresh it to see more.");
   }
   const page = await listFeedItems(database, userId, cursor, query.limit);
-  return { ...page, pendingAction: null, suggestions: [] };
+  return { ...page, suggestions: [] };
 }

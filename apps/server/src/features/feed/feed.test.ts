@@ -1,7 +1,6 @@
-import { randomUUID } from "node:crypto";
-
 import { beforeEach, describe, expect, test, vi } from "vitest";
 
+import { postEntry } from "#test/factories/journal";
 import {
   createFollowPair,
   listItems,
@@ -34,11 +33,12 @@ async function postAgedReview(ageHours, body = `${ageHours}h`) {
   return review;
 }
 
-async function postEntry(fields = {}) {
-  const entry = { id: randomUUID(), movieId: movie.id, timeZone: "UTC", ...fields };
-  const editedAt = new Date().toISOString();
-  await author.post("/journal", { ...entry, watchedOn: editedAt.slice(0, 10), editedAt });
-  return entry;
+async function logMovie(fields) {
+  return (await postEntry(author, movie, fields)).body;
+}
+
+function rateMovie(rating = 4) {
+  return author.put(`/movies/${movie.id}/rating`, { rating });
 }
 
 async function postPublicList() {
@@ -109,18 +109,40 @@ describe("items", () => {
   });
 
   test("show a log with a rating and a review as one item", async () => {
-    await postEntry({ rating: 4.5, review: { body: "Lovely." } });
+    await logMovie({ rating: 4.5, review: { body: "Lovely." } });
 
     expect(await listItems(reader, "/feed")).toMatchObject([
       { verb: "reviewed", actorId: author.id, review: { body: "Lovely.", rating: 4.5 } },
     ]);
   });
 
-  test("show a log's movie, rating and rewatch flag", async () => {
-    await postEntry({ rating: 3, rewatch: true });
+  test("show a log's movie, rating, rewatch flag and date", async () => {
+    const fields = { rating: 3, rewatch: true, watchedOn: "2024-05-30" };
+    await logMovie(fields);
 
     expect(await listItems(reader, "/feed")).toMatchObject([
-      { verb: "logged", viewing: { movie: { title: "Night Ferry" }, rating: 3, rewatch: true } },
+      { verb: "logged", viewing: { movie: { title: "Night Ferry" }, ...fields } },
+    ]);
+  });
+
+  test.each([
+    ["a review", ["reviewed"], () => postReview(author, movie)],
+    ["a log with that rating", ["logged"], () => logMovie({ rating: 4 })],
+    ["an unrated log", ["logged", "rated"], logMovie],
+  ])("show a rating and %s of one movie as %j", async (_, expectedVerbs, postActivity) => {
+    await rateMovie(4);
+    await postActivity();
+
+    expect((await listItems(reader, "/feed")).map((item) => item.verb)).toEqual(expectedVerbs);
+  });
+
+  test("show a new rating of a movie that was reviewed two days ago", async () => {
+    await postAgedReview(48);
+    await rateMovie();
+
+    expect(await listItems(reader, "/feed")).toMatchObject([
+      { verb: "rated" },
+      { verb: "reviewed" },
     ]);
   });
 
@@ -134,8 +156,8 @@ describe("items", () => {
   });
 
   test.each([
-    ["logged", postEntry],
-    ["rated", () => author.put(`/movies/${movie.id}/rating`, { rating: 4 })],
+    ["logged", logMovie],
+    ["rated", rateMovie],
     ["listed", postPublicList],
   ])("with the verb %s can be liked", async (verb, postActivity) => {
     await postActivity();
@@ -147,17 +169,17 @@ describe("items", () => {
   });
 
   test("keep their likes when a log gains a review", async () => {
-    const { id } = await postEntry();
+    const { id } = await logMovie();
     await reader.put(`/likes/logged/${id}`);
 
-    await postEntry({ id, review: { body: "Lovely." } });
+    await logMovie({ id, review: { body: "Lovely." } });
 
     expect(await listItems(reader, "/feed")).toMatchObject([{ verb: "reviewed", likeCount: 1 }]);
   });
 
   test("never include a location", async () => {
-    await postEntry({ location: { label: "Rio Cinema" } });
-    await postEntry({ location: { label: "Rio Cinema" }, review: { body: "Lovely." } });
+    await logMovie({ location: { label: "Rio Cinema" } });
+    await logMovie({ location: { label: "Rio Cinema" }, review: { body: "Lovely." } });
 
     const items = await listItems(reader, "/feed");
 
@@ -251,7 +273,7 @@ describe("pages", () => {
     expect((await reader.get(secondPagePath)).status).toBe(409);
   });
 
-  test.each([1, 100])("take 5 queries at a limit of %i", async (limit) => {
-    expect(await countQueries(limit)).toBe(5);
+  test.each([1, 100])("take 4 queries at a limit of %i", async (limit) => {
+    expect(await countQueries(limit)).toBe(4);
   });
 });

@@ -20,6 +20,10 @@ export function findPendingAction(
        select 'draft', id, name, draft_at from own_leagues
        where state = 'setup' and start_failure is null and draft_at < now() + interval '1 day'
        union all
+       select 'draft_missed', id, name, null from own_leagues
+       where start_failure is not null and commissioner_id = $1
+         and draft_at > now() - interval '1 week'
+       union all
        select 'trade', trades.id, name, null
        from own_leagues join trades on trades.league_id = own_leagues.id
        where trades.to_id = $1 and trades.state = 'pending'

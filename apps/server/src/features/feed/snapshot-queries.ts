@@ -1,3 +1,4 @@
+import { SUSPENDED_USER_IDS_SQL } from "#features/relationships/follow-queries";
 import type { Queryable } from "#shared/database/connection";
 import { executeStatement, queryRow } from "#shared/database/query";
 
@@ -23,7 +24,7 @@ export function createSnapshot(
          from feed_items
          where actor_id = followee_id and created_at >= $2 - make_interval(days => $3)
          order by created_at desc limit $4) items
-       where follower_id = $1
+       where follower_id = $1 and followee_id not in (${SUSPENDED_USER_IDS_SQL})
        order by heat desc, items.created_at desc, items.id
        limit $4
      ), evicted as (
