@@ -2,6 +2,8 @@ import { spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
 
+import type { Environment } from "#shared/config";
+
 import { createTestEnvironment } from "./environment";
 
 export type ServerProcess = {
@@ -13,7 +15,7 @@ export type ServerProcess = {
 /** Runs `entryPath` in a child process, and waits for its first log line with a `port`. */
 export async function spawnServer(
   databaseUrl: string,
-  environment: Record<string, string> = {},
+  environment: Environment = {},
   entryPath = "apps/server/src/main.ts",
 ): Promise<ServerProcess> {
   const child = spawn(process.execPath, ["--import", "tsx", entryPath], {

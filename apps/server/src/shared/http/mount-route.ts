@@ -83,6 +83,7 @@ export function mountRoute(
         query: route.query && parseInput(route.query, http.req.query()),
         body: route.body && parseInput(route.body, await readBody(http, route)),
       });
+      if (result instanceof Response) return result;
       return route.response ? http.json(route.response.parse(result)) : http.body(null, 204);
     },
   );

@@ -16,7 +16,7 @@ type RouteDefinition<Params, Query, Body, Result, Caller> = {
   body?: z.ZodType<Body>;
   bodyFormat?: "json" | "multipart";
   bodyLimit?: { maxBytes: number; message: string };
-  /** Filters the result of `handle`. A route without it responds 204. */
+  /** Filters the result of `handle`. Without it, a route responds 204 or returns a `Response`. */
   response?: z.ZodType<Result>;
   /** Replaces the default write limit. It counts per user, or per IP address on a public route. */
   rateLimit?: RateLimit;
