@@ -1,6 +1,6 @@
 import { Hono, type MiddlewareHandler } from "hono";
 import { requestId } from "hono/request-id";
-import { routePath } from "hono/route";
+import { matchedRoutes } from "hono/route";
 import type { Logger } from "pino";
 
 import type { ServerContext } from "../context";
@@ -17,7 +17,8 @@ function logRequests(logger: Logger): MiddlewareHandler<HttpEnvironment> {
     logger.info({
       requestId: http.get("requestId"),
       method: http.req.method,
-      route: routePath(http),
+      // Middleware is registered for the method "ALL".
+      route: matchedRoutes(http).find(({ method }) => method !== "ALL")?.path,
       status: http.res.status,
       userId: http.get("session")?.userId,
       durationMs: Math.round(performance.now() - startTime),
