@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { findChromium } from "./support/chromium";
+import { getLaunchOptions } from "./support/chromium";
 
 export default defineConfig({
   globalSetup: "./support/global-setup.ts",
@@ -9,15 +9,7 @@ export default defineConfig({
   workers: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  use: {
-    actionTimeout: 20_000,
-    locale: "en-US",
-    viewport: { width: 390, height: 844 },
-    launchOptions: {
-      executablePath: findChromium(),
-      args: ["--disable-gpu", "--disable-quic", "--disable-background-networking"],
-    },
-  },
+  use: { actionTimeout: 20_000, launchOptions: getLaunchOptions() },
   projects: [
     { name: "flows", testDir: "flows" },
     { name: "screens", testDir: "screens", testMatch: "*.screens.ts", fullyParallel: true },

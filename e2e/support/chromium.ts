@@ -1,9 +1,11 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
+import type { LaunchOptions } from "@playwright/test";
+
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
-export function findChromium() {
+function findChromium(): string {
   const candidates = (process.env.PATH ?? "")
     .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
@@ -11,4 +13,11 @@ export function findChromium() {
   if (!executablePath)
     throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
   return executablePath;
+}
+
+export function getLaunchOptions(): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: ["--disable-gpu", "--disable-quic", "--disable-background-networking"],
+  };
 }

@@ -5,26 +5,8 @@ import { createApiClient } from "@draftinee/server/test/api-client";
 import { test as baseTest, expect } from "@playwright/test";
 
 import { getTestEmail } from "../../dev/seed/test-logins";
+import { buildContextOptions } from "./browser-context";
 import { interceptNetwork } from "./network";
-
-/** Returns the redux-persist record of a slice. */
-function serializeSlice(state) {
-  const fields = Object.entries({ ...state, _persist: { version: 1, rehydrated: true } });
-  return JSON.stringify(
-    Object.fromEntries(fields.map(([key, value]) => [key, JSON.stringify(value)])),
-  );
-}
-
-function buildStorageState(apiUrl, user) {
-  const items = {
-    apiUrl,
-    // With "system", a screenshot changes theme through the emulated color scheme.
-    "persist:theme": serializeSlice({ preference: "system" }),
-    ...(user && { token: user.token, "persist:session": serializeSlice({ user }) }),
-  };
-  const localStorage = Object.entries(items).map(([name, value]) => ({ name, value }));
-  return { cookies: [], origins: [{ origin: process.env.E2E_PREVIEW_URL, localStorage }] };
-}
 
 /** Signs in as a seeded member. Like the result of `createUser`, it is also an API client. */
 export async function getSeedUser(server, handle = "sam") {
@@ -50,13 +32,9 @@ export const test = baseTest.extend({
     const pages = [];
     const pageErrors = [];
     await provide(async (user, path = "/") => {
-      const page = await browser
-        .newContext({
-          baseURL: process.env.E2E_PREVIEW_URL,
-          colorScheme: "dark",
-          storageState: buildStorageState(server.url, user),
-        })
-        .then((context) => context.newPage());
+      const urls = { previewUrl: process.env.E2E_PREVIEW_URL, apiUrl: server.url };
+      const context = await browser.newContext(buildContextOptions(urls, user));
+      const page = await context.newPage();
       pages.push(page);
       page.on("pageerror", (error) => pageErrors.push(error.stack));
       await interceptNetwork(page, server.url);
