@@ -3,7 +3,7 @@ import type { LeagueRecord } from "@draftinee/contract/leagues";
 import type { MovieSummary } from "@draftinee/contract/movies";
 import { z } from "zod";
 
-import { buildPrefixQuery } from "#features/movies/movie-search-queries";
+import { buildTitleQuery } from "#features/movies/movie-search-queries";
 import { MOVIE_SUMMARY_COLUMNS } from "#features/movies/movies-queries";
 import type { Queryable } from "#shared/database/connection";
 import { queryOptionalRow, queryRows } from "#shared/database/query";
@@ -88,7 +88,7 @@ export async function listAvailableMatches(
      where ${IS_AVAILABLE} and (${isPrefixMatch} or $4 <% search_title)
      order by search_title = $4 desc, ${isPrefixMatch} desc, ${AUTO_PICK_ORDER}
      offset $6 limit $7`,
-    [...listLeagueValues(league), searchText, buildPrefixQuery(searchText), offset, limit + 1],
+    [...listLeagueValues(league), searchText, buildTitleQuery(searchText), offset, limit + 1],
     { prepare: false },
   );
   return createPage(rows, limit, () => offset + limit);

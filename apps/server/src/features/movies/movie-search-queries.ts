@@ -5,15 +5,31 @@ import { queryRows } from "#shared/database/query";
 
 import { MOVIE_SUMMARY_COLUMNS } from "./movies-queries";
 
-type RowRange = { offset: number; limit: number };
+export type RowRange = { offset: number; limit: number };
 
 const RELEVANCE_ORDER = "vote_count desc, popularity desc, id";
+
+const NUMBER_FORMS = new Map([
+  ["2", ["ii", "two"]],
+  ["3", ["iii", "three"]],
+  ["4", ["iv", "four"]],
+  ["5", ["v", "five"]],
+  ["6", ["vi", "six"]],
+]);
 
 /** Converts normalized text to a tsquery that matches a prefix of each word. */
 export function buildPrefixQuery(searchText: string): string {
   return searchText
     .split(" ")
     .map((word) => `'${word}':*`)
+    .join(" & ");
+}
+
+/** Like `buildPrefixQuery`, but "godfather 2" also matches "The Godfather Part II". */
+export function buildTitleQuery(searchText: string): string {
+  return searchText
+    .split(" ")
+    .map((word) => `(${[buildPrefixQuery(word), ...(NUMBER_FORMS.get(word) ?? [])].join(" | ")})`)
     .join(" & ");
 }
 
@@ -30,8 +46,10 @@ export function listPrefixMatches(
   database: Queryable,
   searchText: string,
   { offset, limit }: RowRange,
+  year?: number,
 ): Promise<MovieSummary[]> {
   const prefixMatch = "search_vector @@ to_tsquery('simple', $2) and search_title <> $1";
+  const isEqualWithoutSpaces = "replace(search_title, ' ', '') = replace($1, ' ', '')";
   const hasWordsInOrder = "position(' ' || $1 in ' ' || search_title) > 0";
   const branches = [
     "search_title = $1",
@@ -40,16 +58,30 @@ export function listPrefixMatches(
   ].map(
     (condition) =>
       `(select ${MOVIE_SUMMARY_COLUMNS} from movies
-        where ${condition} order by ${hasWordsInOrder} desc, ${RELEVANCE_ORDER} limit $3)`,
+        where ${condition} and ($6::integer is null or year = $6)
+        order by ${isEqualWithoutSpaces} desc, ${hasWordsInOrder} desc, ${RELEVANCE_ORDER}
+        limit $3)`,
   );
   return queryRows(
     database,
     `${branches.join(" union all ")} offset $4 limit $5`,
-    [searchText, buildPrefixQuery(searchText), offset + limit, offset, limit],
+    [searchText, buildTitleQuery(searchText), offset + limit, offset, limit, year],
     { prepare: false },
   );
 }
 
+/** Returns each text that differs from `text` by one swap of adjacent characters. */
+function listTranspositions(text: string): string[] {
+  const characters = Array.from(text);
+  return characters.slice(1).map((next, index) =>
+    characters
+      .toSpliced(index + 1, 1)
+      .toSpliced(index, 0, next)
+      .join(""),
+  );
+}
+
+/** Transpositions are matched separately, since "alein" shares too few trigrams with "alien". */
 export function listSimilarTitles(
   database: Queryable,
   searchText: string,
@@ -58,10 +90,10 @@ export function listSimilarTitles(
   return queryRows(
     database,
     `select ${MOVIE_SUMMARY_COLUMNS} from movies
-     where is_popular and ($1 <% search_title or $1 % search_title)
-     order by word_similarity($1, search_title) desc, ${RELEVANCE_ORDER}
-     limit $2`,
-    [searchText, limit],
+     where is_popular and ($1 <% search_title or $1 % search_title or search_title = any($2))
+     order by search_title = any($2) desc, word_similarity($1, search_title) desc, ${RELEVANCE_ORDER}
+     limit $3`,
+    [searchText, listTranspositions(searchText), limit],
     { prepare: false },
   );
 }
