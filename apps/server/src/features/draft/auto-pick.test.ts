@@ -48,6 +48,20 @@ test("picks at once when auto-pick is turned on while on the clock", async () =>
   expect(await listPicks(fixture)).toHaveLength(1);
 });
 
+test("picks a movie whose list of directors would not fit in a NOTIFY payload", async () => {
+  const fixture = await createDraftingLeague(server);
+  const credits = Array.from({ length: 500 }, (_, index) => ({
+    name: `Segment director ${index}`,
+    role: "director",
+  }));
+  const releaseDate = fixture.league.windowStart;
+  const movie = await createMovie(server, { releaseDate, aggregate: 99, credits });
+
+  await fixture.managers[0].put(`${fixture.path}/auto-pick`, { autoPick: true });
+
+  expect(await listPicks(fixture)).toMatchObject([{ movieId: movie.id }]);
+});
+
 test("takes scored movies first, then unscored ones by popularity", async () => {
   const fixture = await createLeague(server, { movieCount: 0 });
   const releaseDate = fixture.league.windowStart;

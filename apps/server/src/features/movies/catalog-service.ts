@@ -21,6 +21,9 @@ import {
   type CatalogFilmmaker,
 } from "./credit-queries";
 
+/** A pick event holds the names and must fit in a NOTIFY payload. The credits list every director. */
+const MAX_DIRECTOR_NAMES = 10;
+
 export type CatalogMovie = MovieFacts & {
   originalTitle: string | null;
   scores: SourceScores;
@@ -33,7 +36,10 @@ function buildMovieRow({ credits, originalTitle, scores, ...facts }: CatalogMovi
     ...scores,
     year: facts.year ?? (facts.releaseDate ? Number(facts.releaseDate.slice(0, 4)) : null),
     aggregate: computeAggregate(scores),
-    directorNames: credits.filter(({ role }) => role === "director").map(({ name }) => name),
+    directorNames: credits
+      .filter(({ role }) => role === "director")
+      .slice(0, MAX_DIRECTOR_NAMES)
+      .map(({ name }) => name),
     searchTitle: normalizeSearchText(facts.title),
     searchOriginalTitle: normalizeSearchText(originalTitle ?? ""),
   };
