@@ -5,6 +5,8 @@ import { createUser, createUsers } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 import { openSocket } from "#test/test-socket";
 
+import { joinLeagueByCode } from "./membership-service";
+
 const server = setUpTestServer();
 
 async function createInvite() {
@@ -26,6 +28,16 @@ test("joins by a code in lowercase with stray spaces", async () => {
   });
 
   expect(body.members).toHaveLength(2);
+});
+
+test("refuses a join that was in progress while its account was deleted", async () => {
+  const { league } = await createLeague(server, { memberCount: 1 });
+  const guest = await createUser(server);
+  await guest.delete("/me");
+
+  await expect(joinLeagueByCode(server.database, league.inviteCode, guest.id)).rejects.toThrow(
+    "This account has been deleted",
+  );
 });
 
 test("refuses an unknown code", async () => {

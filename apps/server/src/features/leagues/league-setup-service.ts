@@ -10,6 +10,7 @@ import {
   type NewLeague,
 } from "@draftinee/contract/leagues";
 
+import { lockCurrentUser } from "#features/users/users-service";
 import type { Database, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
 import { BadRequestError, ConflictError } from "#shared/http/errors";
@@ -55,7 +56,10 @@ export function createLeague(
   userId: string,
   newLeague: NewLeague,
 ): Promise<League> {
-  return runTransaction(database, (transaction) => saveNewLeague(transaction, userId, newLeague));
+  return runTransaction(database, async (transaction) => {
+    await lockCurrentUser(transaction, userId);
+    return saveNewLeague(transaction, userId, newLeague);
+  });
 }
 
 async function editSetup(

@@ -1,5 +1,6 @@
 import type { League, LeagueRecord } from "@draftinee/contract/leagues";
 
+import { lockCurrentUser } from "#features/users/users-service";
 import type { Database, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
 import { ForbiddenError, NotFoundError } from "#shared/http/errors";
@@ -38,6 +39,7 @@ export function joinLeagueByCode(
   userId: string,
 ): Promise<League> {
   return runTransaction(database, async (transaction) => {
+    await lockCurrentUser(transaction, userId);
     const league = await lockLeagueByInviteCode(transaction, inviteCode);
     if (!league) throw new NotFoundError("No league has that code");
     if (await isBanned(transaction, league.id, userId)) {
@@ -53,6 +55,7 @@ export function acceptInvite(
   userId: string,
 ): Promise<League> {
   return runTransaction(database, async (transaction) => {
+    await lockCurrentUser(transaction, userId);
     const league = await lockLeague(transaction, leagueId);
     const allowedUserIds = await listMemberAndInviteeIds(transaction, leagueId);
     if (!league || !allowedUserIds.includes(userId)) {
