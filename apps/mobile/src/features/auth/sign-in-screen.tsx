@@ -3,11 +3,13 @@ import { space } from "@draftinee/design-tokens";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSelector } from "react-redux";
 
 import { useRequestSignInCodeMutation } from "@/shared/api/generated-api";
 import { FormScreen } from "@/shared/forms/form-screen";
 import { FormTextField } from "@/shared/forms/form-text-field";
 import { useSchemaForm } from "@/shared/forms/use-schema-form";
+import { selectUser } from "@/shared/session/session-slice";
 import { Button } from "@/shared/ui/button";
 import { Illustration } from "@/shared/ui/illustration";
 import { Text } from "@/shared/ui/text";
@@ -21,10 +23,12 @@ const MIN_ILLUSTRATED_HEIGHT = 740;
 
 export function SignInScreen(): ReactNode {
   const { height } = useWindowDimensions();
+  // The user outlives an expired token, but not a sign-out.
+  const previousEmail = useSelector(selectUser)?.email;
   const [requestSignInCode] = useRequestSignInCodeMutation();
   const { control, submitForm, isSubmitting } = useSchemaForm({
     schema: codeRequestSchema,
-    defaultValues: { email: "" },
+    defaultValues: { email: previousEmail ?? "" },
     refusalField: "email",
     onSubmit: async (body) => {
       await requestSignInCode({ body }).unwrap();
@@ -52,7 +56,7 @@ export function SignInScreen(): ReactNode {
         autoCorrect={false}
         control={control}
         enterKeyHint="send"
-        hint={t("email_hint")}
+        hint={t(previousEmail ? "session_ended_hint" : "email_hint")}
         inputMode="email"
         label={t("email_label")}
         name="email"

@@ -31,6 +31,18 @@ test("shows an invalid address under the field on blur", async () => {
   expect(await screen.findByText("Enter a valid email address")).toBeOnTheScreen();
 });
 
+test("says that the email was not sent when the server's SMTP is down", async () => {
+  const message = "We couldn't send the email. Try again in a few minutes.";
+  const app = createTestApp();
+  app.api.refuse("requestSignInCode", 503, message);
+  await app.open("/", { user: null });
+  await fireEvent.changeText(screen.getByLabelText("Email"), "sam@example.test");
+
+  await pressControl("Email me a code");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(message, { exact: false });
+});
+
 test("submits a pasted code and leads a new user to Profile setup", async () => {
   const app = await openCodeScreen();
   app.api.respond("verifySignInCode", { token: "token", user: { ...currentUser, handle: null } });
