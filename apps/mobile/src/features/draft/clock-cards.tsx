@@ -74,7 +74,7 @@ export function CompactClockCard({ league, clock, isLive, autoPick }: Props): Re
       {!isOwnTurn && <Avatar user={member.user} />}
       <View style={styles.text}>
         <Text maxFontSizeMultiplier={1.3} numberOfLines={2} variant="heading">
-          {t(isOwnTurn ? "own_turn" : "other_turn", { name: getShortName(member, userId) })}
+          {t(isOwnTurn ? "own_turn" : "other_turn", { name: getShortName(league, member, userId) })}
         </Text>
         <Text color="textSecondary" maxFontSizeMultiplier={1.3} variant="caption">
           {joinDetails(

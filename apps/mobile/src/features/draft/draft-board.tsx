@@ -1,7 +1,8 @@
 import type { Draft } from "@draftinee/contract/draft";
-import type { LeagueMember } from "@draftinee/contract/leagues";
+import type { League, LeagueMember } from "@draftinee/contract/leagues";
 import { gutter, space } from "@draftinee/design-tokens";
 import { getDraftSlot, getOverall, getRound } from "@draftinee/domain/draft";
+import { sortByDraftSlot } from "@draftinee/domain/season";
 import { useEffect, useRef, type ComponentRef, type ReactNode } from "react";
 import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -24,7 +25,9 @@ function listNumbers(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index + 1);
 }
 
-function ColumnHeading({ member, width }: { member: LeagueMember; width: number }): ReactNode {
+type HeadingProps = { league: League; member: LeagueMember; width: number };
+
+function ColumnHeading({ league, member, width }: HeadingProps): ReactNode {
   const userId = useCurrentUser().id;
   return (
     <View style={[styles.heading, { width }]}>
@@ -35,7 +38,7 @@ function ColumnHeading({ member, width }: { member: LeagueMember; width: number 
         style={styles.name}
         variant="captionStrong"
       >
-        {getShortName(member, userId)}
+        {getShortName(league, member, userId)}
       </Text>
       <PresenceDot member={member} />
     </View>
@@ -54,9 +57,6 @@ function BoardGrid({ draft }: { draft: Draft }): ReactNode {
   const columnWidth = (boardWidth + CELL_GAP) / Math.min(teamCount, MAX_VISIBLE_COLUMNS);
   const cellWidth = columnWidth - CELL_GAP;
   const rowHeight = cellWidth * POSTER_HEIGHT_RATIO + CELL_GAP;
-  const members = [...league.members].sort(
-    (first, second) => (first.draftSlot ?? 0) - (second.draftSlot ?? 0),
-  );
 
   const firstRowIndex = Math.max(0, getRound(currentOverall ?? 1, teamCount) - 2);
   const firstColumnIndex = Math.max(0, getDraftSlot(currentOverall ?? 1, teamCount) - 3);
@@ -70,8 +70,8 @@ function BoardGrid({ draft }: { draft: Draft }): ReactNode {
   return (
     <ScrollView contentContainerStyle={styles.board} horizontal ref={columnScroller}>
       <View style={styles.row}>
-        {members.map((member) => (
-          <ColumnHeading key={member.userId} member={member} width={cellWidth} />
+        {sortByDraftSlot(league.members).map((member) => (
+          <ColumnHeading key={member.userId} league={league} member={member} width={cellWidth} />
         ))}
       </View>
       <FlatList

@@ -5,6 +5,8 @@ import { buildMovie } from "@test/builders/movies";
 import { advanceTime, createTestApp, pressControl } from "@test/test-app";
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import * as draftSelectors from "./draft-selectors";
+
 async function openDraftRoom(draft = buildDraft(), app = createTestApp()) {
   app.api.respond("getDraft", draft);
   app.api.respond("saveQueue");
@@ -45,6 +47,35 @@ test("counts down by the server's clock when the phone's is a minute slow", asyn
   await advanceTime(5200);
 
   expect(screen.getByRole("timer")).toHaveTextContent("0:25");
+});
+
+test("re-renders no list on a clock tick", async () => {
+  const omitDraftedMovies = jest.spyOn(draftSelectors, "omitDraftedMovies");
+  await openDraftRoom();
+  await advanceTime(1000);
+  expect(omitDraftedMovies).toHaveBeenCalled();
+  omitDraftedMovies.mockClear();
+
+  await advanceTime(3000);
+
+  expect(omitDraftedMovies).not.toHaveBeenCalled();
+});
+
+test("names the manager on the clock by handle when two share a first name", async () => {
+  const league = buildLeague({ state: "drafting" });
+  league.members[2].user.displayName = "Maya Lindqvist";
+
+  await openDraftRoom(buildDraft({ league, clock: buildClock(league, 2) }));
+
+  expect(screen.getByText("@maya is on the clock")).toBeOnTheScreen();
+});
+
+test("opens the league's chat", async () => {
+  const { app, draft } = await openDraftRoom();
+
+  await pressControl("League chat");
+
+  expect(app.getPathname()).toBe(`/conversations/${draft.league.id}`);
 });
 
 test("moves the clock on a pick event", async () => {

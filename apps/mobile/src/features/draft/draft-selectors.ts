@@ -1,5 +1,5 @@
-import type { Draft, DraftPick } from "@draftinee/contract/draft";
-import type { LeagueMember } from "@draftinee/contract/leagues";
+import type { DraftPick } from "@draftinee/contract/draft";
+import type { League, LeagueMember } from "@draftinee/contract/leagues";
 import type { MovieSummary } from "@draftinee/contract/movies";
 import { getDraftSlot } from "@draftinee/domain/draft";
 
@@ -11,15 +11,28 @@ export function omitDraftedMovies(movies: MovieSummary[], picks: DraftPick[]): M
 }
 
 export function findMemberOfPick(
-  { members, teamCount }: Draft["league"],
+  { members, teamCount }: League,
   overall: number,
 ): LeagueMember | undefined {
   const draftSlot = getDraftSlot(overall, teamCount);
   return members.find((member) => member.draftSlot === draftSlot);
 }
 
-/** "You", or the member's first name. */
-export function getShortName({ user, isFormer }: LeagueMember, currentUserId: string): string {
+function getFirstName({ user }: LeagueMember): string {
+  return user.displayName.replace(/\s.*/, "");
+}
+
+/** "You", or the member's first name, or their handle when another member has that first name. */
+export function getShortName(
+  { members }: League,
+  member: LeagueMember,
+  currentUserId: string,
+): string {
+  const { user, isFormer } = member;
   if (user.id === currentUserId) return t("you");
-  return isFormer ? user.displayName : user.displayName.replace(/\s.*/, "");
+  if (isFormer) return user.displayName;
+
+  const firstName = getFirstName(member);
+  const isAmbiguous = members.filter((other) => getFirstName(other) === firstName).length > 1;
+  return isAmbiguous ? `@${user.handle}` : firstName;
 }

@@ -42,7 +42,7 @@ function PickTile({ overall, ...props }: Props & { overall: number }): ReactNode
       <View style={styles.heading}>
         <Text variant="captionStrong">{overall}</Text>
         <Text color="textSecondary" numberOfLines={1} style={styles.name} variant="caption">
-          {getShortName(member, userId)}
+          {getShortName(props.draft.league, member, userId)}
         </Text>
         <PresenceDot member={member} />
       </View>
