@@ -1,4 +1,5 @@
 import type { League } from "@draftinee/contract/leagues";
+import { buildShareUrl } from "@draftinee/domain/links";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -15,7 +16,8 @@ import { t } from "./translator";
 
 export function InviteCodeCard({ league }: { league: League }): ReactNode {
   const { id, name, inviteCode } = league;
-  const { copyText, shareText } = useServices();
+  const { apiUrl, copyText, shareText } = useServices();
+  const url = buildShareUrl(apiUrl, "leagues", inviteCode);
 
   async function copyCode(): Promise<void> {
     await copyText(inviteCode);
@@ -45,7 +47,7 @@ export function InviteCodeCard({ league }: { league: League }): ReactNode {
         <Button
           isCompact
           label={t("share_code")}
-          onPress={() => shareText(t("share_message", { league: name, inviteCode }))}
+          onPress={() => shareText(t("share_message", { league: name, url, inviteCode }))}
           variant="secondary"
         />
         <Button

@@ -1,44 +1,63 @@
-import { leagueInviteRequestSchema } from "@draftinee/contract/leagues";
-import type { ReactNode } from "react";
+import type { League } from "@draftinee/contract/leagues";
+import type { UserSummary } from "@draftinee/contract/users";
+import { useState, type ReactNode } from "react";
 
-import { useInviteLeagueMemberMutation } from "@/shared/api/generated-api";
-import { FormScreen } from "@/shared/forms/form-screen";
-import { FormTextField } from "@/shared/forms/form-text-field";
-import { useSchemaForm } from "@/shared/forms/use-schema-form";
+import { UserRow } from "@/features/users/user-row";
+import { UserSearchResults } from "@/features/users/user-search-results";
+import { useGetLeagueHomeQuery, useInviteLeagueMemberMutation } from "@/shared/api/generated-api";
 import { useRouteId } from "@/shared/hooks/use-route-id";
-import { navigateBack } from "@/shared/navigation/navigate-back";
 import { Button } from "@/shared/ui/button";
+import { QueryView } from "@/shared/ui/query-view";
+import { Screen } from "@/shared/ui/screen";
+import { SearchField } from "@/shared/ui/search-field";
+import { Text } from "@/shared/ui/text";
+import { Toolbar } from "@/shared/ui/toolbar";
 
 import { t } from "./translator";
 
-export function InviteMemberScreen(): ReactNode {
-  const leagueId = useRouteId();
-  const [inviteLeagueMember] = useInviteLeagueMemberMutation();
-  const { control, submitForm, isSubmitting } = useSchemaForm({
-    schema: leagueInviteRequestSchema,
-    defaultValues: { handle: "" },
-    refusalField: "handle",
-    onSubmit: async (body) => {
-      await inviteLeagueMember({ id: leagueId, body }).unwrap();
-      navigateBack();
-    },
-  });
+function InviteButton({ league, user }: { league: League; user: UserSummary }): ReactNode {
+  const [inviteMember] = useInviteLeagueMemberMutation();
+  const { handle } = user;
+  const isMember = league.members.some((member) => member.userId === user.id);
+  const isInvited = league.invitees.some((invitee) => invitee.id === user.id);
 
+  if (!handle) return null;
+  if (isMember || isInvited) {
+    return (
+      <Text color="textSecondary" variant="caption">
+        {t(isMember ? "joined" : "invited")}
+      </Text>
+    );
+  }
   return (
-    <FormScreen
-      footer={<Button isBusy={isSubmitting} label={t("send_invite")} onPress={submitForm} />}
-      title={t("invite_title")}
-    >
-      <FormTextField
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-        control={control}
-        hint={t("handle_hint")}
-        label={t("handle_label")}
-        name="handle"
-        onSubmitEditing={submitForm}
-      />
-    </FormScreen>
+    <Button
+      accessibilityLabel={t("invite_member", { name: user.displayName })}
+      isCompact
+      label={t("invite")}
+      onPress={() => inviteMember({ id: league.id, body: { handle } }).unwrap()}
+      variant="secondary"
+    />
+  );
+}
+
+export function InviteMemberScreen(): ReactNode {
+  const homeQuery = useGetLeagueHomeQuery({ id: useRouteId() });
+  const [query, setQuery] = useState("");
+  return (
+    <Screen title={t("invite_title")}>
+      <Toolbar>
+        <SearchField label={t("invite_search")} onSearch={setQuery} />
+      </Toolbar>
+      <QueryView query={homeQuery}>
+        {({ league }) => (
+          <UserSearchResults
+            query={query}
+            renderUser={(user) => (
+              <UserRow actions={<InviteButton league={league} user={user} />} user={user} />
+            )}
+          />
+        )}
+      </QueryView>
+    </Screen>
   );
 }

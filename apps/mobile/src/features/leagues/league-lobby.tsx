@@ -1,11 +1,13 @@
 import type { League } from "@draftinee/contract/leagues";
 import type { UserSummary } from "@draftinee/contract/users";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Avatar } from "@/features/users/avatar";
 import { formatDate, formatDateTime, joinDetails } from "@/shared/i18n/format";
 import { useCurrentUser } from "@/shared/session/use-current-user";
+import { Button } from "@/shared/ui/button";
 import { ListRow } from "@/shared/ui/list-row";
 import { Section } from "@/shared/ui/section";
 import { Text } from "@/shared/ui/text";
@@ -29,9 +31,18 @@ function LobbyRow({ user, status }: { user: UserSummary; status?: string }): Rea
 /** League home's content before the draft. */
 export function LeagueLobby({ league }: { league: League }): ReactNode {
   const { members, invitees, teamCount } = league;
+  const isCommissioner = useCurrentUser().id === league.commissionerId;
   return (
     <>
       <StartFailureNotice league={league} />
+      {isCommissioner && league.startFailure !== null && (
+        <Button
+          isCompact
+          label={t("edit_title")}
+          onPress={() => router.push(`/leagues/${league.id}/setup`)}
+          variant="secondary"
+        />
+      )}
       {members.length < teamCount && <InviteCodeCard league={league} />}
       <View>
         {!league.startFailure && (

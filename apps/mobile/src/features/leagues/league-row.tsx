@@ -2,12 +2,13 @@ import type { LeagueSummary } from "@draftinee/contract/leagues";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { formatDateTime, formatOrdinal, formatScore } from "@/shared/i18n/format";
+import { formatDateTime, formatOrdinal } from "@/shared/i18n/format";
+import { useCurrentUser } from "@/shared/session/use-current-user";
 import { Button } from "@/shared/ui/button";
 import { ListRow } from "@/shared/ui/list-row";
 import { Poster } from "@/shared/ui/poster";
-import { Text } from "@/shared/ui/text";
 
+import { PointsFigure } from "./points-figure";
 import { t } from "./translator";
 
 function describeStatus(league: LeagueSummary): string {
@@ -20,7 +21,8 @@ function describeStatus(league: LeagueSummary): string {
 }
 
 export function LeagueRow({ league }: { league: LeagueSummary }): ReactNode {
-  const { id, name, state, points } = league;
+  const { id, name, state, points, dailyChange } = league;
+  const isChampion = useCurrentUser().id === league.championId;
   const hasPoints = state === "active" || state === "complete";
   return (
     <ListRow
@@ -35,9 +37,9 @@ export function LeagueRow({ league }: { league: LeagueSummary }): ReactNode {
       }
       leading={<Poster id={id} imageUrl={null} title={name} width={38} />}
       onPress={() => router.push(`/leagues/${id}`)}
-      subtitle={describeStatus(league)}
+      subtitle={isChampion ? t("status_champion") : describeStatus(league)}
       title={name}
-      trailing={hasPoints && <Text variant="figure">{formatScore(points)}</Text>}
+      trailing={hasPoints && <PointsFigure dailyChange={dailyChange} points={points} />}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { buildPage } from "@test/builders/common";
 import { buildLeague } from "@test/builders/leagues";
+import { buildLeagueHome } from "@test/builders/season";
 import { buildUser } from "@test/builders/users";
 import { advanceTime, createTestApp, pressControl } from "@test/test-app";
 import { fireEvent, screen } from "@testing-library/react-native";
@@ -99,4 +100,36 @@ test("opens the league after joining by code", async () => {
   await pressControl("Join league");
 
   expect(app.getPathname()).toBe(`/leagues/${league.id}`);
+});
+
+describe("a league with an open seat", () => {
+  const league = buildLeague({ teamCount: 6 });
+
+  async function openLobby() {
+    const app = createTestApp();
+    app.api.respond("getLeagueHome", buildLeagueHome(league));
+    await app.open(`/leagues/${league.id}`);
+    return app;
+  }
+
+  test("is shared with its link and its code", async () => {
+    const app = await openLobby();
+
+    await pressControl("Share code");
+
+    expect(app.services.shareText).toHaveBeenCalledWith(
+      "Join Back Row Society on Draftinee: https://draftinee.test/s/leagues/REEL42 (code REEL42)",
+    );
+  });
+
+  test("invites a listed member by their handle", async () => {
+    const app = await openLobby();
+    app.api.respond("searchUsers", buildPage([buildUser("Lena")]));
+    app.api.respond("inviteLeagueMember");
+
+    await pressControl("Invite members");
+    await pressControl("Invite Lena");
+
+    expect(app.api.listBodies("inviteLeagueMember")).toEqual([{ handle: "lena" }]);
+  });
 });

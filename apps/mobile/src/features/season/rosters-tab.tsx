@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { PointsFigure } from "@/features/leagues/points-figure";
 import { MovieRow } from "@/features/movies/movie-row";
 import { ManagerPicker } from "@/features/trades/manager-picker";
 import { formatDate, formatIsoDate, joinDetails } from "@/shared/i18n/format";
@@ -11,7 +12,6 @@ import { useCurrentUser } from "@/shared/session/use-current-user";
 import { Button } from "@/shared/ui/button";
 import { Section } from "@/shared/ui/section";
 
-import { PointsFigure } from "./points-figure";
 import { t } from "./translator";
 
 const GROUPS = ["delayed", "released", "upcoming"] as const;

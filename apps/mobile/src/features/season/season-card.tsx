@@ -4,7 +4,7 @@ import { space } from "@draftinee/design-tokens";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { PointsChange } from "@/features/trades/points-change";
+import { PointsChange } from "@/features/leagues/points-change";
 import { formatOrdinal, formatScore, joinDetails } from "@/shared/i18n/format";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { Card } from "@/shared/ui/card";

@@ -3,12 +3,12 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { PointsFigure } from "@/features/leagues/points-figure";
 import { Button } from "@/shared/ui/button";
 import { Section } from "@/shared/ui/section";
 import { Text } from "@/shared/ui/text";
 
 import { ActivityRow } from "./activity-row";
-import { PointsFigure } from "./points-figure";
 import { SeasonChart } from "./season-chart";
 import { TeamRow } from "./team-row";
 import { t } from "./translator";

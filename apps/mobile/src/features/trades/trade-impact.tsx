@@ -6,11 +6,11 @@ import { computePointsChange } from "@draftinee/domain/trades";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { PointsChange } from "@/features/leagues/points-change";
 import { formatScore } from "@/shared/i18n/format";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { Text } from "@/shared/ui/text";
 
-import { PointsChange } from "./points-change";
 import { t } from "./translator";
 
 type Props = {
