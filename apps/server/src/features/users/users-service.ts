@@ -1,5 +1,6 @@
 import type { CurrentUser, UserUpdate } from "@draftinee/contract/users";
 
+import { requireAllowedText } from "#features/text-filter/text-filter-service";
 import type { Database, Transaction } from "#shared/database/connection";
 import { isUniqueViolation, runTransaction } from "#shared/database/transaction";
 import { ConflictError, NotFoundError, UnauthorizedError } from "#shared/http/errors";
@@ -20,6 +21,7 @@ export async function editProfile(
   userId: string,
   update: UserUpdate,
 ): Promise<CurrentUser> {
+  await requireAllowedText(database, update.handle, update.displayName, update.bio, update.logline);
   if (update.top4 && (await countExistingMovies(database, update.top4)) < update.top4.length) {
     throw new NotFoundError("One of those films isn't in the catalog");
   }
