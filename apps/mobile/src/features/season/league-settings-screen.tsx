@@ -1,4 +1,5 @@
 import type { LeagueHome } from "@draftinee/contract/season";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useGetLeagueHomeQuery } from "@/shared/api/generated-api";
@@ -38,6 +39,13 @@ function LeagueSettings({ home: { league, daysLeft } }: { home: LeagueHome }): R
       )}
       <LeaveLeagueButton league={league} />
       {isCommissioner && league.state === "setup" && <DeleteLeagueButton league={league} />}
+      {!isCommissioner && (
+        <Button
+          label={t("report")}
+          onPress={() => router.push(`/report?targetType=league&targetId=${league.id}`)}
+          variant="text"
+        />
+      )}
     </ScrollContent>
   );
 }
