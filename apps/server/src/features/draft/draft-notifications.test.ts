@@ -41,3 +41,11 @@ test("deletes the turn notifications when the draft ends", async () => {
 
   expect(await listNotificationTitles(managers[0], "turn")).toEqual([]);
 });
+
+test("tells a member that the draft time has moved", async () => {
+  const { commissioner, members, path } = await createLeague(server);
+
+  await commissioner.patch(path, { draftAt: "2099-01-01T19:00:00Z" });
+
+  expect(await listNotificationTitles(members[1], "draft")).toEqual(["The draft has a new time"]);
+});

@@ -10,6 +10,7 @@ import {
   type NewLeague,
 } from "@draftinee/contract/leagues";
 
+import { createNotifications } from "#features/notifications/notifications-service";
 import { lockCurrentUser } from "#features/users/users-service";
 import type { Database, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
@@ -71,9 +72,9 @@ async function editSetup(
     throw new ConflictError("The draft has started, so the setup is final");
 
   const setup = parseInput(leagueSetupSchema, { ...league, ...update });
-  const memberCount = (await listMemberIds(transaction, league.id)).length;
-  if (setup.teamCount < memberCount) {
-    throw new ConflictError(`This league already has ${memberCount} members`);
+  const memberIds = await listMemberIds(transaction, league.id);
+  if (setup.teamCount < memberIds.length) {
+    throw new ConflictError(`This league already has ${memberIds.length} members`);
   }
   const isRescheduled = Date.parse(setup.draftAt) !== Date.parse(league.draftAt);
   if (isRescheduled) requireFutureDraftTime(setup.draftAt);
@@ -81,6 +82,16 @@ async function editSetup(
   // Only a new time clears a missed start, so that no other edit starts the draft.
   const startFailure = isRescheduled ? null : league.startFailure;
   await updateLeagueSetup(transaction, league.id, { ...setup, startFailure });
+  if (!isRescheduled) return;
+
+  await createNotifications(transaction, {
+    userIds: memberIds.filter((memberId) => memberId !== league.commissionerId),
+    kind: "draft",
+    title: "The draft has a new time",
+    body: setup.name,
+    path: `/leagues/${league.id}`,
+    subjectId: league.id,
+  });
 }
 
 /** `evenTradesOnly` is the one field that can change after the draft starts. */

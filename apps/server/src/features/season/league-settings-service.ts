@@ -114,6 +114,13 @@ export function removeMember(
 
     await insertBan(transaction, leagueId, memberId);
     await endMembership(transaction, league, memberId);
+    await createNotifications(transaction, {
+      userIds: [memberId],
+      kind: "season",
+      title: "The commissioner removed you from a league",
+      body: league.name,
+      path: "/leagues",
+    });
   });
 }
 
@@ -142,6 +149,14 @@ export function deleteLeagueInSetup(
     if (league.state !== "setup") {
       throw new ConflictError("A league can't be deleted once its draft has started");
     }
+    const memberIds = await listMemberIds(transaction, leagueId);
     await deleteLeagueAndChat(transaction, leagueId);
+    await createNotifications(transaction, {
+      userIds: memberIds.filter((memberId) => memberId !== userId),
+      kind: "season",
+      title: "The commissioner deleted your league",
+      body: league.name,
+      path: "/leagues",
+    });
   });
 }

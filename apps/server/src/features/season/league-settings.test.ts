@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 
 import { createDraftingLeague, createLeague, getDraft } from "#test/factories/leagues";
-import { createOffer, createSeason } from "#test/factories/seasons";
+import { createOffer, createSeason, listNotificationTitles } from "#test/factories/seasons";
 import { createUser } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 import { openSocket } from "#test/test-socket";
@@ -52,6 +52,16 @@ describe("removing a member", () => {
     await removeMember(fixture, fixture.members[1]);
 
     expect((await joinByCode(fixture, await createUser(server))).status).toBe(200);
+  });
+
+  test("tells them", async () => {
+    const { commissioner, members, path } = await createLeague(server);
+
+    await commissioner.delete(`${path}/members/${members[1].id}`);
+
+    expect(await listNotificationTitles(members[1], "season")).toEqual([
+      "The commissioner removed you from a league",
+    ]);
   });
 
   test("keeps them from rejoining by code", async () => {
@@ -176,6 +186,16 @@ test("deletes a league in setup", async () => {
   await commissioner.delete(path);
 
   expect((await members[1].get("/leagues")).body.items).toEqual([]);
+});
+
+test("tells the members of a deleted league", async () => {
+  const { commissioner, members, path } = await createLeague(server);
+
+  await commissioner.delete(path);
+
+  expect(await listNotificationTitles(members[1], "season")).toEqual([
+    "The commissioner deleted your league",
+  ]);
 });
 
 test("refuses to delete a league whose draft has started", async () => {
