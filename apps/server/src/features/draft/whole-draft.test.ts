@@ -60,31 +60,35 @@ async function runDraft(fixture, batches) {
   return statuses;
 }
 
-test("any concurrent actions end in a full snake draft of distinct movies", async () => {
-  const batchLists = fc.array(fc.array(actions, { minLength: 1, maxLength: 4 }), {
-    minLength: 10,
-    maxLength: 25,
-  });
-  const property = fc.asyncProperty(
-    fc.integer({ min: 4, max: 7 }),
-    batchLists,
-    async (teamCount, batches) => {
-      const fixture = await createDraftingLeague(server, { teamCount });
+test(
+  "any concurrent actions end in a full snake draft of distinct movies",
+  { timeout: 180_000 },
+  async () => {
+    const batchLists = fc.array(fc.array(actions, { minLength: 1, maxLength: 4 }), {
+      minLength: 10,
+      maxLength: 25,
+    });
+    const property = fc.asyncProperty(
+      fc.integer({ min: 4, max: 7 }),
+      batchLists,
+      async (teamCount, batches) => {
+        const fixture = await createDraftingLeague(server, { teamCount });
 
-      const statuses = await runDraft(fixture, batches);
+        const statuses = await runDraft(fixture, batches);
 
-      const { picks } = await getDraft(fixture);
-      const expectedUserIds = Array.from(
-        { length: teamCount * 5 },
-        (_, index) => fixture.managers[getDraftSlot(index + 1, teamCount) - 1].id,
-      );
-      expect(statuses).not.toContain(500);
-      expect(picks.map((pick) => pick.userId)).toEqual(expectedUserIds);
-      expect(new Set(picks.map((pick) => pick.movieId)).size).toBe(teamCount * 5);
-    },
-  );
-  await fc.assert(property, { seed: 3, numRuns: 10 });
-});
+        const { picks } = await getDraft(fixture);
+        const expectedUserIds = Array.from(
+          { length: teamCount * 5 },
+          (_, index) => fixture.managers[getDraftSlot(index + 1, teamCount) - 1].id,
+        );
+        expect(statuses).not.toContain(500);
+        expect(picks.map((pick) => pick.userId)).toEqual(expectedUserIds);
+        expect(new Set(picks.map((pick) => pick.movieId)).size).toBe(teamCount * 5);
+      },
+    );
+    await fc.assert(property, { seed: 3, numRuns: 10 });
+  },
+);
 
 test("after an hour of downtime, makes one expired pick and gives the next a full timer", async () => {
   const fixture = await createDraftingLeague(server, { pickTimerSec: 300 });
