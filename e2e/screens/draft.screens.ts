@@ -44,6 +44,15 @@ test("draft room on the clock", async ({ openApp, server }) => {
   await captureScreen(page, "draft-offline");
 });
 
+test("paused draft with the commissioner's controls", async ({ openApp, server }) => {
+  const fixture = await startDraft(await createLeague(server, SAMPLE_SEASON));
+  await pickBestMovies(fixture, 2);
+  await fixture.commissioner.post(`${fixture.path}/draft/pause`);
+  const page = await openApp(fixture.commissioner, `${fixture.path}/draft`);
+  await pressButton(page, "Draft controls");
+  await captureScreen(page, "draft-controls");
+});
+
 test("12 × 20 draft board", async ({ openApp, server }) => {
   const setup = { teamCount: 12, rounds: 20, windowStart: "1900-01-01", windowEnd: "2025-12-31" };
   const fixture = await startDraft(await createLeague(server, { ...setup, movieCount: 0 }));

@@ -1,7 +1,7 @@
 import { createLeague } from "@draftinee/server/test/factories/leagues";
 import { createUser } from "@draftinee/server/test/factories/users";
 
-import { getText, pressButton } from "../support/actions";
+import { fillField, getText, pressButton } from "../support/actions";
 import { captureScreen } from "../support/capture-screen";
 import { getSeedUser, test } from "../support/fixtures";
 import { setOffline } from "../support/network";
@@ -35,4 +35,10 @@ test("league that missed its draft time", async ({ openApp, server }) => {
   const page = await openApp(commissioner, path);
   await getText(page, "The draft couldn't start").waitFor();
   await captureScreen(page, "leagues-lobby");
+
+  await pressButton(page, "Invite members");
+  await fillField(page, "Search by name or handle", "maya");
+  await pressButton(page, /^Invite Maya/);
+  await getText(page, "Invited").waitFor();
+  await captureScreen(page, "leagues-invite");
 });

@@ -6,6 +6,7 @@ import { getNextOverall, getRound } from "@draftinee/domain/draft";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { getShortName } from "@/features/leagues/short-name";
 import { Avatar } from "@/features/users/avatar";
 import { joinDetails } from "@/shared/i18n/format";
 import { useCurrentUser } from "@/shared/session/use-current-user";
@@ -14,7 +15,7 @@ import { Switch } from "@/shared/ui/switch";
 import { Text } from "@/shared/ui/text";
 
 import { Countdown, CountdownBar } from "./countdown";
-import { findMemberOfPick, getShortName } from "./draft-selectors";
+import { findMemberOfPick } from "./draft-selectors";
 import { t } from "./translator";
 import type { AutoPickSetting } from "./use-draft-settings";
 

@@ -3,9 +3,10 @@ import type { League, LeagueMember } from "@draftinee/contract/leagues";
 import { gutter, space } from "@draftinee/design-tokens";
 import { getDraftSlot, getOverall, getRound } from "@draftinee/domain/draft";
 import { sortByDraftSlot } from "@draftinee/domain/season";
-import { useEffect, useRef, type ComponentRef, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from "react";
 import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { getShortName } from "@/features/leagues/short-name";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { EmptyState } from "@/shared/ui/empty-state";
 import { POSTER_HEIGHT_RATIO } from "@/shared/ui/poster";
@@ -13,13 +14,14 @@ import { ScrollContent } from "@/shared/ui/scroll-content";
 import { Text } from "@/shared/ui/text";
 
 import { BoardCell } from "./board-cell";
-import { getShortName } from "./draft-selectors";
 import { PresenceDot } from "./presence";
 import { t } from "./translator";
 
 const CELL_GAP = 10;
 /** A wider board cuts its fifth column, which shows that it scrolls. */
 const MAX_VISIBLE_COLUMNS = 4.25;
+/** A narrower poster shows an initial in place of its title. */
+const MIN_COLUMN_WIDTH = 72;
 
 function listNumbers(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index + 1);
@@ -45,7 +47,7 @@ function ColumnHeading({ league, member, width }: HeadingProps): ReactNode {
   );
 }
 
-/** Scrolls both ways under fixed team names, and follows the pick that is on the clock. */
+/** Scrolls both ways under fixed team names, and follows the current pick until the user scrolls. */
 function BoardGrid({ draft }: { draft: Draft }): ReactNode {
   const { league, picks, clock } = draft;
   const { teamCount } = league;
@@ -53,22 +55,30 @@ function BoardGrid({ draft }: { draft: Draft }): ReactNode {
   const columnScroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const rowScroller = useRef<FlatList<number>>(null);
 
+  const [hasUserScrolled, setHasUserScrolled] = useState(false);
   const boardWidth = useWindowDimensions().width - 2 * gutter;
-  const columnWidth = (boardWidth + CELL_GAP) / Math.min(teamCount, MAX_VISIBLE_COLUMNS);
+  const columnWidth = Math.max(
+    MIN_COLUMN_WIDTH,
+    (boardWidth + CELL_GAP) / Math.min(teamCount, MAX_VISIBLE_COLUMNS),
+  );
   const cellWidth = columnWidth - CELL_GAP;
   const rowHeight = cellWidth * POSTER_HEIGHT_RATIO + CELL_GAP;
 
   const firstRowIndex = Math.max(0, getRound(currentOverall ?? 1, teamCount) - 2);
   const firstColumnIndex = Math.max(0, getDraftSlot(currentOverall ?? 1, teamCount) - 3);
   useEffect(() => {
+    if (hasUserScrolled) return;
     rowScroller.current?.scrollToOffset({ offset: firstRowIndex * rowHeight, animated: false });
-  }, [firstRowIndex, rowHeight]);
-  useEffect(() => {
     columnScroller.current?.scrollTo({ x: firstColumnIndex * columnWidth, animated: false });
-  }, [firstColumnIndex, columnWidth]);
+  }, [hasUserScrolled, firstRowIndex, rowHeight, firstColumnIndex, columnWidth]);
 
   return (
-    <ScrollView contentContainerStyle={styles.board} horizontal ref={columnScroller}>
+    <ScrollView
+      contentContainerStyle={styles.board}
+      horizontal
+      onScrollBeginDrag={() => setHasUserScrolled(true)}
+      ref={columnScroller}
+    >
       <View style={styles.row}>
         {sortByDraftSlot(league.members).map((member) => (
           <ColumnHeading key={member.userId} league={league} member={member} width={cellWidth} />
@@ -84,6 +94,7 @@ function BoardGrid({ draft }: { draft: Draft }): ReactNode {
         initialNumToRender={4}
         initialScrollIndex={firstRowIndex}
         keyExtractor={String}
+        onScrollBeginDrag={() => setHasUserScrolled(true)}
         ref={rowScroller}
         renderItem={({ item: round }) => (
           <View style={styles.row}>

@@ -15,11 +15,19 @@ type Props = {
   movie: MovieSummary;
   actions: ReactNode;
   isSelected: boolean;
+  /** Omits the director, for a row whose actions leave no space for it. */
+  isCompact?: boolean;
   /** Without it, a press opens Movie detail. */
   onSelect: MovieSelection["onSelect"] | undefined;
 };
 
-export function DraftMovieRow({ movie, actions, isSelected, onSelect }: Props): ReactNode {
+export function DraftMovieRow({
+  movie,
+  actions,
+  isSelected,
+  isCompact,
+  onSelect,
+}: Props): ReactNode {
   const formatReleaseDate = movie.aggregate === null ? formatDate : formatMonthDay;
   return (
     <MovieRow
@@ -29,7 +37,7 @@ export function DraftMovieRow({ movie, actions, isSelected, onSelect }: Props): 
       onPress={() => (onSelect ? onSelect(movie) : router.push(`/movies/${movie.id}`))}
       subtitle={joinDetails(
         movie.releaseDate && formatReleaseDate(movie.releaseDate),
-        movie.directorNames[0],
+        !isCompact && movie.directorNames[0],
       )}
     />
   );

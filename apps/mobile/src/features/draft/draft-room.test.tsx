@@ -209,7 +209,7 @@ test("queues the season's films from the watchlist in one tap", async () => {
   }));
   await pressControl("Queue", "tab");
 
-  await pressControl("Queue films from your watchlist");
+  await pressControl("Add from your watchlist");
 
   expect(app.api.listBodies("saveQueue")).toEqual([{ movieIds: [movie.id] }]);
 });

@@ -1,7 +1,7 @@
 import type { Draft } from "@draftinee/contract/draft";
 import type { MovieSummary } from "@draftinee/contract/movies";
 import { useState, type ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
+import { Keyboard, useWindowDimensions } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { SegmentedControl } from "@/shared/ui/segmented-control";
@@ -43,11 +43,15 @@ export function DraftRoom({ draft, isLive }: { draft: Draft; isLive: boolean }):
     [...queue.movies, ...draft.available.items],
     draft.picks,
   );
-  const selection = draft.clock
-    ? { movieId: selectedMovie?.id, onSelect: setTappedMovie }
-    : undefined;
+  const selection = draft.clock ? { movieId: selectedMovie?.id, onSelect: selectMovie } : undefined;
   const queueCount = queue.movies.length;
   const showAvailable = (): void => setTab("available");
+
+  function selectMovie(movie: MovieSummary): void {
+    setTappedMovie(movie);
+    // The tabs and the Pick button give their space to search results while the keyboard is open.
+    Keyboard.dismiss();
+  }
 
   return (
     <>
@@ -63,21 +67,23 @@ export function DraftRoom({ draft, isLive }: { draft: Draft; isLive: boolean }):
       {draft.clock && !isCompact && (
         <PickStrip currentOverall={draft.clock.overall} draft={draft} />
       )}
-      <Toolbar>
-        <SegmentedControl
-          onChange={setTab}
-          segments={[
-            { value: "available", label: t("tab_available") },
-            {
-              value: "queue",
-              label: t(queueCount ? "tab_queue_count" : "tab_queue", { count: queueCount }),
-            },
-            { value: "board", label: t("tab_board") },
-            { value: "roster", label: t("tab_roster") },
-          ]}
-          value={tab}
-        />
-      </Toolbar>
+      {!isKeyboardVisible && (
+        <Toolbar>
+          <SegmentedControl
+            onChange={setTab}
+            segments={[
+              { value: "available", label: t("tab_available") },
+              {
+                value: "queue",
+                label: t(queueCount ? "tab_queue_count" : "tab_queue", { count: queueCount }),
+              },
+              { value: "board", label: t("tab_board") },
+              { value: "roster", label: t("tab_roster") },
+            ]}
+            value={tab}
+          />
+        </Toolbar>
+      )}
       {tab === "available" && <AvailableMovies draft={draft} queue={queue} selection={selection} />}
       {tab === "queue" && (
         <QueueList
@@ -90,7 +96,9 @@ export function DraftRoom({ draft, isLive }: { draft: Draft; isLive: boolean }):
       )}
       {tab === "board" && <DraftBoard draft={draft} />}
       {tab === "roster" && <DraftRoster draft={draft} onBrowse={showAvailable} />}
-      <DraftFooter draft={draft} isLive={isLive} selectedMovie={selectedMovie} />
+      {!isKeyboardVisible && (
+        <DraftFooter draft={draft} isLive={isLive} selectedMovie={selectedMovie} />
+      )}
     </>
   );
 }

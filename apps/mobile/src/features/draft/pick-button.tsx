@@ -3,7 +3,7 @@ import type { MovieSummary } from "@draftinee/contract/movies";
 import { space } from "@draftinee/design-tokens";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useMakePickMutation } from "@/shared/api/generated-api";
 import { useServices } from "@/shared/runtime/runtime";
@@ -37,7 +37,6 @@ export function PickButton(props: Props): ReactNode {
     if (!movie) return;
     await makePick({ id: leagueId, body: { overall: clock.overall, movieId: movie.id } }).unwrap();
     playHaptic("success");
-    Keyboard.dismiss();
   }
 
   return (

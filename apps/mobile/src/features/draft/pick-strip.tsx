@@ -5,11 +5,12 @@ import { getPickCount } from "@draftinee/domain/leagues";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { getShortName } from "@/features/leagues/short-name";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { useColors } from "@/shared/theme/theme";
 import { Text } from "@/shared/ui/text";
 
-import { findMemberOfPick, getShortName } from "./draft-selectors";
+import { findMemberOfPick } from "./draft-selectors";
 import { PresenceDot } from "./presence";
 import { t } from "./translator";
 

@@ -60,6 +60,7 @@ export function QueueList({ draft, queue, autoPick, selection, onBrowse }: Props
               {dragHandle}
             </>
           }
+          isCompact
           isSelected={movie.id === selection?.movieId}
           movie={movie}
           onSelect={selection?.onSelect}

@@ -23,7 +23,7 @@ type Props = {
 export function PointsChange({
   change,
   variant = "figureSmall",
-  formatPhrase = (text) => text,
+  formatPhrase = String,
 }: Props): ReactNode {
   const direction = getDirection(change);
   const points = formatScore(Math.abs(change));
