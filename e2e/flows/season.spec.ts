@@ -23,6 +23,7 @@ test("an offer is countered and accepted, and decides the champion", async ({
   await pressButton(commissionerPage, "Propose a trade");
   await commissionerPage.getByRole("radio", { name: partner.displayName }).click();
   await getText(commissionerPage, commissioner.movies[0].title).click();
+  await selectTab(commissionerPage, "You get");
   await getText(commissionerPage, partner.movies[0].title).click();
   await pressButton(commissionerPage, "Send offer");
   await expect(getText(commissionerPage, "Awaiting an answer")).toBeVisible();

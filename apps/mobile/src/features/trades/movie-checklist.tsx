@@ -6,7 +6,6 @@ import { MoviePoster } from "@/features/movies/movie-poster";
 import { MovieRow } from "@/features/movies/movie-row";
 import { useColors } from "@/shared/theme/theme";
 import { Icon } from "@/shared/ui/icon";
-import { Section } from "@/shared/ui/section";
 
 import type { MovieSelection } from "./use-movie-selection";
 
@@ -22,15 +21,9 @@ function CheckMark({ isChecked }: { isChecked: boolean }): ReactNode {
   );
 }
 
-export function MovieChecklist({
-  title,
-  selection,
-}: {
-  title: string;
-  selection: MovieSelection;
-}): ReactNode {
+export function MovieChecklist({ selection }: { selection: MovieSelection }): ReactNode {
   return (
-    <Section title={title}>
+    <View>
       {selection.roster.map((movie) => {
         const isSelected = selection.selectedMovies.includes(movie);
         return (
@@ -48,7 +41,7 @@ export function MovieChecklist({
           />
         );
       })}
-    </Section>
+    </View>
   );
 }
 

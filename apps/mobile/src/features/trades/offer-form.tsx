@@ -14,11 +14,17 @@ import { useCurrentUser } from "@/shared/session/use-current-user";
 import { Button } from "@/shared/ui/button";
 import { Footer } from "@/shared/ui/footer";
 import { ScrollContent } from "@/shared/ui/scroll-content";
+import { SegmentedControl } from "@/shared/ui/segmented-control";
+import { Toolbar } from "@/shared/ui/toolbar";
 
 import { MovieChecklist } from "./movie-checklist";
 import { TradeImpact } from "./trade-impact";
 import { t } from "./translator";
 import { useMovieSelection } from "./use-movie-selection";
+
+const SIDES = ["give", "get"] as const;
+
+type Side = (typeof SIDES)[number];
 
 type Props = {
   home: LeagueHome;
@@ -28,6 +34,12 @@ type Props = {
   submitLabel: string;
   sendOffer: (terms: TradeTerms) => Promise<unknown>;
 };
+
+function formatSideLabel(side: Side, terms: TradeTerms): string {
+  const label = t(`you_${side}`);
+  const count = terms[side].length;
+  return count > 0 ? t("side_with_count", { label, count }) : label;
+}
 
 function findTermsError({ league }: LeagueHome, terms: TradeTerms): string | undefined {
   const { error } = tradeTermsSchema.safeParse(terms);
@@ -47,6 +59,7 @@ export function OfferForm({
   const id = useClientId();
   const ownSelection = useMovieSelection(home.rosterEntries, userId, initialTerms?.give);
   const partnerSelection = useMovieSelection(home.rosterEntries, partnerId, initialTerms?.get);
+  const [side, setSide] = useState<Side>("give");
   const [isSent, setIsSent] = useState(false);
   useDiscardGuard({
     hasUnsavedInput: ownSelection.isChanged || partnerSelection.isChanged,
@@ -69,10 +82,16 @@ export function OfferForm({
 
   return (
     <>
-      <ScrollContent>
+      <Toolbar>
+        <SegmentedControl
+          onChange={setSide}
+          segments={SIDES.map((value) => ({ value, label: formatSideLabel(value, terms) }))}
+          value={side}
+        />
+      </Toolbar>
+      <ScrollContent key={side}>
         {header}
-        <MovieChecklist selection={ownSelection} title={t("you_give")} />
-        <MovieChecklist selection={partnerSelection} title={t("you_get")} />
+        <MovieChecklist selection={side === "give" ? ownSelection : partnerSelection} />
       </ScrollContent>
       <Footer>
         <TradeImpact

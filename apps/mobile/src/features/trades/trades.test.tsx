@@ -19,6 +19,7 @@ async function openNewTrade(leagueOverrides = {}) {
   );
   await app.open(`/leagues/${league.id}/new-trade`);
   await pressControl(/Flow/);
+  await pressControl("You get", "tab");
   await pressControl(/Anora/);
   return app;
 }
