@@ -1,10 +1,10 @@
-import type { League } from "@draftinee/contract/leagues";
-import type { LeagueActivity, LeagueEvent } from "@draftinee/contract/season";
+import type { LeagueActivity, LeagueEvent, LeagueHome } from "@draftinee/contract/season";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { MoviePoster } from "@/features/movies/movie-poster";
 import { formatAge } from "@/shared/i18n/format-age";
+import { useCurrentUser } from "@/shared/session/use-current-user";
 import { IconAvatar } from "@/shared/ui/icon-avatar";
 import { ListRow, type ListRowProps } from "@/shared/ui/list-row";
 import { Text } from "@/shared/ui/text";
@@ -31,12 +31,12 @@ function getSubjectProps(event: LeagueEvent): Pick<ListRowProps, "leading" | "on
 
 export function ActivityRow({
   activity,
-  league,
+  home,
 }: {
   activity: LeagueActivity;
-  league: League;
+  home: LeagueHome;
 }): ReactNode {
-  const { title, detail } = describeEvent(activity.event, league);
+  const { title, detail } = describeEvent(activity.event, home, useCurrentUser().id);
   return (
     <ListRow
       {...getSubjectProps(activity.event)}

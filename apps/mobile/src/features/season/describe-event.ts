@@ -1,10 +1,10 @@
-import type { League } from "@draftinee/contract/leagues";
-import type { LeagueEvent } from "@draftinee/contract/season";
+import type { LeagueEvent, LeagueHome } from "@draftinee/contract/season";
 import type { SourceScores } from "@draftinee/domain/scores";
 import { findMainScoreSource, getMemberName } from "@draftinee/domain/season";
 
+import { getShortName } from "@/features/leagues/short-name";
 import { formatTerms } from "@/features/trades/format-trade";
-import { formatScore } from "@/shared/i18n/format";
+import { formatScore, joinDetails } from "@/shared/i18n/format";
 
 import { t } from "./translator";
 
@@ -20,10 +20,25 @@ function explainScoreChange(previousScores: SourceScores, scores: SourceScores):
   return t(current > previous ? "score_rose" : "score_fell", { source, score });
 }
 
+function findOwnerName(
+  { league, rosterEntries }: LeagueHome,
+  movieId: string,
+  userId: string,
+): string | undefined {
+  const ownerId = rosterEntries.find((entry) => entry.movie.id === movieId)?.userId;
+  const owner = league.members.find((member) => member.userId === ownerId);
+  return owner && getShortName(league, owner, userId);
+}
+
 export function describeEvent(
   event: LeagueEvent,
-  { members }: League,
+  home: LeagueHome,
+  userId: string,
 ): { title: string; detail: string } {
+  const { members } = home.league;
+  const describeRoster = (ownerId: string): string =>
+    t(ownerId === userId ? "owner_you" : "owner_member", { name: getMemberName(members, ownerId) });
+
   switch (event.kind) {
     case "score":
       return {
@@ -31,7 +46,10 @@ export function describeEvent(
           title: event.movie.title,
           points: formatScore(Math.abs(event.pointsChange)),
         }),
-        detail: explainScoreChange(event.previousScores, event.scores),
+        detail: joinDetails(
+          explainScoreChange(event.previousScores, event.scores),
+          findOwnerName(home, event.movie.id, userId),
+        ),
       };
     case "trade":
     case "veto":
@@ -45,7 +63,7 @@ export function describeEvent(
     case "delay":
       return {
         title: t("event_delay", { title: event.movie.title }),
-        detail: t("owner_member", { name: getMemberName(members, event.userId) }),
+        detail: describeRoster(event.userId),
       };
     case "replacement":
       return {
@@ -53,7 +71,7 @@ export function describeEvent(
           title: event.movie.title,
           replacedTitle: event.replacedTitle,
         }),
-        detail: t("owner_member", { name: getMemberName(members, event.userId) }),
+        detail: describeRoster(event.userId),
       };
     case "champion":
       return {

@@ -20,7 +20,7 @@ export function LeagueActivityScreen(): ReactNode {
   return (
     <Screen title={t("activity")}>
       <QueryView query={homeQuery}>
-        {({ league }) => (
+        {(home) => (
           <PagedList
             keyExtractor={(activity) => activity.id}
             ListEmptyComponent={
@@ -31,7 +31,7 @@ export function LeagueActivityScreen(): ReactNode {
               />
             }
             query={activityQuery}
-            renderItem={({ item }) => <ActivityRow activity={item} league={league} />}
+            renderItem={({ item }) => <ActivityRow activity={item} home={home} />}
           />
         )}
       </QueryView>

@@ -79,9 +79,23 @@ test.each([
       scores: { lb: current, imdb: 8, tmdb: 8 },
     };
 
-    expect(describeEvent(event, league)).toEqual({ title, detail });
+    expect(describeEvent(event, buildLeagueHome(league), sam.userId)).toEqual({ title, detail });
   },
 );
+
+test("names the manager whose movie changed its score", () => {
+  const entry = buildRosterEntry(maya, { title: "Flow" });
+  const home = buildLeagueHome(league, { rosterEntries: [entry] });
+  const event = {
+    kind: "score",
+    movie: entry.movie,
+    pointsChange: 4,
+    previousScores: { lb: 4, imdb: null, tmdb: null },
+    scores: { lb: 4.2, imdb: null, tmdb: null },
+  };
+
+  expect(describeEvent(event, home, sam.userId).detail).toBe("Letterboxd rose to 4.2 · Maya");
+});
 
 describe("rosters", () => {
   test("show an unscored movie with a dash and its release date", async () => {
@@ -172,7 +186,7 @@ describe("settings", () => {
     expect(screen.getByRole("switch", { name: "Even trades only" })).not.toBeChecked();
   });
 
-  test("offer other members nothing but leaving", async () => {
+  test("offer other members none of the commissioner's controls", async () => {
     await openLeague("/settings", { commissionerId: maya.userId });
 
     expect(screen.getByRole("button", { name: "Leave league" })).toBeOnTheScreen();

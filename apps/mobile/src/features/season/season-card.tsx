@@ -1,10 +1,11 @@
-import type { LeagueMember } from "@draftinee/contract/leagues";
+import type { League, LeagueMember } from "@draftinee/contract/leagues";
 import type { LeagueHome } from "@draftinee/contract/season";
 import { space } from "@draftinee/design-tokens";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { PointsChange } from "@/features/leagues/points-change";
+import { getShortName } from "@/features/leagues/short-name";
 import { formatOrdinal, formatScore, joinDetails } from "@/shared/i18n/format";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { Card } from "@/shared/ui/card";
@@ -13,9 +14,12 @@ import { Text } from "@/shared/ui/text";
 import { SeasonChart } from "./season-chart";
 import { t } from "./translator";
 
-function describeGap(ownTeam: LeagueMember, opponent: LeagueMember): string {
+function describeGap(league: League, ownTeam: LeagueMember, opponent: LeagueMember): string {
   const gap = ownTeam.points - opponent.points;
-  const values = { name: opponent.user.displayName, points: formatScore(Math.abs(gap)) };
+  const values = {
+    name: getShortName(league, opponent, ownTeam.userId),
+    points: formatScore(Math.abs(gap)),
+  };
   if (gap === 0) return t("gap_none", values);
   return t(gap > 0 ? "gap_ahead" : "gap_behind", values);
 }
@@ -49,7 +53,7 @@ export function SeasonCard({ home }: { home: LeagueHome }): ReactNode {
             />
             {topOpponent && (
               <Text align="right" color="textSecondary" numberOfLines={2} variant="caption">
-                {describeGap(ownTeam, topOpponent)}
+                {describeGap(league, ownTeam, topOpponent)}
               </Text>
             )}
           </View>

@@ -48,7 +48,7 @@ export function StandingsTab({ home, onOpenRoster }: Props): ReactNode {
           <Text color="textSecondary">{t("activity_empty_message")}</Text>
         )}
         {activity.items.map((item) => (
-          <ActivityRow activity={item} key={item.id} league={league} />
+          <ActivityRow activity={item} home={home} key={item.id} />
         ))}
       </Section>
       {activity.nextCursor !== null && (
