@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useRuntime } from "@/shared/runtime/runtime";
+import { useServices } from "@/shared/runtime/runtime";
 import { Button } from "@/shared/ui/button";
 import { Text } from "@/shared/ui/text";
 
@@ -10,7 +10,7 @@ import { t } from "./translator";
 const PAGE_NAMES = ["terms", "privacy"] as const;
 
 export function LegalLinks(): ReactNode {
-  const { apiUrl, openWebPage } = useRuntime().services;
+  const { apiUrl, openWebPage } = useServices();
   return (
     <View>
       <Text align="center" color="textSecondary" variant="caption">
@@ -27,6 +27,12 @@ export function LegalLinks(): ReactNode {
           />
         ))}
       </View>
+      <Button
+        isCompact
+        label={t("delete_account")}
+        onPress={() => openWebPage(`${apiUrl}/delete-account`)}
+        variant="text"
+      />
     </View>
   );
 }

@@ -44,11 +44,14 @@ export function ProfileSetupScreen(): ReactNode {
         label={t("name_label")}
         name="displayName"
         onSubmitEditing={() => setFocus("handle")}
+        submitBehavior="submit"
       />
       <FormTextField
         autoCapitalize="none"
+        autoComplete="username-new"
         autoCorrect={false}
         control={control}
+        enterKeyHint="done"
         hint={t("handle_hint", HANDLE_LENGTH)}
         label={t("handle_label")}
         name="handle"

@@ -77,6 +77,7 @@ test("keeps the typed name when the handle is taken", async () => {
 test.each([
   ["Terms", "https://draftinee.test/terms"],
   ["Privacy policy", "https://draftinee.test/privacy"],
+  ["Delete an account", "https://draftinee.test/delete-account"],
 ])("opens the server's %s page", async (label, expectedUrl) => {
   const app = createTestApp();
   await app.open("/", { user: null });
