@@ -48,6 +48,7 @@ export function MovieSearchResults({ query, renderMovie = renderMovieRow }: Prop
   }
   return (
     <PagedList<MovieSummary>
+      key={query}
       keyExtractor={(movie) => movie.id}
       ListEmptyComponent={
         <EmptyState

@@ -14,6 +14,7 @@ export function UserSearchResults({ query, renderUser }: Props): ReactNode {
   const usersQuery = useSearchUsersPagesInfiniteQuery({ query });
   return (
     <PagedList
+      key={query}
       keyExtractor={(user) => user.id}
       ListEmptyComponent={
         <EmptyState
