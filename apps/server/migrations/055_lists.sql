@@ -39,6 +39,7 @@ create table list_items (
   primary key (list_id, movie_id)
 );
 create index on list_items (list_id, sort_key, movie_id);
+create index on list_items (added_by);
 
 -- An item's edits, which are replayed in edit-time order to produce its `list_items` row.
 create table list_item_edits (

@@ -1,13 +1,3 @@
--- The newest edit of each record that phones edit offline. The row outlives its record, so it is
--- also a deleted record's tombstone.
-create table edit_versions (
-  owner_id uuid not null references users,
-  record_key text not null,
-  edited_at timestamptz(3) not null,
-  tie_breaker bytea not null,
-  primary key (owner_id, record_key)
-);
-
 create domain star_rating as numeric(2, 1) check (value between 0.5 and 5 and value % 0.5 = 0);
 
 create table journal_entries (

@@ -54,8 +54,11 @@ export const entryEditSchema = z.object({
   id: idSchema.optional(),
   movieId: idSchema,
   watchedOn: watchDateSchema,
+  /** An IANA name, or a UTC offset such as "+13:00". */
   timeZone: z.string().max(100).refine(isTimeZone, "Check your phone's time zone").default("UTC"),
   editedAt: editedAtSchema,
+  /** When the user first saved the entry. It defaults to `editedAt`, and only a creation reads it. */
+  createdAt: editedAtSchema,
   location: locationSchema.nullable().default(null),
   rating: ratingSchema.nullable().default(null),
   /** Defaults to `editedAt`. An edit that keeps the rating repeats the entry's `ratedAt`. */
@@ -64,8 +67,6 @@ export const entryEditSchema = z.object({
   review: reviewContentSchema.nullish(),
 });
 export type EntryEdit = z.infer<typeof entryEditSchema>;
-
-export const entryDeletionSchema = z.object({ editedAt: editedAtSchema });
 
 /** What other members can see of an entry. It must never gain the location. */
 const memberEntrySchema = z

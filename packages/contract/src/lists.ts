@@ -3,13 +3,11 @@ import { z } from "zod";
 
 import { createPageSchema, createTextSchema, idSchema, timestampSchema } from "./common";
 import { movieSummarySchema } from "./movies";
-import { editedAtSchema } from "./sync";
+import { editedAtSchema, editTimeSchema } from "./sync";
 import { userSummarySchema } from "./users";
 
 const MAX_MOVE_COUNT = 1000;
 const MAX_SORT_KEY_MAGNITUDE = 1e14;
-
-export const editTimeSchema = z.object({ editedAt: editedAtSchema });
 
 export const listSettingsSchema = z.object({
   title: createTextSchema(MAX_LIST_TITLE_LENGTH, "Give your list a title"),

@@ -1,12 +1,8 @@
 import { randomUUID } from "node:crypto";
 
+import { getEditTime } from "../edit-times";
 import { createMovie } from "./movies";
 import { createUser } from "./users";
-
-/** Returns a past time. Edits compare by `minute`. */
-export function getEditTime(minute) {
-  return new Date(Date.UTC(2024, 5, 1, 12, minute)).toISOString();
-}
 
 export function postEntry(user, movie, fields = {}) {
   const entry = { id: randomUUID(), movieId: movie.id, watchedOn: "2024-05-30", timeZone: "UTC" };

@@ -1,10 +1,6 @@
+import { getEditTime } from "../edit-times";
 import { createMovies } from "./movies";
 import { createUser } from "./users";
-
-/** Returns a past timestamp. A higher `minute` is later. */
-export function getEditTime(minute) {
-  return new Date(Date.UTC(2026, 0, 1, 0, minute)).toISOString();
-}
 
 /** Creates a list whose items, added before `getEditTime(0)`, have `titles`. */
 export async function createList(

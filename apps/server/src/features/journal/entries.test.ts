@@ -64,14 +64,15 @@ describe("validation", () => {
   });
 
   test.each([
-    ["2025-01-09", 200],
-    ["2025-01-10", 400],
-  ])("at 00:10 on 9 January in Auckland, answers %s with %i", async (watchedOn, status) => {
+    ["Pacific/Auckland", "2025-01-09", 200],
+    ["Pacific/Auckland", "2025-01-10", 400],
+    ["+13:00", "2025-01-09", 200],
+  ])("at 00:10 on 9 January in %s, answers %s with %i", async (timeZone, watchedOn, status) => {
     const [user, movie] = [await createUser(server), await createMovie(server)];
     vi.setSystemTime("2025-01-08T11:10:00Z");
     onTestFinished(() => vi.useRealTimers());
 
-    const response = await postEntry(user, movie, { watchedOn, timeZone: "Pacific/Auckland" });
+    const response = await postEntry(user, movie, { watchedOn, timeZone });
 
     expect(response.status).toBe(status);
   });
@@ -129,6 +130,14 @@ describe("listing", () => {
 
   test("searches titles without regard to case or accents", async () => {
     expect(await listTitles(await createJournal(), "?query=AMEL")).toEqual(["Amélie"]);
+  });
+
+  test.each(["spiderman", "verse spider"])("finds Into the Spider-Verse by %j", async (query) => {
+    const user = await createUser(server);
+    const title = "Spider-Man: Into the Spider-Verse";
+    await postEntry(user, await createMovie(server, { title }));
+
+    expect(await listTitles(user, `?query=${query}`)).toEqual([title]);
   });
 
   test("lists each earlier location once, the most recent first", async () => {

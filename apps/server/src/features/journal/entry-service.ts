@@ -17,7 +17,7 @@ import { removeReview, saveReview } from "#features/reviews/reviews-service";
 import type { Database, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
 import { BadRequestError, ConflictError, NotFoundError } from "#shared/http/errors";
-import { claimEdit, createEditVersion } from "#shared/sync/edit-version-queries";
+import { capEditTime, claimEdit, createEditVersion } from "#shared/sync/edit-version-queries";
 
 import { deleteEntry, linkEntryReview, lockJournal, upsertEntry } from "./entry-write-queries";
 import { findEntry, listMemberEntries } from "./journal-queries";
@@ -48,16 +48,16 @@ async function writeEntry(
   if (storedEntry?.reviewId && storedEntry.movieId !== movieId) {
     throw new ConflictError("An entry with a review can't move to another film");
   }
-  const ratedAt =
-    edit.ratedAt && Date.parse(edit.ratedAt) < Date.parse(editedAt) ? edit.ratedAt : editedAt;
-  if (!(await upsertEntry(transaction, { ...edit, ratedAt }))) {
+  const ratedAt = capEditTime(edit.ratedAt, editedAt);
+  const createdAt = capEditTime(edit.createdAt, editedAt);
+  if (!(await upsertEntry(transaction, { ...edit, ratedAt, createdAt }))) {
     throw new ConflictError(FOREIGN_ENTRY_MESSAGE);
   }
   await refreshRatings(transaction, userId, [movieId, storedEntry?.movieId ?? movieId]);
   if (storedEntry) return;
 
   await saveFeedItem(transaction, { actorId: userId, verb: "logged", objectId: id });
-  await removeFromWatchlist(transaction, userId, movieId, editedAt);
+  await removeFromWatchlist(transaction, userId, movieId, createdAt);
 }
 
 /** An entry and its review share one feed item, which moves between them with its likes. */
@@ -95,15 +95,19 @@ export async function saveEntry(
 
   return runTransaction(database, async (transaction) => {
     const storedEntry = await lockOwnEntry(transaction, userId, id);
-    if (await claimEdit(transaction, userId, `entry:${id}`, version)) {
-      await writeEntry(transaction, ownedEdit, storedEntry);
-    }
+    const writesEntry = await claimEdit(transaction, userId, `entry:${id}`, version);
     // The review has its own version, because an edit that omits it leaves it unchanged.
-    if (
+    const writesReview =
       edit.review !== undefined &&
-      (await claimEdit(transaction, userId, `entry-review:${id}`, version))
-    ) {
-      await writeEntryReview(transaction, ownedEdit, storedEntry?.reviewId ?? null, edit.review);
+      (await claimEdit(transaction, userId, `entry-review:${id}`, version));
+    if (writesEntry) await writeEntry(transaction, ownedEdit, storedEntry);
+    if (writesReview) {
+      await writeEntryReview(
+        transaction,
+        ownedEdit,
+        storedEntry?.reviewId ?? null,
+        edit.review ?? null,
+      );
     }
     return (await findEntry(transaction, id)) ?? null;
   });

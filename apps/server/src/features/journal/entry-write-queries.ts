@@ -3,9 +3,7 @@ import type { JournalEntry } from "@draftinee/contract/journal";
 import type { Transaction } from "#shared/database/connection";
 import { executeStatement } from "#shared/database/query";
 
-type EntryRecord = Omit<JournalEntry, "movie" | "review" | "reviewId" | "createdAt"> & {
-  editedAt: string;
-};
+type EntryRecord = Omit<JournalEntry, "movie" | "review" | "reviewId"> & { editedAt: string };
 
 /** Every change to a user's entries or ratings takes this lock first, since a rating reads both. */
 export async function lockJournal(transaction: Transaction, userId: string): Promise<void> {
@@ -21,7 +19,7 @@ export async function upsertEntry(transaction: Transaction, entry: EntryRecord):
     `insert into journal_entries as stored
        (id, user_id, movie_id, watched_on, location_label, location_lat, location_lng, rating,
         rated_at, rewatch, edited_at, created_at)
-     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $11)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
      on conflict (id) do update
      set movie_id = $3, watched_on = $4, location_label = $5, location_lat = $6, location_lng = $7,
          rating = $8, rated_at = $9, rewatch = $10, edited_at = $11
@@ -38,6 +36,7 @@ export async function upsertEntry(transaction: Transaction, entry: EntryRecord):
       entry.ratedAt,
       entry.rewatch,
       entry.editedAt,
+      entry.createdAt,
     ],
   );
   return rowCount === 1;

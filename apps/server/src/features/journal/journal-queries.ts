@@ -51,6 +51,12 @@ function getEntryKey({ watchedOn, createdAt, id }: MemberEntry): string[] {
   return [watchedOn, createdAt, id];
 }
 
+/** Returns a LIKE pattern for each word of `query`. Normalized text has no wildcards to escape. */
+function listWordPatterns(query: string): string[] {
+  const words = normalizeSearchText(query).split(" ").filter(Boolean);
+  return words.map((word) => `%${word}%`);
+}
+
 /** The caller must check `userId` before it returns the entry. */
 export function findEntry(database: Queryable, entryId: string): Promise<JournalEntry | undefined> {
   return queryOptionalRow(
@@ -69,9 +75,10 @@ export async function listOwnEntries(
     database,
     `select ${OWN_ENTRY_COLUMNS} from journal_entries entries
      where user_id = $1 and ${AFTER_CURSOR}
-       and ($5 = '' or (select strpos(search_title, $5) > 0 from movies where movies.id = movie_id))
+       and (cardinality($5::text[]) = 0 or
+            (select replace(search_title, ' ', '') like all ($5) from movies where id = movie_id))
      order by ${NEWEST_FIRST} limit $6`,
-    [userId, ...decodeEntryCursor(cursor, until), normalizeSearchText(query), limit + 1],
+    [userId, ...decodeEntryCursor(cursor, until), listWordPatterns(query), limit + 1],
   );
   return createPage(rows, limit, getEntryKey);
 }

@@ -1,6 +1,5 @@
 import { idParamsSchema, pageQuerySchema } from "@draftinee/contract/common";
 import {
-  entryDeletionSchema,
   entryEditSchema,
   journalEntrySchema,
   journalPageSchema,
@@ -16,6 +15,7 @@ import {
   statsQuerySchema,
   watchedMoviePageSchema,
 } from "@draftinee/contract/journal-stats";
+import { editTimeSchema } from "@draftinee/contract/sync";
 import { z } from "zod";
 
 import { defineRoute, type Route } from "#shared/http/route";
@@ -52,7 +52,7 @@ export const journalRoutes: Route[] = [
     path: "/journal/:id",
     cacheTags: ["journal", "reviews"],
     params: idParamsSchema,
-    query: entryDeletionSchema,
+    query: editTimeSchema,
     handle: ({ database }, { userId, params, query }) =>
       removeEntry(database, userId, params.id, query.editedAt),
   }),

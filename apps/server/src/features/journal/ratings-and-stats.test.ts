@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 
-import { createEntry, getEditTime, listEntries, postEntry } from "#test/factories/journal";
+import { getEditTime } from "#test/edit-times";
+import { createEntry, listEntries, postEntry } from "#test/factories/journal";
 import { createMovie, createMovies } from "#test/factories/movies";
 import { createUser } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";

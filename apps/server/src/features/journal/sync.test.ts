@@ -1,14 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import * as fc from "fast-check";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
-import { createEntry, getEditTime, listEntries, postEntry } from "#test/factories/journal";
+import { getEditTime } from "#test/edit-times";
+import { createEntry, listEntries, postEntry } from "#test/factories/journal";
 import { createMovie } from "#test/factories/movies";
 import { createUser } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
-
-import { getViewerMovieState } from "./viewer-state-queries";
 
 const server = setUpTestServer();
 
@@ -57,74 +55,23 @@ test("an edit from a phone with a fast clock does not block later edits", async 
   expect(body.rating).toBe(2);
 });
 
-const ratingArbitrary = fc.constantFrom(null, 0.5, 3, 4.5);
-const entryIndexArbitrary = fc.constantFrom(0, 1);
-const saveArbitrary = fc.record({
-  kind: fc.constant("save"),
-  entryIndex: entryIndexArbitrary,
-  fields: fc.record({
-    watchedOn: fc.constantFrom("2024-01-01", "2024-02-02"),
-    rating: ratingArbitrary,
-    location: fc.constantFrom(null, { label: "Home" }),
-    review: fc.constantFrom(undefined, null, { body: "Good" }, { body: "Bad" }),
-  }),
-});
-const editArbitrary = fc.oneof(
-  { arbitrary: saveArbitrary, weight: 4 },
-  fc.record({ kind: fc.constant("delete"), entryIndex: entryIndexArbitrary }),
-  fc.record({ kind: fc.constant("rating"), fields: fc.record({ rating: ratingArbitrary }) }),
-  fc.record({ kind: fc.constant("watched"), fields: fc.record({ watched: fc.boolean() }) }),
-);
+describe("a creation that the phone merged with a later edit", () => {
+  const times = { createdAt: getEditTime(0), editedAt: getEditTime(2) };
 
-/** Each device edits once a minute, so the two devices' edit times collide. */
-const deviceArbitrary = fc
-  .array(editArbitrary, { minLength: 2, maxLength: 4 })
-  .map((edits) => edits.map((edit, minute) => ({ ...edit, editedAt: getEditTime(minute) })));
+  test("keeps its position among the entries of its day", async () => {
+    const { user, entry } = await createEntry(server, { editedAt: getEditTime(1) });
 
-const scenarioArbitrary = fc.tuple(deviceArbitrary, deviceArbitrary).chain((devices) => {
-  const edits = devices.flat();
-  const deliveries = fc
-    .subarray(edits)
-    .chain((repeats) =>
-      fc.shuffledSubarray([...edits, ...repeats], { minLength: edits.length + repeats.length }),
-    );
-  return fc.record({ edits: fc.constant(edits), deliveries });
-});
+    await postEntry(user, await createMovie(server), times);
 
-function sendEdit(user, movie, entryIds, { kind, entryIndex, fields, editedAt }) {
-  const id = entryIds[entryIndex];
-  if (kind === "save") return postEntry(user, movie, { id, editedAt, ...fields });
-  if (kind === "delete") return user.delete(`/journal/${id}?editedAt=${editedAt}`);
-  return user.put(`/movies/${movie.id}/${kind}`, { editedAt, ...fields });
-}
-
-/** Sends `edits` for a new user, and returns the result without its ids and creation times. */
-async function deliverEdits(movie, edits) {
-  const user = await createUser(server);
-  const entryIds = [randomUUID(), randomUUID()];
-  for (const edit of edits) {
-    expect((await sendEdit(user, movie, entryIds, edit)).status).toBeLessThan(300);
-  }
-  const state = await getViewerMovieState(server.database, user.id, movie.id);
-  const entries = entryIds.map((id) => {
-    const { watchedOn, rating, location, review } =
-      state.entries.find((entry) => entry.id === id) ?? {};
-    return { watchedOn, rating, location, review };
+    expect((await listEntries(user))[0].id).toBe(entry.id);
   });
-  return { ...state, entries };
-}
 
-test(
-  "two devices' edits give the same result in any order and with repeats",
-  { timeout: 120_000 },
-  async () => {
-    const movie = await createMovie(server);
+  test("keeps a movie that was added to the watchlist between the two", async () => {
+    const [user, movie] = [await createUser(server), await createMovie(server)];
+    await user.put(`/watchlist/${movie.id}?editedAt=${getEditTime(1)}`);
 
-    await fc.assert(
-      fc.asyncProperty(scenarioArbitrary, async ({ edits, deliveries }) => {
-        expect(await deliverEdits(movie, deliveries)).toEqual(await deliverEdits(movie, edits));
-      }),
-      { seed: 20_270_108, numRuns: 40 },
-    );
-  },
-);
+    await postEntry(user, movie, times);
+
+    expect((await user.get("/watchlist")).body.totalCount).toBe(1);
+  });
+});

@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 
-import { createCollaborativeList, createList, getEditTime, getTitles } from "#test/factories/lists";
+import { getEditTime } from "#test/edit-times";
+import { createCollaborativeList, createList, getTitles } from "#test/factories/lists";
 import { createMovie } from "#test/factories/movies";
 import { createUser, createUsers } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";

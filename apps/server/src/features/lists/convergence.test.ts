@@ -1,15 +1,14 @@
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { createSession } from "#features/auth/session-service";
-import { createApiClient } from "#test/api-client";
-import { getEditTime } from "#test/factories/lists";
+import { assertConvergence } from "#test/convergence";
+import { getEditTime } from "#test/edit-times";
+import { createDevices } from "#test/factories/devices";
 import { createMovies } from "#test/factories/movies";
-import { createUser, createUsers } from "#test/factories/users";
+import { createUsers } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 
 const server = setUpTestServer();
-const PROPERTY_OPTIONS = { seed: 4, numRuns: 20 };
 
 /** Few movies and few edit times, so that edits often conflict and tie. */
 function generateEdit(...kinds) {
@@ -22,36 +21,8 @@ function generateEdit(...kinds) {
   });
 }
 
-/** Generates two deliveries of the same edits: in time order, and shuffled with repeats. */
-function generateDeliveries(edit) {
-  return fc.array(edit, { minLength: 6, maxLength: 10 }).chain((edits) => {
-    const ordered = edits.toSorted((first, second) =>
-      first.editedAt.localeCompare(second.editedAt),
-    );
-    const repeated = [...edits, ...edits.slice(0, 3)];
-    return fc.tuple(
-      fc.constant(ordered),
-      fc.shuffledSubarray(repeated, { minLength: repeated.length }),
-    );
-  });
-}
-
-function assertConvergence(edit, deliverEdits) {
-  return fc.assert(
-    fc.asyncProperty(generateDeliveries(edit), async ([ordered, shuffled]) => {
-      expect(await deliverEdits(shuffled)).toEqual(await deliverEdits(ordered));
-    }),
-    PROPERTY_OPTIONS,
-  );
-}
-
-async function createDevices() {
-  const user = await createUser(server);
-  return [user, createApiClient(server.url, await createSession(server.database, user.id))];
-}
-
 async function deliverWatchlistEdits(movies, edits) {
-  const devices = await createDevices();
+  const devices = await createDevices(server);
   for (const { kind, deviceIndex, movieIndex, editedAt } of edits) {
     const path = `/watchlist/${movies[movieIndex].id}?editedAt=${editedAt}`;
     const { status } = await devices[deviceIndex][kind === "add" ? "put" : "delete"](path);
@@ -104,7 +75,7 @@ test("two devices' watchlist edits give one result in any order, with repeats", 
 
 test("two devices' list edits give one result in any order, with repeats", async () => {
   const fixture = {
-    devices: await createDevices(),
+    devices: await createDevices(server),
     movies: await createMovies(server, [{}, {}, {}]),
   };
 

@@ -1,5 +1,6 @@
 import { idParamsSchema } from "@draftinee/contract/common";
-import { editTimeSchema, listItemParamsSchema, listReorderSchema } from "@draftinee/contract/lists";
+import { listItemParamsSchema, listReorderSchema } from "@draftinee/contract/lists";
+import { editTimeSchema } from "@draftinee/contract/sync";
 
 import { defineRoute, type Route } from "#shared/http/route";
 

@@ -5,7 +5,7 @@ import { canRemoveListItem, replayListItemEdits, type ListItemEdit } from "@draf
 import type { Database, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
 import { ForbiddenError } from "#shared/http/errors";
-import { createEditVersion } from "#shared/sync/edit-version-queries";
+import { capEditTime } from "#shared/sync/edit-version-queries";
 
 import { lockListAsEditor } from "./list-access";
 import { publishListChange } from "./list-events";
@@ -32,7 +32,7 @@ async function applyItemChange(
   userId: string,
   change: ItemChange,
 ): Promise<void> {
-  const { editedAt } = createEditVersion(change.editedAt, null);
+  const editedAt = capEditTime(change.editedAt);
   const movieIds = change.items.map((item) => item.movieId);
   const newEdits = change.items.map(({ movieId, sortKey = getEndSortKey(editedAt) }) => ({
     movieId,

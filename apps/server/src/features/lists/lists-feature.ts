@@ -8,6 +8,7 @@ import { findListAccess } from "./lists-queries";
 import { listsRoutes } from "./lists-routes";
 import {
   deleteWatchlistAndCollaborations,
+  exportListContributions,
   exportLists,
   exportWatchlist,
   listOwnedListIds,
@@ -32,6 +33,7 @@ export const listsFeature: Feature = {
   exportUserData: async (database, userId) => ({
     watchlist: await exportWatchlist(database, userId),
     lists: await exportLists(database, userId),
+    "list-contributions": await exportListContributions(database, userId),
   }),
   // The movies that the user added to other members' lists stay.
   async deleteUserData(transaction, userId) {

@@ -1,10 +1,10 @@
 import { describe, expect, test } from "vitest";
 
 import { runTransaction } from "#shared/database/transaction";
+import { getEditTime } from "#test/edit-times";
 import {
   createCollaborativeList,
   createList,
-  getEditTime,
   getTitles,
   insertListItems,
 } from "#test/factories/lists";
@@ -209,6 +209,15 @@ describe("user data", () => {
     expect(await listsFeature.exportUserData(server.database, owner.id)).toMatchObject({
       watchlist: [{ title: "Brazil" }],
       lists: [{ title: "Night trains", items: [{ title: "Alien" }, { title: "Brazil" }] }],
+    });
+  });
+
+  test("exports the movies that the user added to another member's list", async () => {
+    const { collaborator, path } = await createCollaborativeList(server);
+    await collaborator.put(`${path}/items/${(await createMovie(server, { title: "Diva" })).id}`);
+
+    expect(await listsFeature.exportUserData(server.database, collaborator.id)).toMatchObject({
+      "list-contributions": [{ title: "Diva" }],
     });
   });
 

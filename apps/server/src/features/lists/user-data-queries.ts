@@ -24,6 +24,17 @@ export function exportLists(database: Queryable, userId: string): Promise<unknow
   );
 }
 
+/** Returns the movies that the user added to other members' lists. */
+export function exportListContributions(database: Queryable, userId: string): Promise<unknown[]> {
+  return queryRows(
+    database,
+    `select list_id, movie_id, movies.title, year, added_at
+     from list_items join lists on lists.id = list_id join movies on movies.id = movie_id
+     where added_by = $1 and owner_id <> $1 order by added_at`,
+    [userId],
+  );
+}
+
 export async function listOwnedListIds(database: Queryable, userId: string): Promise<string[]> {
   const rows = await queryRows<{ id: string }>(
     database,

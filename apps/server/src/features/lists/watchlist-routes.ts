@@ -1,4 +1,4 @@
-import { editTimeSchema } from "@draftinee/contract/lists";
+import { editTimeSchema } from "@draftinee/contract/sync";
 import {
   watchlistPageSchema,
   watchlistParamsSchema,

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
-import { getEditTime, getTitles } from "#test/factories/lists";
+import { getEditTime } from "#test/edit-times";
+import { getTitles } from "#test/factories/lists";
 import { createMovies } from "#test/factories/movies";
 import { createUser } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";

@@ -8,15 +8,16 @@ const TIE_BREAKER_BYTES = 4;
 /** Orders the edits of one record, whatever order they arrive in. */
 export type EditVersion = { editedAt: string; tieBreaker: Buffer };
 
-/**
- * Caps `editedAt` at the server's time, so that a phone with a fast clock cannot block later edits.
- * A hash of `content` orders edits with equal times. A deletion passes null.
- */
+/** Caps `time` at `maxTime`, so that a phone with a fast clock cannot block later edits. */
+export function capEditTime(time: string | undefined, maxTime = new Date().toISOString()): string {
+  return time && Date.parse(time) < Date.parse(maxTime) ? new Date(time).toISOString() : maxTime;
+}
+
+/** A hash of `content` orders edits with equal times. A deletion passes null. */
 export function createEditVersion(editedAt: string | undefined, content: unknown): EditVersion {
-  const time = Math.min(editedAt ? Date.parse(editedAt) : Infinity, Date.now());
   const hash = createHash("sha256").update(JSON.stringify(content ?? null));
   return {
-    editedAt: new Date(time).toISOString(),
+    editedAt: capEditTime(editedAt),
     tieBreaker: hash.digest().subarray(0, TIE_BREAKER_BYTES),
   };
 }
