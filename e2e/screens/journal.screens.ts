@@ -5,12 +5,13 @@ import { createUser } from "@draftinee/server/test/factories/users";
 import { fillField, getText, pressButton, selectTab } from "../support/actions";
 import { captureScreen } from "../support/capture-screen";
 import { getSeedUser, test } from "../support/fixtures";
+import { getRow, tapRating } from "../support/journal";
 import { setOffline } from "../support/network";
 
 const LONG_TITLE =
   "The Long and Improbable History of a Projectionist Who Never Once Stayed for the Credits";
 
-test("diary, its sheets and stats", async ({ openApp, server }) => {
+test("diary", async ({ openApp, server }) => {
   const page = await openApp(await getSeedUser(server), "/journal");
   await getText(page, "Past Lives").waitFor();
   await captureScreen(page, "journal");
@@ -19,12 +20,34 @@ test("diary, its sheets and stats", async ({ openApp, server }) => {
   await captureScreen(page, "journal-jump");
   await pressButton(page, "This month");
 
-  await selectTab(page, "Stats");
+  await pressButton(page, "Search your diary");
+  await fillField(page, "Search your diary", "heat");
+  await getText(page, "Past Lives").waitFor({ state: "hidden" });
+  await captureScreen(page, "journal-search");
+});
+
+test("stats and watched films", async ({ openApp, server }) => {
+  const page = await openApp(await getSeedUser(server), "/journal?view=stats");
   await getText(page, "Top genres").waitFor();
   await captureScreen(page, "journal-stats");
 
-  await page.goto("/log");
-  await page.getByRole("button", { name: "Anora" }).click();
+  await getRow(page, "Every film you've watched").scrollIntoViewIfNeeded();
+  await captureScreen(page, "journal-stats-end");
+
+  await pressButton(page, "Every film you've watched");
+  await getText(page, "Heat").waitFor();
+  await captureScreen(page, "journal-watched");
+});
+
+test("Log and Rate", async ({ openApp, server }) => {
+  const page = await openApp(await getSeedUser(server), "/journal?view=watchlist");
+  await getText(page, "Nickel Boys").click();
+  await pressButton(page, "Rate");
+  await captureScreen(page, "journal-rate");
+
+  await pressButton(page, "Done");
+  await pressButton(page, "Log this film");
+  await tapRating(page, 4.5);
   await captureScreen(page, "journal-log");
 });
 

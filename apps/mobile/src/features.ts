@@ -9,10 +9,12 @@ import { poolsFeature } from "@/features/pools/pools-feature";
 import { profilesFeature } from "@/features/profiles/profiles-feature";
 import { searchFeature } from "@/features/search/search-feature";
 import { usersFeature } from "@/features/users/users-feature";
+import { outboxFeature } from "@/shared/outbox/outbox-feature";
 import type { Feature } from "@/shared/runtime/feature";
 
 /** The features that contribute more than screens, in feature order. */
 export const features: Feature[] = [
+  outboxFeature,
   usersFeature,
   moviesFeature,
   notificationsFeature,

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { JournalEntry } from "@draftinee/contract/journal";
+import type { JournalStats } from "@draftinee/contract/journal-stats";
 
 import { buildMovie } from "./movies";
 import { currentUser } from "./users";
@@ -22,4 +23,9 @@ export function buildEntry(title: string, overrides: Partial<JournalEntry> = {})
     createdAt: "2026-11-24T21:00:00.000Z",
     ...overrides,
   };
+}
+
+export function buildStats(months: JournalStats["months"]): JournalStats {
+  const totals = { filmCount: 3, hours: 7, averageRating: null };
+  return { ...totals, months, ratings: [], genres: [], directors: [], decades: [] };
 }

@@ -2,11 +2,11 @@ import type { JournalEntry, ViewerMovieState } from "@draftinee/contract/journal
 import type { MovieSummary } from "@draftinee/contract/movies";
 import { findCurrentRating } from "@draftinee/domain/journal";
 
-import { getSyncState, type Edit, type SyncState } from "@/shared/outbox/edit";
+import { getSyncState, type Edit, type Local } from "@/shared/outbox/edit";
 
 /** An entry from the server or from the outbox. */
-export type DiaryEntry = Omit<JournalEntry, "userId" | "reviewId"> & { syncState?: SyncState };
-export type ViewerState = Omit<ViewerMovieState, "entries"> & { entries: DiaryEntry[] };
+export type LocalEntry = Local<Omit<JournalEntry, "userId" | "reviewId">>;
+export type ViewerState = Omit<ViewerMovieState, "entries"> & { entries: LocalEntry[] };
 
 type SaveEdit = Extract<Edit, { endpointName: "saveJournalEntry" }>;
 
@@ -16,43 +16,37 @@ function buildEntry(
   id: string,
   movie: MovieSummary,
   edit: SaveEdit,
-  previous: DiaryEntry | undefined,
-): DiaryEntry {
-  const {
-    watchedOn,
-    location,
-    rating,
-    ratedAt,
-    rewatch,
-    review = previous?.review,
-  } = edit.arg.body;
+  previous: LocalEntry | undefined,
+): LocalEntry {
+  const { body } = edit.arg;
+  const review = body.review === undefined ? previous?.review : body.review;
   return {
     id,
     movie,
     movieId: movie.id,
-    watchedOn,
-    location: location ?? null,
-    rating: rating ?? null,
-    ratedAt: ratedAt ?? edit.editedAt,
-    rewatch: rewatch ?? false,
+    watchedOn: body.watchedOn,
+    location: body.location ?? null,
+    rating: body.rating ?? null,
+    ratedAt: body.ratedAt ?? edit.editedAt,
+    rewatch: body.rewatch ?? false,
     review: review ? { ...DEFAULT_REVIEW_OPTIONS, ...review } : null,
-    createdAt: previous?.createdAt ?? edit.editedAt,
+    createdAt: body.createdAt ?? edit.editedAt,
     syncState: getSyncState(edit),
   };
 }
 
-function compareNewestFirst(first: DiaryEntry, second: DiaryEntry): number {
-  const getKey = ({ watchedOn, createdAt, id }: DiaryEntry): string => watchedOn + createdAt + id;
+function compareNewestFirst(first: LocalEntry, second: LocalEntry): number {
+  const getKey = ({ watchedOn, createdAt, id }: LocalEntry): string => watchedOn + createdAt + id;
   return getKey(first) < getKey(second) ? 1 : -1;
 }
 
 /** A refused save still shows, so that its text can be corrected. A refused deletion does not. */
-export function applyEntryEdits(entries: DiaryEntry[], edits: Edit[]): DiaryEntry[] {
+export function applyEntryEdits(entries: LocalEntry[], edits: Edit[]): LocalEntry[] {
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
   for (const edit of edits) {
     if (edit.endpointName === "saveJournalEntry") {
       const { id } = edit.arg.body;
-      const movie = edit.movies?.[0];
+      const { movie } = edit;
       if (id && movie) entriesById.set(id, buildEntry(id, movie, edit, entriesById.get(id)));
     } else if (edit.endpointName === "deleteJournalEntry" && getSyncState(edit) !== "refused") {
       entriesById.delete(edit.arg.id);

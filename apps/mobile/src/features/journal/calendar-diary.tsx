@@ -2,9 +2,10 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { formatDate, joinDetails } from "@/shared/i18n/format";
+import { FloatingAddButton } from "@/shared/ui/floating-add-button";
 import { Section } from "@/shared/ui/section";
 
-import type { DiaryEntry } from "./apply-edits";
+import type { LocalEntry } from "./apply-edits";
 import { EntryList } from "./entry-list";
 import { formatMonthYear, formatTotals } from "./format-journal";
 import { MonthCalendar } from "./month-calendar";
@@ -15,7 +16,7 @@ import { isMonthLoaded, useMonthEntries } from "./use-diary-entries";
 import { useToday } from "./use-today";
 
 /** `period` is a YYYY-MM month or a YYYY-MM-DD date. */
-function filterEntries(entries: DiaryEntry[], period: string): DiaryEntry[] {
+function filterEntries(entries: LocalEntry[], period: string): LocalEntry[] {
   return entries.filter((entry) => entry.watchedOn.startsWith(period));
 }
 
@@ -70,11 +71,17 @@ export function CalendarDiary({ onSearch }: { onSearch: () => void }): ReactNode
   );
 
   return (
-    <EntryList
-      entries={selectedDate ? filterEntries(entries, selectedDate) : entries}
-      getMonthHeading={getMonthHeading}
-      header={header}
-      query={query}
-    />
+    <>
+      <EntryList
+        entries={selectedDate ? filterEntries(entries, selectedDate) : entries}
+        getMonthHeading={getMonthHeading}
+        header={header}
+        query={query}
+      />
+      <FloatingAddButton
+        label={t("log_film")}
+        onPress={() => router.push(selectedDate ? `/log?date=${selectedDate}` : "/log")}
+      />
+    </>
   );
 }

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from "react";
 
 import { Button } from "@/shared/ui/button";
 import { EmptyState } from "@/shared/ui/empty-state";
-import { FloatingAddButton } from "@/shared/ui/floating-add-button";
 import { ScrollContent } from "@/shared/ui/scroll-content";
 
 import { CalendarDiary } from "./calendar-diary";
@@ -14,13 +13,12 @@ import { listEntries, useRecentEntries } from "./use-recent-entries";
 export function DiaryView(): ReactNode {
   const [isSearching, setIsSearching] = useState(false);
   const recentQuery = useRecentEntries();
-  const logAction = { label: t("log_film"), onPress: () => router.push("/log") };
 
   if (recentQuery.currentData && listEntries(recentQuery).length === 0) {
     return (
       <ScrollContent onRefresh={recentQuery.refetch}>
         <EmptyState
-          action={logAction}
+          action={{ label: t("log_film"), onPress: () => router.push("/log") }}
           illustration="ticket"
           message={t("empty_message")}
           title={t("empty_title")}
@@ -35,10 +33,5 @@ export function DiaryView(): ReactNode {
     );
   }
   if (isSearching) return <DiarySearch onClose={() => setIsSearching(false)} />;
-  return (
-    <>
-      <CalendarDiary onSearch={() => setIsSearching(true)} />
-      <FloatingAddButton {...logAction} />
-    </>
-  );
+  return <CalendarDiary onSearch={() => setIsSearching(true)} />;
 }

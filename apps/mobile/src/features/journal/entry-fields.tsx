@@ -10,7 +10,9 @@ import { FieldRow } from "@/shared/ui/field-row";
 import { renderSheetInput } from "@/shared/ui/sheet";
 import { Switch } from "@/shared/ui/switch";
 
+import type { ViewerState } from "./apply-edits";
 import type { EntryFormControl } from "./entry-form";
+import { getEntryPresets } from "./entry-presets";
 import { RatingInput } from "./rating-input";
 import { t } from "./translator";
 
@@ -18,11 +20,12 @@ type Props = { control: EntryFormControl };
 
 export function ViewingFields({
   control,
-  isRewatchPreset,
-}: Props & { isRewatchPreset: boolean }): ReactNode {
+  viewerState,
+}: Props & { viewerState?: ViewerState }): ReactNode {
   const rating = useController({ control, name: "rating" });
   const watchedOn = useController({ control, name: "watchedOn" });
   const rewatch = useController({ control, name: "rewatch" });
+  const presets = getEntryPresets(watchedOn.field.value, viewerState);
 
   function changeDate(date: Date): void {
     watchedOn.field.onChange(formatIsoDate(date));
@@ -32,7 +35,7 @@ export function ViewingFields({
 
   return (
     <>
-      <RatingInput onChange={rating.field.onChange} value={rating.field.value} />
+      <RatingInput onChange={rating.field.onChange} value={rating.field.value ?? presets.rating} />
       <DateField
         error={watchedOn.fieldState.error?.message}
         label={t("watch_date")}
@@ -44,7 +47,7 @@ export function ViewingFields({
         <Switch
           label={t("rewatch")}
           onChange={rewatch.field.onChange}
-          value={rewatch.field.value ?? isRewatchPreset}
+          value={rewatch.field.value ?? presets.rewatch}
         />
       </FieldRow>
     </>

@@ -11,16 +11,17 @@ import { z } from "zod";
 
 import { formatIsoDate } from "@/shared/i18n/format";
 
-import { DEFAULT_REVIEW_OPTIONS, type DiaryEntry } from "./apply-edits";
+import { DEFAULT_REVIEW_OPTIONS, type LocalEntry, type ViewerState } from "./apply-edits";
+import { getEntryPresets } from "./entry-presets";
 import type { EntryFields } from "./use-journal-edits";
 
-export type EntryFormValues = {
+/** A null field follows its preset, whose data may still be loading. A cleared rating is 0. */
+type EntryFormValues = {
   watchedOn: string;
   rating: number | null;
-  /** Null until the user sets it, so that the preset can follow data that is still loading. */
   rewatch: boolean | null;
-  location: NonNullable<DiaryEntry["location"]>;
-  review: NonNullable<DiaryEntry["review"]>;
+  location: NonNullable<LocalEntry["location"]>;
+  review: NonNullable<LocalEntry["review"]>;
 };
 
 export type EntryFormControl = Control<EntryFormValues, unknown, EntryFields>;
@@ -32,15 +33,16 @@ const entryFieldsSchema = z.object({
   ),
   rating: ratingSchema.nullable(),
   ratedAt: z.string().optional(),
+  createdAt: z.string().optional(),
   rewatch: z.boolean(),
   location: locationSchema.nullable(),
   review: reviewContentSchema.nullish(),
 });
 
-export function getDefaultValues(entry: DiaryEntry | undefined, date: string): EntryFormValues {
+export function getDefaultValues(entry: LocalEntry | undefined, date: string): EntryFormValues {
   return {
     watchedOn: entry?.watchedOn ?? date,
-    rating: entry?.rating ?? null,
+    rating: entry ? (entry.rating ?? 0) : null,
     rewatch: entry?.rewatch ?? null,
     location: { label: "", lat: null, lng: null, ...entry?.location },
     review: entry?.review ?? { body: "", ...DEFAULT_REVIEW_OPTIONS },
@@ -50,7 +52,7 @@ export function getDefaultValues(entry: DiaryEntry | undefined, date: string): E
 /** Omits an unchanged review, which may since have been edited elsewhere or be over the limit. */
 function getReviewChange(
   review: EntryFormValues["review"],
-  entry: DiaryEntry | undefined,
+  entry: LocalEntry | undefined,
 ): EntryFields["review"] {
   if (review.body.trim() === "") return entry?.review ? null : undefined;
   return shallowEqual(review, entry?.review) ? undefined : review;
@@ -58,16 +60,19 @@ function getReviewChange(
 
 /** Returns a schema that converts the form's values to a request and validates that. */
 export function createEntryFormSchema(
-  entry: DiaryEntry | undefined,
-  isRewatchPreset: boolean,
+  entry: LocalEntry | undefined,
+  viewerState: ViewerState | undefined,
 ): z.ZodType<EntryFields, EntryFormValues> {
   function convertValues(values: EntryFormValues): z.input<typeof entryFieldsSchema> {
-    const { watchedOn, rating, rewatch, location, review } = values;
+    const { watchedOn, rewatch, location, review } = values;
+    const presets = getEntryPresets(watchedOn, viewerState);
+    const rating = (values.rating ?? presets.rating) || null;
     return {
       watchedOn,
       rating,
       ratedAt: rating === entry?.rating ? entry.ratedAt : undefined,
-      rewatch: rewatch ?? isRewatchPreset,
+      createdAt: entry?.createdAt,
+      rewatch: rewatch ?? presets.rewatch,
       location: location.label.trim() === "" && location.lat === null ? null : location,
       review: getReviewChange(review, entry),
     };

@@ -5,15 +5,16 @@ import { floatingButtonListStyle } from "@/shared/ui/floating-add-button";
 import { PagedList } from "@/shared/ui/paged-list";
 import { Skeleton } from "@/shared/ui/skeleton";
 
-import type { DiaryEntry } from "./apply-edits";
-import { EntryRow, renderEntryDetails } from "./entry-row";
+import type { LocalEntry } from "./apply-edits";
+import { EntryRow } from "./entry-row";
 import { EditEntrySheet } from "./entry-sheet";
+import { formatEntryDetails } from "./format-journal";
 import { getMonth, isFirstOfMonth } from "./months";
 import type { EntriesQuery } from "./use-recent-entries";
 
 type Props = {
   query: EntriesQuery;
-  entries: DiaryEntry[];
+  entries: LocalEntry[];
   getMonthHeading: (month: string) => string;
   header?: ReactElement;
   emptyState?: ReactElement;
@@ -27,7 +28,7 @@ export function EntryList({
   header,
   emptyState,
 }: Props): ReactNode {
-  const [editedEntry, setEditedEntry] = useState<DiaryEntry>();
+  const [editedEntry, setEditedEntry] = useState<LocalEntry>();
   const data = { pages: [{ items: entries, nextCursor: null }] };
   const loadState =
     query.error && !query.isFetching ? (
@@ -45,12 +46,12 @@ export function EntryList({
         query={{ ...query, data, currentData: data }}
         renderItem={({ item, index }) => (
           <EntryRow
+            details={formatEntryDetails(item)}
             entry={item}
             heading={
               isFirstOfMonth(entries, index) ? getMonthHeading(getMonth(item.watchedOn)) : undefined
             }
             onPress={() => setEditedEntry(item)}
-            subtitle={renderEntryDetails(item)}
           />
         )}
       />

@@ -11,7 +11,7 @@ import { ButtonRow } from "@/shared/ui/button-row";
 import { useConfirmation } from "@/shared/ui/confirmation";
 import { Sheet } from "@/shared/ui/sheet";
 
-import type { DiaryEntry } from "./apply-edits";
+import type { LocalEntry, ViewerState } from "./apply-edits";
 import { ReviewFields, ViewingFields } from "./entry-fields";
 import { createEntryFormSchema, getDefaultValues } from "./entry-form";
 import { LocationField } from "./location-field";
@@ -22,10 +22,11 @@ import { useToday } from "./use-today";
 type Props = {
   movie: MovieSummary;
   /** The entry to edit. Without it, the sheet logs a new one. */
-  entry?: DiaryEntry;
+  entry?: LocalEntry;
   /** A new entry's watch date. The default is today. */
   date?: string;
-  isRewatchPreset?: boolean;
+  /** Presets a new entry's rating and Rewatch. */
+  viewerState?: ViewerState;
   onDismiss: () => void;
   /** Replaces `onDismiss` after a save. */
   onSaved?: () => void;
@@ -33,20 +34,20 @@ type Props = {
 };
 
 export function EntrySheet(props: Props): ReactNode {
-  const { movie, entry, date, isRewatchPreset = false, onDismiss, onSaved = onDismiss } = props;
+  const { movie, entry, date, viewerState, onDismiss, onSaved = onDismiss } = props;
   const { playHaptic } = useServices();
   const { saveEntry } = useJournalEdits();
   const newEntryId = useClientId();
   const today = useToday();
 
   async function submitEntry(fields: EntryFields): Promise<void> {
-    saveEntry({ id: entry?.id ?? newEntryId, movie, fields, isCreation: !entry });
+    if (!saveEntry({ id: entry?.id ?? newEntryId, movie, fields, isCreation: !entry })) return;
     playHaptic("success");
     onSaved();
   }
 
   const { control, getValues, submitForm } = useSchemaForm({
-    schema: createEntryFormSchema(entry, isRewatchPreset),
+    schema: createEntryFormSchema(entry, viewerState),
     defaultValues: getDefaultValues(entry, date ?? today),
     onSubmit: submitEntry,
   });
@@ -60,7 +61,7 @@ export function EntrySheet(props: Props): ReactNode {
       overline={t(entry ? "edit_entry" : "log_film")}
       title={movie.title}
     >
-      <ViewingFields control={control} isRewatchPreset={isRewatchPreset} />
+      <ViewingFields control={control} viewerState={viewerState} />
       <LocationField control={control} getLabel={() => getValues("location.label")} />
       <ReviewFields control={control} />
       {props.renderActions?.(isDirty)}
@@ -68,7 +69,7 @@ export function EntrySheet(props: Props): ReactNode {
   );
 }
 
-type EditProps = { entry: DiaryEntry; hasMovieLink?: boolean; onDismiss: () => void };
+type EditProps = { entry: LocalEntry; hasMovieLink?: boolean; onDismiss: () => void };
 
 export function EditEntrySheet({ entry, hasMovieLink, onDismiss }: EditProps): ReactNode {
   const confirmAction = useConfirmation();

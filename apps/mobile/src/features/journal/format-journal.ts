@@ -2,7 +2,7 @@ import { convertToHours } from "@draftinee/domain/journal";
 
 import { createDateFormatter, joinDetails } from "@/shared/i18n/format";
 
-import type { DiaryEntry } from "./apply-edits";
+import type { LocalEntry } from "./apply-edits";
 import { t } from "./translator";
 
 /** "November 2026" */
@@ -17,10 +17,15 @@ export const formatWeekday = createDateFormatter({ weekday: "short" });
 export const formatWeekdayInitial = createDateFormatter({ weekday: "narrow" });
 
 /** "7 films · 14 hours" */
-export function formatTotals(entries: DiaryEntry[]): string {
+export function formatTotals(entries: LocalEntry[]): string {
   const minutes = entries.reduce((sum, { movie }) => sum + (movie.runtimeMin ?? 0), 0);
   return joinDetails(
     t("film_count", { count: new Set(entries.map((entry) => entry.movieId)).size }),
     t("hour_count", { count: convertToHours(minutes) }),
   );
+}
+
+/** "Rio Cinema · Rewatch · Reviewed" */
+export function formatEntryDetails({ location, rewatch, review }: LocalEntry): string {
+  return joinDetails(location?.label, rewatch && t("rewatch"), review && t("reviewed"));
 }

@@ -55,7 +55,7 @@ export function LocationField({ control, getLabel }: Props): ReactNode {
       <FormTextField
         autoCapitalize="words"
         control={control}
-        hint={t("location_hint")}
+        hint={t(lat !== null && label === "" ? "position_needs_label" : "location_hint")}
         label={t("location")}
         name="location.label"
         placeholder={t("location_placeholder")}

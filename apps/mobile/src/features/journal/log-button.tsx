@@ -6,7 +6,6 @@ import { Button } from "@/shared/ui/button";
 import type { ViewerState } from "./apply-edits";
 import { EntrySheet } from "./entry-sheet";
 import { t } from "./translator";
-import { hasEarlierViewing } from "./use-viewer-state";
 
 type Props = { movie: MovieSummary; viewerState: ViewerState };
 
@@ -17,11 +16,7 @@ export function LogButton({ movie, viewerState }: Props): ReactNode {
     <>
       <Button label={label} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <EntrySheet
-          isRewatchPreset={hasEarlierViewing(viewerState)}
-          movie={movie}
-          onDismiss={() => setIsOpen(false)}
-        />
+        <EntrySheet movie={movie} onDismiss={() => setIsOpen(false)} viewerState={viewerState} />
       )}
     </>
   );

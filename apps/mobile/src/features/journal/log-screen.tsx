@@ -6,30 +6,28 @@ import { useState, type ReactNode } from "react";
 import { MovieRow } from "@/features/movies/movie-row";
 import { MovieSearchResults } from "@/features/movies/movie-search-results";
 import { useGetViewerMovieStateQuery } from "@/shared/api/generated-api";
-import { useQueryEdits } from "@/shared/outbox/use-offline-query";
+import { useQueryWithEdits } from "@/shared/outbox/use-offline-query";
 import { Screen } from "@/shared/ui/screen";
 import { SearchField } from "@/shared/ui/search-field";
 import { Toolbar } from "@/shared/ui/toolbar";
 
 import { EntrySheet } from "./entry-sheet";
 import { t } from "./translator";
-import { hasEarlierViewing, useViewerState } from "./use-viewer-state";
+import { useViewerState } from "./use-viewer-state";
 
 type SheetProps = { movie: MovieSummary; date: string | undefined; onDismiss: () => void };
 
 function NewEntrySheet(props: SheetProps): ReactNode {
   const { id } = props.movie;
-  const stateQuery = useGetViewerMovieStateQuery({ id });
-  const viewerState = useViewerState(id, stateQuery.currentData, useQueryEdits(stateQuery));
+  const { currentData, edits } = useQueryWithEdits(useGetViewerMovieStateQuery({ id }));
+  const viewerState = useViewerState(id, currentData, edits);
 
   function openDiary(): void {
     props.onDismiss();
     router.dismissTo("/journal?view=diary");
   }
 
-  return (
-    <EntrySheet {...props} isRewatchPreset={hasEarlierViewing(viewerState)} onSaved={openDiary} />
-  );
+  return <EntrySheet {...props} onSaved={openDiary} viewerState={viewerState} />;
 }
 
 export function LogScreen(): ReactNode {

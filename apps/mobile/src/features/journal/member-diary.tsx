@@ -32,7 +32,7 @@ export function MemberDiary({ userId }: { userId: string }): ReactNode {
           onPress={() =>
             router.push(item.reviewId ? `/reviews/${item.reviewId}` : `/movies/${item.movieId}`)
           }
-          subtitle={joinDetails(
+          details={joinDetails(
             item.movie.year,
             item.rewatch && t("rewatch"),
             item.reviewId && t("reviewed"),

@@ -1,21 +1,20 @@
 import { minTouchSize, space } from "@draftinee/design-tokens";
-import { MIN_WATCH_YEAR } from "@draftinee/domain/journal";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/shared/ui/button";
 import { ChipGroup } from "@/shared/ui/chip-group";
-import { FieldRow } from "@/shared/ui/field-row";
 import { Icon } from "@/shared/ui/icon";
 import { IconButton } from "@/shared/ui/icon-button";
+import { Section } from "@/shared/ui/section";
 import { Sheet } from "@/shared/ui/sheet";
-import { Stepper } from "@/shared/ui/stepper";
 import { Text } from "@/shared/ui/text";
 import { Touchable } from "@/shared/ui/touchable";
 
 import { formatMonthYear, formatShortMonth } from "./format-journal";
 import { getYear, listTwelveMonths, shiftMonth } from "./months";
 import { t } from "./translator";
+import { useLoggedYears } from "./use-stats";
 
 type Props = { month: string; currentMonth: string; onChange: (month: string) => void };
 
@@ -26,10 +25,13 @@ function MonthSheet({
   onDismiss,
 }: Props & { onDismiss: () => void }): ReactNode {
   const [year, setYear] = useState(getYear(month));
-  const options = listTwelveMonths(`${year}-12`).map((value) => ({
+  const yearOptions = useLoggedYears([currentMonth, month]).map((value) => ({
     value,
-    label: formatShortMonth(value),
+    label: String(value),
   }));
+  const monthOptions = listTwelveMonths(`${year}-12`)
+    .filter((value) => value <= currentMonth)
+    .map((value) => ({ value, label: formatShortMonth(value) }));
 
   function chooseMonth(nextMonth: string): void {
     onChange(nextMonth);
@@ -38,15 +40,17 @@ function MonthSheet({
 
   return (
     <Sheet onDismiss={onDismiss} title={t("jump_title")}>
-      <FieldRow label={t("jump_year")}>
-        <Stepper
-          label={t("jump_year")}
-          onChange={setYear}
-          range={{ min: MIN_WATCH_YEAR, max: getYear(currentMonth) }}
-          value={year}
+      <Section title={t("jump_year")}>
+        <ChipGroup label={t("jump_year")} onChange={setYear} options={yearOptions} value={year} />
+      </Section>
+      <Section title={t("jump_month")}>
+        <ChipGroup
+          label={t("jump_month")}
+          onChange={chooseMonth}
+          options={monthOptions}
+          value={month}
         />
-      </FieldRow>
-      <ChipGroup label={t("jump_month")} onChange={chooseMonth} options={options} value={month} />
+      </Section>
       <Button
         isCompact
         label={t("jump_today")}

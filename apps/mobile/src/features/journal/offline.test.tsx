@@ -4,7 +4,10 @@ import { buildMovie } from "@test/builders/movies";
 import { buildUser, currentUser } from "@test/builders/users";
 import { addHalfStars, anora, createJournalApp } from "@test/journal-app";
 import { advanceTime, pressControl } from "@test/test-app";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { api } from "@/shared/api/generated-api";
+import { editQueued } from "@/shared/outbox/outbox-slice";
 
 async function logAnora(reviewBody = "") {
   await pressControl("Log a film");
@@ -26,6 +29,11 @@ async function signInAgain(app, user) {
   app.api.respond("saveJournalEntry");
   app.api.requests.length = 0;
   await app.open("/journal", { user });
+}
+
+async function readStoredText(app) {
+  await app.runtime.persistor.flush();
+  return [...app.services.storage.items.values()].join("");
 }
 
 describe("pending edits", () => {
@@ -75,6 +83,18 @@ describe("pending edits", () => {
 
     expect(screen.getByText("Anora")).toBeOnTheScreen();
     expect(screen.queryByText("Waiting to sync")).toBeNull();
+  });
+
+  test("a full outbox refuses a log and keeps its text", async () => {
+    const app = await openOfflineJournal();
+    const edit = { endpointName: "deleteList", arg: {}, editedAt: "2026-11-28T00:00:00Z" };
+    await act(() =>
+      app.runtime.store.dispatch(editQueued({ ...edit, label: "a".repeat(540_000) })),
+    );
+
+    await logAnora("That last scene.");
+
+    expect(screen.getByLabelText("Review")).toHaveDisplayValue("That last scene.");
   });
 
   test("corrects editedAt by the clock offset measured before an offline restart", async () => {
@@ -131,7 +151,7 @@ describe("refused edits", () => {
 
 describe("after the token expires", () => {
   async function expireTokenDuringLog() {
-    const app = createJournalApp();
+    const app = createJournalApp([buildEntry("Heat")]);
     app.api.refuse("saveJournalEntry", 401, "Sign in to continue");
     await app.open("/journal");
     await logAnora();
@@ -146,12 +166,14 @@ describe("after the token expires", () => {
     expect(app.api.listBodies("saveJournalEntry")).toMatchObject([{ movieId: anora.id }]);
   });
 
-  test("drops the edit when another user signs in", async () => {
+  test("stores none of the first user's data when another user signs in", async () => {
     const app = await expireTokenDuringLog();
+    app.api.respond("listJournal", () => new Promise(() => {}));
 
     await signInAgain(app, { ...currentUser, ...buildUser("Maya") });
 
     expect(app.api.listBodies("saveJournalEntry")).toEqual([]);
+    expect(await readStoredText(app)).not.toMatch(/Heat|saveJournalEntry/);
   });
 });
 
@@ -227,7 +249,6 @@ describe("saved data", () => {
   });
 
   test("stays under 500,000 characters after 10,000 entries are loaded", async () => {
-    const { api } = require("@/shared/api/generated-api");
     const app = createJournalApp();
     const buildEntries = () =>
       Array.from({ length: 100 }, () => buildEntry("Heat", { movie: buildMovie() }));
@@ -240,9 +261,8 @@ describe("saved data", () => {
       );
       await advanceTime(20);
     }
-    await app.runtime.persistor.flush();
 
     expect(app.api.listRequests("listJournal")).toHaveLength(100);
-    expect([...app.services.storage.items.values()].join("").length).toBeLessThan(500_000);
+    expect((await readStoredText(app)).length).toBeLessThan(500_000);
   });
 });

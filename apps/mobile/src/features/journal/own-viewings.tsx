@@ -1,30 +1,36 @@
 import { useState, type ReactNode } from "react";
 
 import { formatDate } from "@/shared/i18n/format";
+import { useRowDetails } from "@/shared/outbox/use-row-details";
 import { Icon } from "@/shared/ui/icon";
 import { ListRow } from "@/shared/ui/list-row";
 import { Section } from "@/shared/ui/section";
 import { Stars } from "@/shared/ui/star-rating";
 
-import type { DiaryEntry, ViewerState } from "./apply-edits";
-import { renderEntryDetails } from "./entry-row";
+import type { LocalEntry, ViewerState } from "./apply-edits";
 import { EditEntrySheet } from "./entry-sheet";
+import { formatEntryDetails } from "./format-journal";
 import { t } from "./translator";
 
+function ViewingRow({ entry, onPress }: { entry: LocalEntry; onPress: () => void }): ReactNode {
+  return (
+    <ListRow
+      leading={<Icon color="textSecondary" name="calendar" />}
+      onPress={onPress}
+      subtitle={useRowDetails(formatEntryDetails(entry), entry.syncState)}
+      title={formatDate(entry.watchedOn)}
+      trailing={entry.rating !== null && <Stars rating={entry.rating} />}
+    />
+  );
+}
+
 export function OwnViewings({ viewerState }: { viewerState: ViewerState }): ReactNode {
-  const [editedEntry, setEditedEntry] = useState<DiaryEntry>();
+  const [editedEntry, setEditedEntry] = useState<LocalEntry>();
   if (viewerState.entries.length === 0) return null;
   return (
     <Section title={t("your_viewings")}>
       {viewerState.entries.map((entry) => (
-        <ListRow
-          key={entry.id}
-          leading={<Icon color="textSecondary" name="calendar" />}
-          onPress={() => setEditedEntry(entry)}
-          subtitle={renderEntryDetails(entry)}
-          title={formatDate(entry.watchedOn)}
-          trailing={entry.rating !== null && <Stars rating={entry.rating} />}
-        />
+        <ViewingRow entry={entry} key={entry.id} onPress={() => setEditedEntry(entry)} />
       ))}
       {editedEntry && (
         <EditEntrySheet entry={editedEntry} onDismiss={() => setEditedEntry(undefined)} />

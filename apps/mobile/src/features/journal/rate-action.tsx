@@ -31,7 +31,7 @@ function RateSheet({
       overline={t("your_rating")}
       title={movie.title}
     >
-      <RatingInput onChange={(value) => rateMovie(movie, value)} value={rating} />
+      <RatingInput onChange={(value) => rateMovie(movie, value || null)} value={rating ?? 0} />
       <FieldRow hint={t(needsMark ? "watched_hint" : "watched_note")} label={t("watched")}>
         {needsMark ? (
           <Switch

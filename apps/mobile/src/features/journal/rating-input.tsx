@@ -17,7 +17,8 @@ import { t } from "./translator";
 const STAR_SIZE = 46;
 const { min, max, step } = RATING_RANGE;
 
-type Props = { value: number | null; onChange: (rating: number | null) => void };
+/** A `value` of 0 is no rating. */
+type Props = { value: number; onChange: (rating: number) => void };
 
 function getRatingAt(x: number): number {
   return Math.min(max, Math.max(min, Math.ceil(x / STAR_SIZE / step) * step));
@@ -27,7 +28,7 @@ function getRatingAt(x: number): number {
 export function RatingInput({ value, onChange }: Props): ReactNode {
   const { playHaptic } = useServices();
   const [draggedRating, setDraggedRating] = useState<number>();
-  const rating = draggedRating ?? value ?? 0;
+  const rating = draggedRating ?? value;
 
   function previewRating(nextRating: number): void {
     if (nextRating !== rating) playHaptic("selection");
@@ -37,7 +38,7 @@ export function RatingInput({ value, onChange }: Props): ReactNode {
   function commitRating(nextRating: number): void {
     if (nextRating !== rating) playHaptic("selection");
     setDraggedRating(undefined);
-    onChange(nextRating < min ? null : Math.min(nextRating, max));
+    onChange(Math.min(max, Math.max(0, nextRating)));
   }
 
   // A horizontal-only pan leaves vertical drags to the sheet.
@@ -75,7 +76,7 @@ export function RatingInput({ value, onChange }: Props): ReactNode {
           </View>
         </View>
       </GestureDetector>
-      {value !== null && (
+      {value > 0 && (
         <IconButton
           color="textSecondary"
           icon="undo"

@@ -3,34 +3,30 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { useGetJournalStatsQuery } from "@/shared/api/generated-api";
-import { useOfflineQuery } from "@/shared/outbox/use-offline-query";
 import { Button } from "@/shared/ui/button";
 import { ChipGroup } from "@/shared/ui/chip-group";
 import { EmptyState } from "@/shared/ui/empty-state";
 import { QueryView } from "@/shared/ui/query-view";
 import { ScrollContent } from "@/shared/ui/scroll-content";
 
-import { getYear } from "./months";
 import { StatTotals } from "./stat-totals";
 import { StatsCharts } from "./stats-charts";
 import { t } from "./translator";
+import { useLoggedYears, useStats } from "./use-stats";
 
 type Period = "all" | number;
 
 export function StatsView(): ReactNode {
   const [period, setPeriod] = useState<Period>("all");
   const year = period === "all" ? undefined : period;
-  const statsQuery = useOfflineQuery(`stats:${period}`, useGetJournalStatsQuery({ year }));
-  // The all-time stats supply the years, so that the choices stay while one year loads.
-  const { data: allTimeStats } = useOfflineQuery("stats:all", useGetJournalStatsQuery({}));
-  const years = [...new Set(allTimeStats?.months.map(({ month }) => getYear(month)))].reverse();
+  const statsQuery = useStats(year);
+  const years = useLoggedYears();
   const options: { value: Period; label: string }[] = [
     { value: "all", label: t("all_time") },
     ...years.map((value) => ({ value, label: String(value) })),
   ];
 
-  if (allTimeStats?.filmCount === 0) {
+  if (period === "all" && statsQuery.data?.filmCount === 0) {
     return (
       <ScrollContent onRefresh={statsQuery.refetch}>
         <EmptyState

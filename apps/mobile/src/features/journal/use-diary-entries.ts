@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from "@draftinee/contract/common";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useEffect } from "react";
 import { useSelector } from "react-redux";
@@ -5,18 +6,13 @@ import { useSelector } from "react-redux";
 import { matchesTitle } from "@/features/movies/matches-title";
 import { selectIsOffline } from "@/shared/api/connectivity-slice";
 import { useListJournalPagesInfiniteQuery } from "@/shared/api/generated-api";
-import { useQueryEdits } from "@/shared/outbox/use-offline-query";
+import { useQueryWithEdits } from "@/shared/outbox/use-offline-query";
 
-import type { DiaryEntry } from "./apply-edits";
+import type { LocalEntry } from "./apply-edits";
 import { getLastDate, getMonth } from "./months";
-import {
-  JOURNAL_PAGE_SIZE,
-  listEntries,
-  useRecentEntries,
-  type EntriesQuery,
-} from "./use-recent-entries";
+import { listEntries, useRecentEntries, type EntriesQuery } from "./use-recent-entries";
 
-type DiaryEntries = { query: EntriesQuery; entries: DiaryEntry[] };
+type DiaryEntries = { query: EntriesQuery; entries: LocalEntry[] };
 
 /** Whether the loaded pages reach back past the first day of `month`. */
 export function isMonthLoaded({ currentData }: EntriesQuery, month: string): boolean {
@@ -31,11 +27,10 @@ export function useMonthEntries(month: string, currentMonth: string): DiaryEntri
   const recentQuery = useRecentEntries();
   const isRecent = month >= currentMonth || isMonthLoaded(recentQuery, month);
   const until = getLastDate(month);
-  const olderQuery = useListJournalPagesInfiniteQuery(
-    isRecent ? skipToken : { until, limit: JOURNAL_PAGE_SIZE },
+  const olderQuery = useQueryWithEdits(
+    useListJournalPagesInfiniteQuery(isRecent ? skipToken : { until, limit: MAX_PAGE_SIZE }),
   );
-  const olderEdits = useQueryEdits(olderQuery);
-  const query = isRecent ? recentQuery : { ...olderQuery, edits: olderEdits };
+  const query = isRecent ? recentQuery : olderQuery;
 
   // The calendar and the month's totals need every entry of the month.
   const { hasNextPage, isFetching, error, fetchNextPage } = query;
@@ -44,19 +39,22 @@ export function useMonthEntries(month: string, currentMonth: string): DiaryEntri
     if (needsNextPage) void fetchNextPage();
   }, [fetchNextPage, needsNextPage]);
 
-  return { query, entries: listEntries(query).filter((entry) => entry.watchedOn <= until) };
+  // An entry made further east can be dated in the next month.
+  const entries = listEntries(query).filter(
+    (entry) => month >= currentMonth || entry.watchedOn <= until,
+  );
+  return { query, entries };
 }
 
 /** Searches the whole journal, or the recent entries while the phone is offline. */
 export function useMatchingEntries(searchText: string): DiaryEntries {
   const recentQuery = useRecentEntries();
   const isOffline = useSelector(selectIsOffline);
-  const searchQuery = useListJournalPagesInfiniteQuery(
-    searchText ? { query: searchText } : skipToken,
+  const searchQuery = useQueryWithEdits(
+    useListJournalPagesInfiniteQuery(searchText ? { query: searchText } : skipToken),
   );
-  const searchEdits = useQueryEdits(searchQuery);
   const isLocal = !searchText || (isOffline && !searchQuery.currentData);
-  const query = isLocal ? recentQuery : { ...searchQuery, edits: searchEdits };
+  const query = isLocal ? recentQuery : searchQuery;
   return {
     query,
     entries: listEntries(query).filter(({ movie }) => matchesTitle(movie, searchText)),

@@ -1,4 +1,5 @@
 import type { MovieSummary } from "@draftinee/contract/movies";
+import { format } from "date-fns/format";
 import { useSelector } from "react-redux";
 
 import { pickMovieSummary } from "@/features/movies/pick-movie-summary";
@@ -7,15 +8,15 @@ import { isUnsent } from "@/shared/outbox/edit";
 import { selectEdits } from "@/shared/outbox/outbox-slice";
 import { useQueueEdit } from "@/shared/outbox/use-queue-edit";
 
-import type { DiaryEntry } from "./apply-edits";
+import type { LocalEntry } from "./apply-edits";
 import { t } from "./translator";
 
 export type EntryFields = Omit<SaveJournalEntryApiArg["body"], "id" | "movieId">;
 type EntrySave = { id: string; movie: MovieSummary; fields: EntryFields; isCreation: boolean };
 
 type JournalEdits = {
-  saveEntry: (save: EntrySave) => void;
-  deleteEntry: (entry: DiaryEntry) => void;
+  saveEntry: (save: EntrySave) => boolean;
+  deleteEntry: (entry: LocalEntry) => void;
   rateMovie: (movie: MovieSummary, rating: number | null) => void;
   markWatched: (movie: MovieSummary, watched: boolean) => void;
 };
@@ -26,29 +27,29 @@ export function useJournalEdits(): JournalEdits {
     .filter(isUnsent)
     .filter((edit) => edit.endpointName === "saveJournalEntry");
 
-  function saveEntry({ id, movie, fields, isCreation }: EntrySave): void {
-    // This edit replaces any unsent one, so it inherits that edit's change to the review.
-    const replacedEdit = unsentSaves.find((edit) => edit.arg.body.id === id);
-    const { review = replacedEdit?.arg.body.review } = fields;
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-    queueEdit((editedAt) => ({
+  function saveEntry({ id, movie, fields, isCreation }: EntrySave): boolean {
+    // This edit supersedes any unsent one, so it inherits that edit's change to the review.
+    const unsentReview = unsentSaves.find((edit) => edit.arg.body.id === id)?.arg.body.review;
+    const review = fields.review === undefined ? unsentReview : fields.review;
+    // The offset always agrees with the phone's date. After a flight, the zone from Intl may not.
+    const timeZone = format(new Date(), "xxx");
+    return queueEdit((editedAt) => ({
       endpointName: "saveJournalEntry",
       arg: { body: { ...fields, id, movieId: movie.id, review, timeZone, editedAt } },
-      label: t("edit_label_save", { title: movie.title }),
+      kind: isCreation ? "create" : "replace",
+      label: t("edit_log", { title: movie.title }),
       recordKey: `entry:${id}`,
-      replacesEarlier: true,
-      isCreation: isCreation || replacedEdit?.isCreation,
-      movies: [pickMovieSummary(movie)],
+      movie: pickMovieSummary(movie),
     }));
   }
 
-  function deleteEntry({ id, movie }: DiaryEntry): void {
+  function deleteEntry({ id, movie }: LocalEntry): void {
     queueEdit((editedAt) => ({
       endpointName: "deleteJournalEntry",
       arg: { id, editedAt },
-      label: t("edit_label_delete", { title: movie.title }),
+      kind: "delete",
+      label: t("edit_delete", { title: movie.title }),
       recordKey: `entry:${id}`,
-      replacesEarlier: true,
     }));
   }
 
@@ -56,9 +57,9 @@ export function useJournalEdits(): JournalEdits {
     queueEdit((editedAt) => ({
       endpointName: "rateMovie",
       arg: { id, body: { rating, editedAt } },
-      label: t("edit_label_rate", { title }),
+      kind: "replace",
+      label: t("edit_rate", { title }),
       recordKey: `rating:${id}`,
-      replacesEarlier: true,
     }));
   }
 
@@ -66,9 +67,9 @@ export function useJournalEdits(): JournalEdits {
     queueEdit((editedAt) => ({
       endpointName: "markWatched",
       arg: { id, body: { watched, editedAt } },
-      label: t(watched ? "edit_label_mark" : "edit_label_unmark", { title }),
+      kind: "replace",
+      label: t(watched ? "edit_mark" : "edit_unmark", { title }),
       recordKey: `watched:${id}`,
-      replacesEarlier: true,
     }));
   }
 

@@ -17,8 +17,3 @@ export function useViewerState(
   const entries = listEntries(recentQuery);
   return applyViewerEdits(movieId, { entries, rateAction: null, isMarkedWatched: false }, edits);
 }
-
-/** A rating alone does not count, since people often rate a film just before they log it. */
-export function hasEarlierViewing({ entries, isMarkedWatched }: ViewerState): boolean {
-  return entries.length > 0 || isMarkedWatched;
-}

@@ -57,7 +57,7 @@ function MoviePicker({ loadedItems, onAdd }: Props): ReactNode {
 }
 
 export function AddWatchlistMoviesScreen(): ReactNode {
-  const { items } = useWatchlist("added");
+  const { items } = useWatchlist();
   const { addMovies } = useWatchlistEdits();
   return (
     <Screen title={t("add_to_watchlist")}>

@@ -63,7 +63,7 @@ export function AddToListSheet({ movie, onDismiss }: Props): ReactNode {
 
   async function createList(settings: ListSettings): Promise<void> {
     const list = { id: randomUUID(), title: settings.title };
-    saveList(list.id, settings, { isCreation: true });
+    if (!saveList({ id: list.id, settings, isCreation: true })) return;
     addItem(list, movie);
     showToast(t("added_to_list", { list: list.title }));
     onDismiss();

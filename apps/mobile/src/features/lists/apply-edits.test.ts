@@ -14,11 +14,7 @@ function buildEdit(endpointName, arg, overrides = {}) {
 }
 
 function buildItemEdit(endpointName, list, movie, overrides = {}) {
-  return buildEdit(
-    endpointName,
-    { id: list.id, movieId: movie.id },
-    { movies: [movie], ...overrides },
-  );
+  return buildEdit(endpointName, { id: list.id, movieId: movie.id }, { movie, ...overrides });
 }
 
 describe("applyListEdits", () => {
@@ -61,7 +57,7 @@ describe("applySummaryEdits", () => {
     const edit = buildEdit(
       "saveList",
       { body: { id: list.id, title: "Heists" } },
-      { isCreation: true },
+      { kind: "create" },
     );
 
     expect(applySummaryEdits([list], [edit], currentUser)).toMatchObject([
@@ -83,12 +79,19 @@ describe("applySummaryEdits", () => {
 });
 
 describe("applyWatchlistEdits", () => {
-  test.each([
-    ["removes a movie for a new journal entry", true, []],
-    ["keeps a movie for an edit of an old journal entry", false, ["Diva"]],
-  ])("%s", (_name, isCreation, expected) => {
-    const edit = buildEdit("saveJournalEntry", { body: { movieId: diva.id } }, { isCreation });
+  function buildEntryEdit(kind) {
+    return buildEdit("saveJournalEntry", { body: { movieId: diva.id } }, { kind, movie: diva });
+  }
 
+  test.each([
+    ["removes a movie for a new journal entry", buildEntryEdit("create"), []],
+    ["keeps a movie for an edit of an old journal entry", buildEntryEdit("replace"), ["Diva"]],
+    [
+      "removes a movie that is marked watched",
+      buildEdit("markWatched", { id: diva.id, body: { watched: true } }),
+      [],
+    ],
+  ])("%s", (_name, edit, expected) => {
     expect(getTitles(applyWatchlistEdits([buildWatchlistPage([diva])], [edit], "added"))).toEqual(
       expected,
     );
@@ -105,7 +108,7 @@ describe("applyWatchlistEdits", () => {
 
   test("counts the unloaded movies and the pending ones", () => {
     const page = { ...buildWatchlistPage([buildMovie()]), totalCount: 800 };
-    const edit = buildEdit("addToWatchlist", { movieId: diva.id }, { movies: [diva] });
+    const edit = buildEdit("addToWatchlist", { movieId: diva.id }, { movie: diva });
 
     expect(applyWatchlistEdits([page], [edit], "added").totalCount).toBe(801);
   });

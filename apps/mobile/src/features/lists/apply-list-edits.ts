@@ -2,14 +2,14 @@ import type { List, ListItem } from "@draftinee/contract/lists";
 import type { UserSummary } from "@draftinee/contract/users";
 import { compareListItems, getEndSortKey } from "@draftinee/domain/list-order";
 
-import { getSyncState, type Edit, type SyncState } from "@/shared/outbox/edit";
+import { getSyncState, type Edit, type Local } from "@/shared/outbox/edit";
 
 import { applySettingsEdit, getCreatedList } from "./apply-summary-edits";
 
-export type LocalListItem = Omit<ListItem, "position"> & { syncState?: SyncState };
+export type LocalListItem = Local<Omit<ListItem, "position">>;
 
 /** A list with the phone's edits applied. `items` are its first items, as far as pages are loaded. */
-export type LocalList = Omit<List, "items"> & { items: LocalListItem[]; syncState?: SyncState };
+export type LocalList = Local<Omit<List, "items">> & { items: LocalListItem[] };
 
 /** Returns the page that the server will have for the list `listId`, if one of `edits` creates it. */
 export function findCreatedListPage(
@@ -38,7 +38,7 @@ function applyItemEdits(
   const itemsByMovieId = new Map(loadedItems.map((item) => [item.movieId, item]));
   for (const edit of edits) {
     const syncState = getSyncState(edit);
-    const movie = edit.movies?.[0];
+    const { movie } = edit;
 
     if (edit.endpointName === "addListItem" && edit.arg.id === listId) {
       if (!movie || itemsByMovieId.has(movie.id)) continue;

@@ -1,17 +1,21 @@
-import { listSettingsSchema, type ListSummary } from "@draftinee/contract/lists";
+import type { ListSummary } from "@draftinee/contract/lists";
 import type { UserSummary } from "@draftinee/contract/users";
 import { LIST_PREVIEW_MOVIE_COUNT } from "@draftinee/domain/lists";
 
-import { getSyncState, type Edit, type SyncState } from "@/shared/outbox/edit";
+import { getSyncState, type Edit, type Local } from "@/shared/outbox/edit";
+
+import { NEW_LIST_SETTINGS } from "./list-settings";
 
 /** `shareSlug` is empty until the server has the list. */
-export type LocalListSummary = ListSummary & { syncState?: SyncState };
+export type LocalListSummary = Local<ListSummary>;
 
 /** Returns the list that `edit` creates, if it creates one. */
 export function getCreatedList(edit: Edit, owner: UserSummary): LocalListSummary | undefined {
-  if (edit.endpointName !== "saveList" || !edit.isCreation || !edit.arg.body.id) return undefined;
+  if (edit.endpointName !== "saveList" || edit.kind !== "create" || !edit.arg.body.id)
+    return undefined;
   return {
-    ...listSettingsSchema.parse(edit.arg.body),
+    ...NEW_LIST_SETTINGS,
+    ...edit.arg.body,
     id: edit.arg.body.id,
     ownerId: owner.id,
     owner,
@@ -30,9 +34,10 @@ export function applySettingsEdit<List extends LocalListSummary>(list: List, edi
 /** A summary names only its first movies, so the count is an estimate until the edit syncs. */
 function applyItemEdit(list: LocalListSummary, edit: Edit): LocalListSummary {
   const isItemEdit = edit.endpointName === "addListItem" || edit.endpointName === "removeListItem";
-  const movie = edit.movies?.[0];
-  if (!isItemEdit || edit.arg.id !== list.id || !movie || getSyncState(edit) === "refused")
+  const { movie } = edit;
+  if (!isItemEdit || edit.arg.id !== list.id || !movie || getSyncState(edit) === "refused") {
     return list;
+  }
 
   if (edit.endpointName === "removeListItem") {
     const previewMovies = list.previewMovies.filter(({ id }) => id !== movie.id);

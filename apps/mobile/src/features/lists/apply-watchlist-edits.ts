@@ -1,8 +1,8 @@
 import type { WatchlistItem, WatchlistPage, WatchlistSort } from "@draftinee/contract/watchlist";
 
-import { getSyncState, type Edit, type SyncState } from "@/shared/outbox/edit";
+import { getSyncState, type Edit, type Local } from "@/shared/outbox/edit";
 
-export type LocalWatchlistItem = WatchlistItem & { syncState?: SyncState };
+export type LocalWatchlistItem = Local<WatchlistItem>;
 export type LocalWatchlist = { items: LocalWatchlistItem[]; totalCount: number };
 
 /** The highest value sorts first, as on the server. */
@@ -12,11 +12,12 @@ const SORT_VALUE_GETTERS: Record<WatchlistSort, (item: WatchlistItem) => number>
   runtime: ({ movie }) => -(movie.runtimeMin ?? Number.MAX_SAFE_INTEGER),
 };
 
-/** Returns the id of the movie that `edit` takes off the watchlist, as logging a movie does. */
+/** Returns the id of the movie that `edit` takes off the watchlist, as watching a movie does. */
 function getRemovedMovieId(edit: Edit): string | undefined {
   if (getSyncState(edit) === "refused") return undefined;
   if (edit.endpointName === "removeFromWatchlist") return edit.arg.movieId;
-  if (edit.endpointName === "saveJournalEntry" && edit.isCreation) return edit.arg.body.movieId;
+  if (edit.endpointName === "saveJournalEntry" && edit.kind === "create") return edit.movie?.id;
+  if (edit.endpointName === "markWatched" && edit.arg.body.watched) return edit.arg.id;
   return undefined;
 }
 
@@ -27,8 +28,9 @@ export function isOnWatchlistAfterEdits(
 ): boolean {
   let isOnWatchlist = wasOnWatchlist;
   for (const edit of edits) {
-    if (edit.endpointName === "addToWatchlist" && edit.arg.movieId === movieId)
+    if (edit.endpointName === "addToWatchlist" && edit.arg.movieId === movieId) {
       isOnWatchlist = true;
+    }
     if (getRemovedMovieId(edit) === movieId) isOnWatchlist = false;
   }
   return isOnWatchlist;
@@ -47,7 +49,7 @@ export function applyWatchlistEdits(
     const removedMovieId = getRemovedMovieId(edit);
     if (removedMovieId) itemsByMovieId.delete(removedMovieId);
 
-    const movie = edit.movies?.[0];
+    const { movie } = edit;
     if (edit.endpointName === "addToWatchlist" && movie) {
       const syncState = getSyncState(edit);
       itemsByMovieId.set(movie.id, { movieId: movie.id, movie, addedAt: edit.editedAt, syncState });

@@ -15,7 +15,7 @@ export function CreateListScreen(): ReactNode {
     <ListForm
       initialSettings={NEW_LIST_SETTINGS}
       onSaved={() => router.replace(`/lists/${listId}`)}
-      saveSettings={(settings) => saveList(listId, settings, { isCreation: true })}
+      saveSettings={(settings) => saveList({ id: listId, settings, isCreation: true })}
       submitLabel={t("create_list")}
       title={t("new_list")}
     />

@@ -27,7 +27,7 @@ export function EditListScreen(): ReactNode {
     <ListForm
       initialSettings={getListSettings(listQuery.data)}
       onSaved={navigateBack}
-      saveSettings={(settings) => saveList(listId, settings)}
+      saveSettings={(settings) => saveList({ id: listId, settings, isCreation: false })}
       submitLabel={t("save")}
       title={t("edit_list")}
     />

@@ -1,5 +1,5 @@
 import { listSettingsSchema, type ListSettings } from "@draftinee/contract/lists";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useController, useFormState, type Control } from "react-hook-form";
 import type { z } from "zod";
 
@@ -24,7 +24,8 @@ type Props = {
   title: string;
   submitLabel: string;
   initialSettings: ListSettings;
-  saveSettings: (settings: ListSettings) => void;
+  /** Returns false if it saved nothing. */
+  saveSettings: (settings: ListSettings) => boolean;
   onSaved: () => void;
 };
 
@@ -61,13 +62,14 @@ export function ListForm({
   saveSettings,
   onSaved,
 }: Props): ReactNode {
+  const [isSaved, setIsSaved] = useState(false);
   const { control, submitForm, isSubmitting } = useSchemaForm({
     schema: listSettingsSchema,
     defaultValues: initialSettings,
-    onSubmit: async (settings) => saveSettings(settings),
+    onSubmit: async (settings) => setIsSaved(saveSettings(settings)),
   });
-  const { isDirty, isSubmitSuccessful } = useFormState({ control });
-  useDiscardGuard({ hasUnsavedInput: isDirty, isSaved: isSubmitSuccessful, onSaved });
+  const { isDirty } = useFormState({ control });
+  useDiscardGuard({ hasUnsavedInput: isDirty, isSaved, onSaved });
 
   return (
     <FormScreen

@@ -6,12 +6,12 @@ import { formatRelease } from "@/features/movies/format-movie";
 import { MoviePoster } from "@/features/movies/movie-poster";
 import { MovieRow } from "@/features/movies/movie-row";
 import { joinDetails } from "@/shared/i18n/format";
+import { useRowDetails } from "@/shared/outbox/use-row-details";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { MenuButton, type MenuAction } from "@/shared/ui/action-menu";
 import { Text } from "@/shared/ui/text";
 
 import type { LocalList, LocalListItem } from "./apply-list-edits";
-import { renderRowDetails } from "./row-details";
 import { t } from "./translator";
 import { useListEdits } from "./use-list-edits";
 
@@ -52,7 +52,7 @@ export function ListItemRow({
     <MovieRow
       actions={
         <>
-          {list.canEdit && <ItemMenu {...props} />}
+          {list.canEdit && <ItemMenu key={movie.id} {...props} />}
           {dragHandle}
         </>
       }
@@ -72,7 +72,7 @@ export function ListItemRow({
         </>
       }
       movie={movie}
-      subtitle={renderRowDetails(joinDetails(formatRelease(movie), credit), item.syncState)}
+      subtitle={useRowDetails(joinDetails(formatRelease(movie), credit), item.syncState)}
       // With two buttons, a narrow row has no room for the score.
       {...(dragHandle ? { trailing: null } : {})}
     />

@@ -125,7 +125,7 @@ describe("editor", () => {
   test("opens a list that was created offline", async () => {
     await createListOffline();
 
-    expect(screen.getByRole("heading", { name: "Heists" })).toBeOnTheScreen();
+    expect(await screen.findByRole("heading", { name: "Heists" })).toBeOnTheScreen();
   });
 
   test("sends a list that was created offline on reconnect, as private", async () => {

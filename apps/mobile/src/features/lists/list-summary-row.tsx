@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import { MoviePoster } from "@/features/movies/movie-poster";
 import { joinDetails } from "@/shared/i18n/format";
+import { useRowDetails } from "@/shared/outbox/use-row-details";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { useColors } from "@/shared/theme/theme";
 import { Icon } from "@/shared/ui/icon";
@@ -13,7 +14,6 @@ import { ListRow, type ListRowProps } from "@/shared/ui/list-row";
 import { POSTER_HEIGHT_RATIO } from "@/shared/ui/poster";
 
 import type { LocalListSummary } from "./apply-summary-edits";
-import { renderRowDetails } from "./row-details";
 import { t } from "./translator";
 
 const POSTER_WIDTH = 44;
@@ -51,7 +51,7 @@ export function ListSummaryRow({
     <ListRow
       leading={<PosterStack movies={list.previewMovies} />}
       onPress={() => router.push(`/lists/${list.id}`)}
-      subtitle={renderRowDetails(details, list.syncState)}
+      subtitle={useRowDetails(details, list.syncState)}
       title={list.title}
       trailing={<Icon color="textSecondary" name="forward" size={18} />}
       {...overrides}

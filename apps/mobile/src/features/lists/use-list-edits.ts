@@ -2,17 +2,20 @@ import type { ListSettings, ListSummary } from "@draftinee/contract/lists";
 import type { MovieSummary } from "@draftinee/contract/movies";
 import { getEndSortKey, planListMove } from "@draftinee/domain/list-order";
 
+import { pickMovieSummary } from "@/features/movies/pick-movie-summary";
 import type { NewEdit } from "@/shared/outbox/edit";
 import { useQueueEdit } from "@/shared/outbox/use-queue-edit";
 
 import type { LocalList } from "./apply-list-edits";
+import { getListKey } from "./saved-lists";
 import { t } from "./translator";
 
 type ListIdentity = Pick<ListSummary, "id" | "title">;
+type ListSave = { id: string; settings: ListSettings; isCreation: boolean };
 type ItemLabelKey = "edit_add_item" | "edit_move_item" | "edit_remove_item";
 
 type ListEdits = {
-  saveList: (id: string, settings: ListSettings, options?: { isCreation: boolean }) => void;
+  saveList: (save: ListSave) => boolean;
   deleteList: (list: ListIdentity) => void;
   addItem: (list: ListIdentity, movie: MovieSummary) => void;
   removeItem: (list: ListIdentity, movie: MovieSummary) => void;
@@ -21,39 +24,37 @@ type ListEdits = {
   moveItemToEnd: (list: ListIdentity, movie: MovieSummary) => void;
 };
 
-function getListKey(listId: string): string {
-  return `list:${listId}`;
-}
-
 function describeItemEdit(
   labelKey: ItemLabelKey,
   list: ListIdentity,
   movie: MovieSummary,
-): Pick<NewEdit, "label" | "recordKey" | "dependsOn" | "movies"> {
+): Pick<NewEdit, "kind" | "label" | "recordKey" | "parentKey" | "movie"> {
   return {
+    kind: "update",
     label: t(labelKey, { title: movie.title, list: list.title }),
     recordKey: `list-item:${list.id}:${movie.id}`,
-    dependsOn: [getListKey(list.id)],
-    movies: [movie],
+    parentKey: getListKey(list.id),
+    movie: pickMovieSummary(movie),
   };
 }
 
 export function useListEdits(): ListEdits {
   const queueEdit = useQueueEdit();
   return {
-    saveList: (id, settings, options) =>
+    saveList: ({ id, settings, isCreation }) =>
       queueEdit((editedAt) => ({
         endpointName: "saveList",
         arg: { body: { ...settings, id, editedAt } },
+        kind: isCreation ? "create" : "replace",
         label: t("edit_save_list", { list: settings.title }),
         recordKey: getListKey(id),
-        ...options,
       })),
 
     deleteList: ({ id, title }) =>
       queueEdit(() => ({
         endpointName: "deleteList",
         arg: { id },
+        kind: "delete",
         label: t("edit_delete_list", { list: title }),
         recordKey: getListKey(id),
       })),

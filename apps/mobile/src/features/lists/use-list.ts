@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from "@draftinee/contract/common";
 import { useSelector } from "react-redux";
 
 import { useGetListPagesInfiniteQuery } from "@/shared/api/generated-api";
@@ -14,7 +15,8 @@ import {
   type LocalList,
   type LocalListItem,
 } from "./apply-list-edits";
-import { PAGE_SIZE, replaceQueryItems } from "./paged-query";
+import { replaceQueryItems } from "./replace-query-items";
+import { getListKey } from "./saved-lists";
 
 type ListQueries = { listQuery: QueryResult<LocalList>; itemsQuery: PagedQuery<LocalListItem> };
 
@@ -24,10 +26,10 @@ export function useList(idOrSlug: string): ListQueries {
   // Until the list's creation is sent, the server would answer "List not found".
   const isLocalOnly = findCreatedListPage(idOrSlug, unsentEdits, user) !== undefined;
   const serverQuery = useGetListPagesInfiniteQuery(
-    { id: idOrSlug, limit: PAGE_SIZE },
+    { id: idOrSlug, limit: MAX_PAGE_SIZE },
     { skip: isLocalOnly },
   );
-  const query = useOfflinePages(`list:${idOrSlug}`, {
+  const query = useOfflinePages(getListKey(idOrSlug), {
     ...serverQuery,
     refetch: () => (isLocalOnly ? undefined : serverQuery.refetch()),
   });

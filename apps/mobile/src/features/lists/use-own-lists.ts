@@ -4,7 +4,7 @@ import { useCurrentUser } from "@/shared/session/use-current-user";
 import type { PagedQuery } from "@/shared/ui/paged-list";
 
 import { applySummaryEdits, type LocalListSummary } from "./apply-summary-edits";
-import { replaceQueryItems } from "./paged-query";
+import { replaceQueryItems } from "./replace-query-items";
 
 /** The lists that the user owns or collaborates on, with the phone's edits applied. */
 export function useOwnLists(): PagedQuery<LocalListSummary> {

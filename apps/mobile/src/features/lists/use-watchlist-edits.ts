@@ -1,5 +1,6 @@
 import type { MovieSummary } from "@draftinee/contract/movies";
 
+import { pickMovieSummary } from "@/features/movies/pick-movie-summary";
 import { useQueueEdit } from "@/shared/outbox/use-queue-edit";
 
 import { t } from "./translator";
@@ -24,10 +25,10 @@ export function useWatchlistEdits(): WatchlistEdits {
     queueEdit((editedAt) => ({
       endpointName,
       arg: { movieId: movie.id, editedAt },
+      kind: "replace",
       label: t(LABEL_KEYS_BY_ENDPOINT[endpointName], { title: movie.title }),
       recordKey: `watchlist:${movie.id}`,
-      replacesEarlier: true,
-      movies: [movie],
+      movie: pickMovieSummary(movie),
     }));
   }
 

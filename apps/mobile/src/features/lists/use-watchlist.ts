@@ -1,9 +1,9 @@
-import type { WatchlistPage, WatchlistSort } from "@draftinee/contract/watchlist";
-import { useSelector } from "react-redux";
+import { MAX_PAGE_SIZE } from "@draftinee/contract/common";
+import type { WatchlistSort } from "@draftinee/contract/watchlist";
+import { skipToken } from "@reduxjs/toolkit/query";
 
 import { useListWatchlistPagesInfiniteQuery } from "@/shared/api/generated-api";
-import { selectSnapshot } from "@/shared/outbox/snapshots-slice";
-import { useOfflinePages } from "@/shared/outbox/use-offline-query";
+import { useOfflinePages, useQueryWithEdits } from "@/shared/outbox/use-offline-query";
 import type { PagedQuery } from "@/shared/ui/paged-list";
 
 import {
@@ -11,26 +11,30 @@ import {
   type LocalWatchlist,
   type LocalWatchlistItem,
 } from "./apply-watchlist-edits";
-import { PAGE_SIZE, replaceQueryItems } from "./paged-query";
+import { replaceQueryItems } from "./replace-query-items";
 
-const SNAPSHOT_KEY = "watchlist";
-
-/** Looks the movie up in the copy on the phone, with no request. */
-export function useIsOnSavedWatchlist(movieId: string): boolean {
-  const snapshot = useSelector((state: Parameters<typeof selectSnapshot>[0]) =>
-    selectSnapshot(state, SNAPSHOT_KEY),
-  );
-  if (!snapshot) return false;
-  const { pages } = snapshot.data as { pages: WatchlistPage[] };
-  return pages.some((page) => page.items.some((item) => item.movieId === movieId));
-}
-
-/** The sorts share one saved copy, which the phone sorts again, so each of them works offline. */
+/**
+ * The newest movies are saved on the phone, which sorts them itself. Only a longer watchlist needs
+ * the server's sort, and the saved movies stand in for it until it arrives.
+ */
 export function useWatchlist(
-  sort: WatchlistSort,
+  sort: WatchlistSort = "added",
 ): LocalWatchlist & { query: PagedQuery<LocalWatchlistItem> } {
-  const serverQuery = useListWatchlistPagesInfiniteQuery({ sort, limit: PAGE_SIZE });
-  const query = useOfflinePages(SNAPSHOT_KEY, serverQuery, { isPinned: true });
-  const watchlist = applyWatchlistEdits(query.data?.pages ?? [], query.edits, sort);
+  const recentQuery = useOfflinePages(
+    "watchlist",
+    useListWatchlistPagesInfiniteQuery(
+      { limit: MAX_PAGE_SIZE },
+      { refetchOnMountOrArgChange: false },
+    ),
+    { isPinned: true },
+  );
+  const needsServerSort = sort !== "added" && recentQuery.data?.pages.at(-1)?.nextCursor;
+  const sortedQuery = useQueryWithEdits(
+    useListWatchlistPagesInfiniteQuery(
+      needsServerSort ? { sort, limit: MAX_PAGE_SIZE } : skipToken,
+    ),
+  );
+  const query = sortedQuery.currentData ? sortedQuery : recentQuery;
+  const watchlist = applyWatchlistEdits(query.currentData?.pages ?? [], query.edits, sort);
   return { ...watchlist, query: replaceQueryItems(query, watchlist.items) };
 }

@@ -6,7 +6,7 @@ import { RoundAction } from "@/shared/ui/round-action";
 
 import { isOnWatchlistAfterEdits } from "./apply-watchlist-edits";
 import { t } from "./translator";
-import { useIsOnSavedWatchlist } from "./use-watchlist";
+import { useWatchlist } from "./use-watchlist";
 import { useWatchlistEdits } from "./use-watchlist-edits";
 
 type Props = {
@@ -19,8 +19,11 @@ type Props = {
 
 export function WatchlistAction({ movie, isOnWatchlist, edits }: Props): ReactNode {
   const { addMovies, removeMovie } = useWatchlistEdits();
-  const isOnSavedWatchlist = useIsOnSavedWatchlist(movie.id);
-  const isActive = isOnWatchlistAfterEdits(movie.id, isOnWatchlist ?? isOnSavedWatchlist, edits);
+  const savedItems = useWatchlist().items;
+  const isActive =
+    isOnWatchlist === undefined
+      ? savedItems.some((item) => item.movieId === movie.id)
+      : isOnWatchlistAfterEdits(movie.id, isOnWatchlist, edits);
   return (
     <RoundAction
       accessibilityLabel={t(isActive ? "remove_from_watchlist" : "add_to_watchlist")}

@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { formatRelease, formatRuntime } from "@/features/movies/format-movie";
 import { MovieRow } from "@/features/movies/movie-row";
 import { joinDetails } from "@/shared/i18n/format";
+import { useRowDetails } from "@/shared/outbox/use-row-details";
 import { ChipGroup } from "@/shared/ui/chip-group";
 import { useConfirmation } from "@/shared/ui/confirmation";
 import { EmptyState } from "@/shared/ui/empty-state";
@@ -16,7 +17,6 @@ import { PagedList } from "@/shared/ui/paged-list";
 import { Text } from "@/shared/ui/text";
 
 import type { LocalWatchlistItem } from "./apply-watchlist-edits";
-import { renderRowDetails } from "./row-details";
 import { t } from "./translator";
 import { useWatchlist } from "./use-watchlist";
 import { useWatchlistEdits } from "./use-watchlist-edits";
@@ -48,7 +48,7 @@ function WatchlistRow({ item: { movie, syncState } }: { item: LocalWatchlistItem
         />
       }
       movie={movie}
-      subtitle={renderRowDetails(details, syncState)}
+      subtitle={useRowDetails(details, syncState)}
     />
   );
 }

@@ -7,11 +7,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 const heat = buildMovie({ title: "Heat", runtimeMin: 170 });
 const flow = buildMovie({ title: "Flow", runtimeMin: 85 });
 
-async function openWatchlist(movies = [heat, flow]) {
+async function openWatchlist(page = buildWatchlistPage([heat, flow]), list = buildList()) {
   const app = createTestApp();
-  const list = buildList();
-  app.api.respond("listWatchlist", buildWatchlistPage(movies));
+  app.api.respond("listWatchlist", page);
   app.api.respond("listOwnLists", buildPage([list]));
+  app.api.respond("getList", list);
   await app.open("/journal?view=watchlist");
   return Object.assign(app, { list });
 }
@@ -22,15 +22,18 @@ function getTitles() {
 
 describe("watchlist", () => {
   test("offers to add films when it is empty", async () => {
-    const app = await openWatchlist([]);
+    const app = await openWatchlist(buildWatchlistPage([]));
 
     await pressControl("Add films");
 
     expect(app.getPathname()).toBe("/watchlist/add");
   });
 
-  test("requests the chosen sort", async () => {
-    const { api } = await openWatchlist();
+  test("asks the server to sort a watchlist that has unloaded pages", async () => {
+    const { api, open } = createTestApp();
+    const firstPage = { ...buildWatchlistPage([heat]), nextCursor: "next" };
+    api.respond("listWatchlist", ({ query }) => (query.cursor ? new Promise(() => {}) : firstPage));
+    await open("/journal?view=watchlist");
 
     await pressControl("Score", "radio");
 
@@ -59,17 +62,20 @@ describe("watchlist", () => {
 });
 
 describe("actions on a watchlist film's page, offline", () => {
-  async function openMovieOffline() {
-    const app = await openWatchlist();
+  async function openMovieOffline(list) {
+    const app = await openWatchlist(buildWatchlistPage([heat]), list);
     await app.setOffline(true);
-    await pressControl(/^Heat/);
+    await pressControl(/Heat.*2024/);
     return app;
   }
 
-  test("shows that the film is on the watchlist", async () => {
-    await openMovieOffline();
+  test("shows which of the saved lists contain the film", async () => {
+    const list = buildList();
+    await openMovieOffline({ ...list, items: [{ ...list.items[0], movieId: heat.id }] });
 
-    expect(screen.getByRole("button", { name: "Remove from watchlist" })).toBeOnTheScreen();
+    await pressControl("Add to list");
+
+    expect(screen.getByRole("button", { name: /Night trains.*Added/ })).toBeOnTheScreen();
   });
 
   test("sends only the last of several watchlist toggles", async () => {
@@ -106,9 +112,8 @@ describe("actions on a watchlist film's page, offline", () => {
     await pressControl("Create and add");
 
     await app.restart("/journal?view=lists");
-
-    expect(screen.getByRole("button", { name: /Heists/ })).toBeOnTheScreen();
     await pressControl(/Heists/);
+
     expect(getTitles()).toEqual(["Heat"]);
   });
 });

@@ -11,19 +11,24 @@ type EditRequest = {
     : never;
 }[keyof Endpoints];
 
-/** The request must be idempotent, since it is repeated after a lost response. */
+/**
+ * The request must be idempotent, since it is repeated after a lost response. Edits are stored, so
+ * renaming an endpoint or changing its argument needs a migration of the outbox.
+ */
 export type NewEdit = EditRequest & {
+  /**
+   * `replace` carries the record's whole state, and supersedes its unsent edit. `delete` supersedes
+   * the unsent edits of the record and its children. `create` and `update` supersede nothing.
+   */
+  kind: "create" | "update" | "replace" | "delete";
   /** Names the edit to the user if it is refused: "Log Heat". */
   label: string;
-  /** Identifies the edited record. A refusal holds the later edits of the same record. */
+  /** A refusal holds the later edits of the same record and of its children. */
   recordKey: string;
-  /** The keys of other records whose refusal also holds this edit, such as an item's list. */
-  dependsOn?: string[];
-  /** The edit carries the record's whole state, so it replaces the record's unsent edits. */
-  replacesEarlier?: boolean;
-  isCreation?: boolean;
-  /** What screens need in order to show the edit before the server has it. */
-  movies?: MovieSummary[];
+  /** The record that contains this one, such as an item's list. */
+  parentKey?: string;
+  /** Lets screens show the edit before the server has it. */
+  movie?: MovieSummary;
 };
 
 export type Edit = NewEdit & {
@@ -37,6 +42,9 @@ export type Edit = NewEdit & {
 
 export type SyncState = "pending" | "refused" | "sent";
 
+/** A record from the server, or from an edit in the state `syncState`. */
+export type Local<Fields> = Fields & { syncState?: SyncState };
+
 export function getSyncState(edit: Edit): SyncState {
   if (edit.refusal !== undefined) return "refused";
   return edit.sentAt === undefined ? "pending" : "sent";
@@ -44,20 +52,4 @@ export function getSyncState(edit: Edit): SyncState {
 
 export function isUnsent(edit: Edit): boolean {
   return edit.sentAt === undefined;
-}
-
-/** Returns the oldest pending edit that depends on no refused or held edit. */
-export function findNextEdit(edits: Edit[]): Edit | undefined {
-  const heldKeys = new Set<string>();
-  for (const edit of edits.filter(isUnsent)) {
-    const isHeld = [edit.recordKey, ...(edit.dependsOn ?? [])].some((key) => heldKeys.has(key));
-    if (!isHeld && edit.refusal === undefined) return edit;
-    heldKeys.add(edit.recordKey);
-  }
-  return undefined;
-}
-
-/** Returns the edits that the response to a request made at `requestedAt` may not include. */
-export function listEditsSince(edits: Edit[], requestedAt: number): Edit[] {
-  return edits.filter(({ sentAt }) => sentAt === undefined || sentAt > requestedAt);
 }

@@ -1,11 +1,11 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { baseApi } from "@/shared/api/base-api";
+import { selectIsOffline } from "@/shared/api/connectivity-slice";
 
-import { findNextEdit, isUnsent, type Edit } from "./edit";
+import { isUnsent, type Edit } from "./edit";
+import { addEdit, discardEdit, evictSentEdits, findNextEdit } from "./edit-queue";
 
-/** A sent edit is kept, because data saved on the phone lacks it until that data is refetched. */
-const MAX_SENT_EDIT_COUNT = 100;
 /** A smaller change is measurement noise, and storing it would write on every heartbeat. */
 const CLOCK_TOLERANCE_MS = 500;
 
@@ -30,9 +30,7 @@ export const outboxSlice = createSlice({
   initialState,
   reducers: {
     editQueued: (state, { payload }: PayloadAction<Edit>) => {
-      const isReplaced = (edit: Edit): boolean =>
-        Boolean(payload.replacesEarlier) && edit.recordKey === payload.recordKey && isUnsent(edit);
-      state.edits = [...state.edits.filter((edit) => !isReplaced(edit)), payload];
+      state.edits = addEdit(state.edits, payload);
     },
     sendStarted: (state) => {
       state.isSending = true;
@@ -42,11 +40,9 @@ export const outboxSlice = createSlice({
       state.failureCount++;
     },
     editAnswered: (state, { payload }: PayloadAction<Pick<Edit, "id" | "sentAt" | "refusal">>) => {
-      const edits = state.edits.map((edit) =>
-        edit.id === payload.id ? { ...edit, ...payload } : edit,
+      state.edits = evictSentEdits(
+        state.edits.map((edit) => (edit.id === payload.id ? { ...edit, ...payload } : edit)),
       );
-      const expiredEdits = edits.filter((edit) => !isUnsent(edit)).slice(0, -MAX_SENT_EDIT_COUNT);
-      state.edits = edits.filter((edit) => !expiredEdits.includes(edit));
       state.isSending = false;
       state.failureCount = 0;
     },
@@ -55,7 +51,7 @@ export const outboxSlice = createSlice({
       delete edit?.refusal;
     },
     editDiscarded: (state, { payload: editId }: PayloadAction<string>) => {
-      state.edits = state.edits.filter(({ id }) => id !== editId);
+      state.edits = discardEdit(state.edits, editId);
     },
     clockOffsetMeasured: (state, { payload }: PayloadAction<number>) => {
       if (Math.abs(payload - state.clockOffsetMs) > CLOCK_TOLERANCE_MS)
@@ -94,3 +90,9 @@ export const {
   selectFailureCount,
   selectClockOffset,
 } = outboxSlice.selectors;
+
+/** Whether pending edits wait for a connection or for a retry. */
+export const selectIsDelayed = createSelector(
+  [selectIsOffline, selectFailureCount],
+  (isOffline, failureCount) => isOffline || failureCount > 0,
+);

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
-import { selectIsOffline } from "@/shared/api/connectivity-slice";
 import { useAppDispatch } from "@/shared/runtime/runtime";
 import { useColors } from "@/shared/theme/theme";
 import { Button } from "@/shared/ui/button";
@@ -20,7 +19,7 @@ import {
   editDiscarded,
   editRetried,
   selectEdits,
-  selectFailureCount,
+  selectIsDelayed,
   selectPendingEditCount,
 } from "./outbox-slice";
 import { t } from "./translator";
@@ -31,13 +30,15 @@ function RefusalsDialog({ title, edits, onDismiss }: RefusalsDialogProps): React
   const dispatch = useAppDispatch();
   const confirmAction = useConfirmation();
 
-  async function discardEdit({ id, label }: Edit): Promise<void> {
+  async function confirmDiscard(discardedEdits: Edit[]): Promise<void> {
+    const count = discardedEdits.length;
     const isConfirmed = await confirmAction({
-      title: t("discard_title"),
-      message: t("discard_message", { label }),
+      title: t("discard_title", { count }),
+      message: t("discard_message", { count, label: discardedEdits[0]?.label ?? "" }),
       confirmLabel: t("discard"),
     });
-    if (isConfirmed) dispatch(editDiscarded(id));
+    if (!isConfirmed) return;
+    for (const { id } of discardedEdits) dispatch(editDiscarded(id));
   }
 
   return (
@@ -50,7 +51,7 @@ function RefusalsDialog({ title, edits, onDismiss }: RefusalsDialogProps): React
             <Button
               isCompact
               label={t("discard")}
-              onPress={() => discardEdit(edit)}
+              onPress={() => confirmDiscard([edit])}
               variant="destructive"
             />
             <Button
@@ -62,6 +63,14 @@ function RefusalsDialog({ title, edits, onDismiss }: RefusalsDialogProps): React
           </ButtonRow>
         </View>
       ))}
+      {edits.length > 1 && (
+        <Button
+          isCompact
+          label={t("discard_all")}
+          onPress={() => confirmDiscard(edits)}
+          variant="destructive"
+        />
+      )}
       <Button isCompact label={t("close")} onPress={onDismiss} variant="text" />
     </Dialog>
   );
@@ -92,8 +101,7 @@ function RefusalsBanner({ edits }: { edits: Edit[] }): ReactNode {
 export function OutboxStatus(): ReactNode {
   const refusedEdits = useSelector(selectEdits).filter((edit) => getSyncState(edit) === "refused");
   const pendingCount = useSelector(selectPendingEditCount);
-  const isOffline = useSelector(selectIsOffline);
-  const isDelayed = useSelector(selectFailureCount) > 0 || isOffline;
+  const isDelayed = useSelector(selectIsDelayed);
 
   if (refusedEdits.length > 0) return <RefusalsBanner edits={refusedEdits} />;
   if (pendingCount === 0 || !isDelayed) return null;

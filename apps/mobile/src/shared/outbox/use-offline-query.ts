@@ -4,11 +4,16 @@ import { useSelector } from "react-redux";
 import { isRefusal } from "@/shared/api/api-error";
 import { useAppDispatch } from "@/shared/runtime/runtime";
 
-import { listEditsSince, type Edit } from "./edit";
+import type { Edit } from "./edit";
+import { listEditsSince } from "./edit-queue";
 import { selectEdits } from "./outbox-slice";
-import { selectSnapshot, snapshotDeleted, snapshotSaved } from "./snapshots-slice";
-
-const MAX_SAVED_PAGE_COUNT = 3;
+import {
+  selectSnapshot,
+  snapshotDeleted,
+  snapshotSaved,
+  type SnapshotsRootState,
+} from "./snapshots-slice";
+import { trimPages, type Pages } from "./trim-pages";
 
 type QueryState<Data> = {
   data?: Data;
@@ -16,35 +21,34 @@ type QueryState<Data> = {
   error?: unknown;
   status: string;
   startedTimeStamp?: number;
+  refetch: () => unknown;
 };
-type Pages = { pages: unknown[]; pageParams: unknown[] };
-type SnapshotsRootState = Parameters<typeof selectSnapshot>[0];
-
-/** A pinned snapshot is evicted last. Pin only a fixed set of keys. */
 type Options = { isPinned?: boolean };
 
 /** `edits` are those that the data may not include, oldest first. Apply them idempotently. */
-type OfflineQuery<Query> = Query & { edits: Edit[] };
+export type WithEdits<Query> = Query & { edits: Edit[] };
 
 /** Returns undefined during a refetch or after a failed one, when the data is from an older request. */
 function getRequestTime({ status, startedTimeStamp }: QueryState<unknown>): number | undefined {
   return status === "fulfilled" ? startedTimeStamp : undefined;
 }
 
-/** For a query that is not saved on the phone: returns the edits that its data may not include. */
-export function useQueryEdits(query: QueryState<unknown>): Edit[] {
+/** For a query that is not saved on the phone. */
+export function useQueryWithEdits<Query extends QueryState<unknown>>(
+  query: Query,
+): WithEdits<Query> {
   const [lastRequestedAt, setLastRequestedAt] = useState(0);
   const requestedAt = getRequestTime(query) ?? lastRequestedAt;
   if (requestedAt !== lastRequestedAt) setLastRequestedAt(requestedAt);
-  return listEditsSince(useSelector(selectEdits), requestedAt);
+  return { ...query, edits: listEditsSince(useSelector(selectEdits), requestedAt) };
 }
 
 function useSnapshot<Data, Query extends QueryState<Data>>(
   key: string,
   query: Query,
-  { isPinned = false }: Options,
+  { isPinned }: Options,
   trimData?: (data: Data) => Data,
-): OfflineQuery<Query> {
+): WithEdits<Query> {
   const dispatch = useAppDispatch();
   const snapshot = useSelector((state: SnapshotsRootState) => selectSnapshot(state, key));
   const allEdits = useSelector(selectEdits);
@@ -72,16 +76,8 @@ export function useOfflineQuery<Query extends QueryState<unknown>>(
   key: string,
   query: Query,
   options: Options = {},
-): OfflineQuery<Query> {
+): WithEdits<Query> {
   return useSnapshot(key, query, options);
-}
-
-function trimPages(data: Pages): Pages {
-  if (data.pages.length <= MAX_SAVED_PAGE_COUNT) return data;
-  return {
-    pages: data.pages.slice(0, MAX_SAVED_PAGE_COUNT),
-    pageParams: data.pageParams.slice(0, MAX_SAVED_PAGE_COUNT),
-  };
 }
 
 /** `useOfflineQuery` for an infinite query, of which it saves only the first pages. */
@@ -89,6 +85,10 @@ export function useOfflinePages<Query extends QueryState<Pages>>(
   key: string,
   query: Query,
   options: Options = {},
-): OfflineQuery<Query> {
-  return useSnapshot(key, query, options, trimPages);
+): WithEdits<Query> {
+  const offlineQuery = useSnapshot(key, query, options, trimPages);
+  const hasUnsavedPages = !query.currentData && offlineQuery.data?.pages.at(-1)?.nextCursor;
+  if (!hasUnsavedPages || !query.error) return offlineQuery;
+  // The list then shows Retry after its last saved item.
+  return { ...offlineQuery, isFetchNextPageError: true, fetchNextPage: query.refetch };
 }

@@ -1,23 +1,35 @@
 import { randomUUID } from "expo-crypto";
 import { useStore } from "react-redux";
 
+import { showToast } from "@/shared/ui/toast";
+
 import { isUnsent, type NewEdit } from "./edit";
+import { addEdit, isOverCapacity } from "./edit-queue";
 import { editQueued, selectClockOffset, selectEdits } from "./outbox-slice";
+import { t } from "./translator";
 
 type OutboxRootState = Parameters<typeof selectEdits>[0];
 
-/** Returns the server's time, or the first millisecond after the last unsent edit if that is later. */
+/** Returns the server's time, or the first millisecond after every unsent edit if that is later. */
 function getNextEditTime(state: OutboxRootState): string {
-  const lastEdit = selectEdits(state).filter(isUnsent).at(-1);
-  const minTime = lastEdit ? Date.parse(lastEdit.editedAt) + 1 : 0;
-  return new Date(Math.max(Date.now() + selectClockOffset(state), minTime)).toISOString();
+  const minTimes = selectEdits(state)
+    .filter(isUnsent)
+    .map((edit) => Date.parse(edit.editedAt) + 1);
+  return new Date(Math.max(Date.now() + selectClockOffset(state), ...minTimes)).toISOString();
 }
 
-/** Returns a function that adds an edit to the outbox. */
-export function useQueueEdit(): (buildEdit: (editedAt: string) => NewEdit) => void {
+/** Returns a function that queues an edit. If the outbox is full, it says so and returns false. */
+export function useQueueEdit(): (buildEdit: (editedAt: string) => NewEdit) => boolean {
   const store = useStore<OutboxRootState>();
   return (buildEdit) => {
-    const editedAt = getNextEditTime(store.getState());
-    store.dispatch(editQueued({ ...buildEdit(editedAt), id: randomUUID(), editedAt }));
+    const state = store.getState();
+    const editedAt = getNextEditTime(state);
+    const edit = { ...buildEdit(editedAt), id: randomUUID(), editedAt };
+    if (isOverCapacity(addEdit(selectEdits(state), edit))) {
+      showToast(t("full"), "error");
+      return false;
+    }
+    store.dispatch(editQueued(edit));
+    return true;
   };
 }

@@ -49,7 +49,7 @@ async function sendEdit(store: AppStore, edit: Edit): Promise<void> {
 }
 
 /** Sends the edits one at a time, oldest first. A failure retries with backoff, or on reconnect. */
-export function useOutboxSender(): void {
+export function OutboxSender(): null {
   const { socket, store } = useRuntime();
   const edit = useSelector(selectNextEdit);
   const failureCount = useSelector(selectFailureCount);
@@ -65,4 +65,6 @@ export function useOutboxSender(): void {
     const timer = setTimeout(() => void sendEdit(store, edit), delayMs);
     return () => clearTimeout(timer);
   }, [edit, failureCount, store]);
+
+  return null;
 }
