@@ -5,13 +5,6 @@ import { executeStatement } from "#shared/database/query";
 
 type EntryRecord = Omit<JournalEntry, "movie" | "review" | "reviewId"> & { editedAt: string };
 
-/** Every change to a user's entries or ratings takes this lock first, since a rating reads both. */
-export async function lockJournal(transaction: Transaction, userId: string): Promise<void> {
-  await executeStatement(transaction, "select pg_advisory_xact_lock(hashtextextended($1, 0))", [
-    `journal:${userId}`,
-  ]);
-}
-
 /** Returns false when `entry.id` belongs to another user. */
 export async function upsertEntry(transaction: Transaction, entry: EntryRecord): Promise<boolean> {
   const rowCount = await executeStatement(

@@ -14,6 +14,7 @@ import type {
 import { normalizeSearchText } from "@draftinee/domain/search-text";
 import { z } from "zod";
 
+import { buildAuthorVisibleSql } from "#features/activity/visibility-queries";
 import { buildMovieSummarySql } from "#features/movies/movies-queries";
 import type { Queryable } from "#shared/database/connection";
 import { queryOptionalRow, queryRows } from "#shared/database/query";
@@ -81,6 +82,19 @@ export async function listOwnEntries(
     [userId, ...decodeEntryCursor(cursor, until), listWordPatterns(query), limit + 1],
   );
   return createPage(rows, limit, getEntryKey);
+}
+
+export async function isJournalVisible(
+  database: Queryable,
+  userId: string,
+  viewerId: string,
+): Promise<boolean> {
+  const author = await queryOptionalRow(
+    database,
+    `select id from users where id = $1 and ${buildAuthorVisibleSql("users", "$2")}`,
+    [userId, viewerId],
+  );
+  return author !== undefined;
 }
 
 export async function listMemberEntries(

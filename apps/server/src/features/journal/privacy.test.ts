@@ -1,3 +1,4 @@
+import { entryEditSchema } from "@draftinee/contract/journal";
 import { expect, test } from "vitest";
 
 import { createEntry, listEntries, postEntry } from "#test/factories/journal";
@@ -5,6 +6,7 @@ import { createUser } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 
 import { features } from "../../features";
+import { saveEntry } from "./entry-service";
 
 const server = setUpTestServer();
 
@@ -78,6 +80,24 @@ test("refuses a member's diary to a user whom they blocked", async () => {
   ]);
 
   expect((await outsider.get(`/users/${user.id}/journal`)).status).toBe(404);
+});
+
+test("refuses a suspended member's diary", async () => {
+  const { user } = await createEntry(server);
+  await server.database.query("update users set suspended_at = now() where id = $1", [user.id]);
+
+  expect((await (await createUser(server)).get(`/users/${user.id}/journal`)).status).toBe(404);
+});
+
+test("refuses a save that was authenticated before its account was deleted", async () => {
+  const { user, movie } = await createEntry(server);
+  const edit = entryEditSchema.parse({ movieId: movie.id, watchedOn: "2024-05-30", location });
+
+  await user.delete("/me");
+
+  await expect(saveEntry(server.database, user.id, edit)).rejects.toThrow(
+    "This account has been deleted",
+  );
 });
 
 test("refuses a save with the id of another user's entry", async () => {

@@ -27,6 +27,7 @@ async function listExposingRoutes({ list, owner, movies }, viewer) {
     page: await fetchSharePage(list.shareSlug),
     pageById: await fetchSharePage(list.id),
     profile: await viewer.get(`/users/${owner.id}/lists`),
+    feed: await viewer.get("/feed"),
     ownLists: await viewer.get("/lists"),
     memberships: await viewer.get(`/movies/${movies[0].id}/list-memberships`),
   };
@@ -40,7 +41,7 @@ describe("visibility", () => {
   test.each([
     ["private", []],
     ["link", ["slug", "page"]],
-    ["public", ["id", "slug", "page", "profile"]],
+    ["public", ["id", "slug", "page", "profile", "feed"]],
   ])("a follower obtains a %s list through the routes %j", async (visibility, expected) => {
     const fixture = await createList(server, { visibility });
     const follower = await createUser(server);
@@ -55,6 +56,28 @@ describe("visibility", () => {
     await fixture.owner.post("/lists", { ...fixture.list, visibility: "private" });
 
     expect(await listExposingRoutes(fixture, await createUser(server))).toEqual([]);
+  });
+
+  test("closes every route to a suspended member's public list", async () => {
+    const fixture = await createList(server, { visibility: "public" });
+
+    await server.database.query("update users set suspended_at = now() where id = $1", [
+      fixture.owner.id,
+    ]);
+
+    expect(await listExposingRoutes(fixture, await createUser(server))).toEqual([]);
+  });
+
+  test.each([
+    ["private", 200],
+    ["link", 400],
+  ])("answers a %s list whose title has a blocked term with %i", async (visibility, expected) => {
+    const owner = await createUser(server);
+    await server.database.query("insert into blocked_terms values ('nerf') on conflict do nothing");
+
+    expect((await owner.post("/lists", { title: "Nerf herders", visibility })).status).toBe(
+      expected,
+    );
   });
 
   test("leaves a blocked member only the anonymous page of a public list", async () => {

@@ -4,6 +4,8 @@ import type { ListEdit, ListSummary } from "@draftinee/contract/lists";
 
 import { deleteFeedItem, saveFeedItem } from "#features/activity/feed-item-service";
 import { deleteNotifications } from "#features/notifications/notifications-service";
+import { requireAllowedText } from "#features/text-filter/text-filter-service";
+import { lockCurrentUser } from "#features/users/users-service";
 import type { Database, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
 import { ForbiddenError } from "#shared/http/errors";
@@ -52,6 +54,10 @@ export function saveList(
 ): Promise<ListSummary | null> {
   const list = { id, ownerId, ...settings };
   return runTransaction(database, async (transaction) => {
+    await lockCurrentUser(transaction, ownerId);
+    if (list.visibility !== "private" || list.collaborative) {
+      await requireAllowedText(transaction, list.title, list.description);
+    }
     const previousList = await lockList(transaction, id);
     if (await claimListEdit(transaction, list, createEditVersion(editedAt, settings))) {
       if (!(await upsertList(transaction, list))) throw new ForbiddenError(OWNER_ONLY_MESSAGE);

@@ -1,14 +1,15 @@
 import type { ListSettings, ListSummary } from "@draftinee/contract/lists";
 import { LIST_PREVIEW_MOVIE_COUNT } from "@draftinee/domain/lists";
 
+import { buildAuthorVisibleSql } from "#features/activity/visibility-queries";
 import { buildMovieSummarySql } from "#features/movies/movies-queries";
-import { buildBlockedSql } from "#features/relationships/relationships-queries";
 import { buildUserSummarySql } from "#features/users/users-queries";
 import type { Queryable, Transaction } from "#shared/database/connection";
 import { executeStatement, queryOptionalRow, queryRows } from "#shared/database/query";
 
 // In the conditions below, $1 is the viewer's id, or null on the share page.
-const IS_OWNER_BLOCKED_SQL = buildBlockedSql("$1", "lists.owner_id");
+const IS_OWNER_VISIBLE_SQL = `exists (select from users owners
+  where owners.id = lists.owner_id and ${buildAuthorVisibleSql("owners", "$1")})`;
 
 const CAN_EDIT_SQL = `(lists.owner_id = $1 or lists.collaborative and exists (
   select from list_collaborators where list_id = lists.id and user_id = $1)) is true`;
@@ -18,7 +19,7 @@ export const EDITABLE_LISTS_SQL = `(
   select * from lists where owner_id = $1
   union all
   select lists.* from list_collaborators join lists on lists.id = list_id
-  where user_id = $1 and collaborative and not ${IS_OWNER_BLOCKED_SQL})`;
+  where user_id = $1 and collaborative and ${IS_OWNER_VISIBLE_SQL})`;
 
 const SUMMARY_COLUMNS = `
   lists.id, lists.owner_id, lists.title, lists.description, lists.ranked, lists.collaborative,
@@ -44,13 +45,13 @@ export function findVisibleList(
     database,
     `select ${SUMMARY_COLUMNS}, ${CAN_EDIT_SQL} as can_edit
      from lists
-     where (id = $2 or share_slug = $3) and not ${IS_OWNER_BLOCKED_SQL}
+     where (id = $2 or share_slug = $3) and ${IS_OWNER_VISIBLE_SQL}
        and (${CAN_EDIT_SQL} or visibility = 'public' or (visibility = 'link' and share_slug = $3))`,
     [viewerId, id, shareSlug],
   );
 }
 
-/** Returns the list whatever its visibility, unless its owner and `userId` have a block. */
+/** Returns the list whatever its visibility, unless its owner is hidden from `userId`. */
 export function findListAccess(
   database: Queryable,
   listId: string,
@@ -59,7 +60,7 @@ export function findListAccess(
   return queryOptionalRow(
     database,
     `select *, ${CAN_EDIT_SQL} as can_edit from lists
-     where id = $2 and not ${IS_OWNER_BLOCKED_SQL}`,
+     where id = $2 and ${IS_OWNER_VISIBLE_SQL}`,
     [userId, listId],
   );
 }
@@ -98,7 +99,7 @@ export function listPublicSummaries(
   rowCount: number,
 ): Promise<ListSummary[]> {
   const text = buildSummaryPageSql(`(select * from lists
-    where owner_id = $5 and visibility = 'public' and not ${buildBlockedSql("$1", "$5")})`);
+    where owner_id = $5 and visibility = 'public' and ${IS_OWNER_VISIBLE_SQL})`);
   return queryRows(database, text, [viewerId, ...cursorKey, rowCount, ownerId]);
 }
 

@@ -228,7 +228,7 @@ describe("user data", () => {
     await deleteUserData(owner);
 
     const data = await listsFeature.exportUserData(server.database, owner.id);
-    expect(data).toEqual({ watchlist: [], lists: [] });
+    expect(data).toEqual({ watchlist: [], lists: [], "list-contributions": [] });
   });
 
   test("keeps the movies that a deleted user added to another member's list", async () => {

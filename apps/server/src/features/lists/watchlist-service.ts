@@ -2,6 +2,7 @@ import { idSchema } from "@draftinee/contract/common";
 import type { WatchlistPage, WatchlistQuery } from "@draftinee/contract/watchlist";
 import { z } from "zod";
 
+import { lockCurrentUser } from "#features/users/users-service";
 import type { Queryable, Transaction } from "#shared/database/connection";
 import { createPage, decodeCursor, decodeTimeCursor } from "#shared/http/pagination";
 import { claimEdit, createEditVersion } from "#shared/sync/edit-version-queries";
@@ -41,6 +42,7 @@ export async function addToWatchlist(
   movieId: string,
   editedAt: string | undefined,
 ): Promise<void> {
+  await lockCurrentUser(transaction, userId);
   const version = createEditVersion(editedAt, { isOnWatchlist: true });
   if (await claimEdit(transaction, userId, `watchlist:${movieId}`, version)) {
     await upsertWatchlistItem(transaction, userId, movieId, version.editedAt);
