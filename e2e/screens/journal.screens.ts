@@ -2,7 +2,7 @@ import { postEntry } from "@draftinee/server/test/factories/journal";
 import { createMovie } from "@draftinee/server/test/factories/movies";
 import { createUser } from "@draftinee/server/test/factories/users";
 
-import { fillField, getText, pressButton, selectTab } from "../support/actions";
+import { fillField, getText, pressButton } from "../support/actions";
 import { captureScreen } from "../support/capture-screen";
 import { getSeedUser, test } from "../support/fixtures";
 import { getRow, tapRating } from "../support/journal";

@@ -5,7 +5,13 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from "@reduxjs/toolkit";
-import { createMigrate, persistReducer, type Storage } from "redux-persist";
+import {
+  createMigrate,
+  persistReducer,
+  type MigrationManifest,
+  type PersistMigrate,
+  type Storage,
+} from "redux-persist";
 
 import { baseApi } from "@/shared/api/base-api";
 import { createHttpClient, type ThunkExtra } from "@/shared/api/base-query";
@@ -28,6 +34,19 @@ export type AppStore = Store<AppState> & {
   dispatch: ThunkDispatch<AppState, ThunkExtra, UnknownAction>;
 };
 
+/**
+ * redux-persist overwrites a slice whose migration throws. This keeps the old state in the slice's
+ * `unmigratedState`, from which a later release's migration can recover it.
+ */
+function createLosslessMigrate(migrations: MigrationManifest): PersistMigrate {
+  const migrate = createMigrate(migrations);
+  return (state, version) =>
+    migrate(state, version).catch(() => ({
+      _persist: { version, rehydrated: false },
+      unmigratedState: state,
+    }));
+}
+
 /** Each slice has its own storage key, so that a change rewrites only that slice. */
 function persistSlice(storage: Storage, options: PersistedSlice): Reducer {
   const { slice, version, migrations = {}, transientKeys } = options;
@@ -36,7 +55,7 @@ function persistSlice(storage: Storage, options: PersistedSlice): Reducer {
       key: slice.reducerPath,
       storage,
       version,
-      migrate: createMigrate(migrations),
+      migrate: createLosslessMigrate(migrations),
       blacklist: transientKeys,
       // The default timeout replaces stored state with the initial state after a slow read.
       timeout: 0,
