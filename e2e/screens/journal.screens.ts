@@ -17,6 +17,7 @@ test("diary", async ({ openApp, server }) => {
   await captureScreen(page, "journal");
 
   await page.getByRole("button", { name: "Choose a month" }).click();
+  await page.getByRole("radio").nth(1).click();
   await captureScreen(page, "journal-jump");
   await pressButton(page, "This month");
 

@@ -80,6 +80,8 @@ const listItemSchema = z
     /** Both are null when the viewer and that user have a block between them. */
     addedBy: idSchema.nullable(),
     addedByName: z.string().nullable(),
+    /** Whether the viewer has logged, rated or marked the movie. */
+    isWatched: z.boolean(),
   })
   .meta({ id: "ListItem" });
 export type ListItem = z.infer<typeof listItemSchema>;
@@ -91,6 +93,8 @@ export const listSchema = z
     ...createPageSchema(listItemSchema).shape,
     /** The key of the next page's first item, which bounds a move to the end of this page. */
     nextSortKey: z.number().nullable(),
+    /** The items on all pages that the viewer has watched. */
+    watchedCount: z.int(),
     /** Whether the viewer can add and reorder items. */
     canEdit: z.boolean(),
     /** Empty unless `canEdit`, so that an invite does not put a member's name on a public list. */

@@ -184,7 +184,7 @@ describe("diary", () => {
 
     await pressControl(/Choose a month/);
     await pressControl("2025", "radio");
-    await pressControl("Feb", "radio");
+    await pressControl(/Feb.*1 film/);
 
     expect(await screen.findByText("Alien")).toBeOnTheScreen();
   });

@@ -2,66 +2,24 @@ import { minTouchSize, space } from "@draftinee/design-tokens";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/shared/ui/button";
-import { ChipGroup } from "@/shared/ui/chip-group";
 import { Icon } from "@/shared/ui/icon";
 import { IconButton } from "@/shared/ui/icon-button";
-import { Section } from "@/shared/ui/section";
-import { Sheet } from "@/shared/ui/sheet";
 import { Text } from "@/shared/ui/text";
 import { Touchable } from "@/shared/ui/touchable";
 
-import { formatMonthYear, formatShortMonth } from "./format-journal";
-import { getYear, listTwelveMonths, shiftMonth } from "./months";
+import { formatMonthYear } from "./format-journal";
+import { MonthSheet } from "./month-sheet";
+import { shiftMonth } from "./months";
 import { t } from "./translator";
-import { useLoggedYears } from "./use-stats";
 
-type Props = { month: string; currentMonth: string; onChange: (month: string) => void };
+type Props = {
+  month: string;
+  currentMonth: string;
+  onChange: (month: string) => void;
+  onSearch: () => void;
+};
 
-function MonthSheet({
-  month,
-  currentMonth,
-  onChange,
-  onDismiss,
-}: Props & { onDismiss: () => void }): ReactNode {
-  const [year, setYear] = useState(getYear(month));
-  const yearOptions = useLoggedYears([currentMonth, month]).map((value) => ({
-    value,
-    label: String(value),
-  }));
-  const monthOptions = listTwelveMonths(`${year}-12`)
-    .filter((value) => value <= currentMonth)
-    .map((value) => ({ value, label: formatShortMonth(value) }));
-
-  function chooseMonth(nextMonth: string): void {
-    onChange(nextMonth);
-    onDismiss();
-  }
-
-  return (
-    <Sheet onDismiss={onDismiss} title={t("jump_title")}>
-      <Section title={t("jump_year")}>
-        <ChipGroup label={t("jump_year")} onChange={setYear} options={yearOptions} value={year} />
-      </Section>
-      <Section title={t("jump_month")}>
-        <ChipGroup
-          label={t("jump_month")}
-          onChange={chooseMonth}
-          options={monthOptions}
-          value={month}
-        />
-      </Section>
-      <Button
-        isCompact
-        label={t("jump_today")}
-        onPress={() => chooseMonth(currentMonth)}
-        variant="secondary"
-      />
-    </Sheet>
-  );
-}
-
-export function MonthHeader({ onSearch, ...props }: Props & { onSearch: () => void }): ReactNode {
+export function MonthHeader({ onSearch, ...props }: Props): ReactNode {
   const { month, currentMonth, onChange } = props;
   const [isChoosing, setIsChoosing] = useState(false);
   const title = formatMonthYear(month);

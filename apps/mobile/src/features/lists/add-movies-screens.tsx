@@ -19,25 +19,35 @@ import { useListEdits } from "./use-list-edits";
 import { useWatchlist } from "./use-watchlist";
 import { useWatchlistEdits } from "./use-watchlist-edits";
 
-type Props = { loadedItems: { movieId: string }[]; onAdd: (movie: MovieSummary) => void };
+type Props = {
+  loadedItems: { movieId: string }[];
+  onAdd: (movie: MovieSummary) => void;
+  onRemove: (movie: MovieSummary) => void;
+};
 
-function MoviePicker({ loadedItems, onAdd }: Props): ReactNode {
+/** A second press undoes an add. A movie that was already there cannot be removed by accident. */
+function MoviePicker({ loadedItems, onAdd, onRemove }: Props): ReactNode {
   const [query, setQuery] = useState("");
   // An added movie can belong on a page that is not loaded, so `loadedItems` may never include it.
   const [pickedMovieIds, setPickedMovieIds] = useState<string[]>([]);
-  const addedMovieIds = new Set([...pickedMovieIds, ...loadedItems.map((item) => item.movieId)]);
 
-  function addMovie(movie: MovieSummary): void {
-    setPickedMovieIds([...pickedMovieIds, movie.id]);
-    onAdd(movie);
+  function toggleMovie(movie: MovieSummary): void {
+    if (pickedMovieIds.includes(movie.id)) {
+      setPickedMovieIds(pickedMovieIds.filter((id) => id !== movie.id));
+      onRemove(movie);
+    } else {
+      setPickedMovieIds([...pickedMovieIds, movie.id]);
+      onAdd(movie);
+    }
   }
 
   function renderMovie(movie: MovieSummary): ReactElement {
-    const isAdded = addedMovieIds.has(movie.id);
+    const isPicked = pickedMovieIds.includes(movie.id);
+    const isAdded = isPicked || loadedItems.some((item) => item.movieId === movie.id);
     return (
       <MovieRow
         movie={movie}
-        onPress={isAdded ? undefined : () => addMovie(movie)}
+        onPress={isAdded && !isPicked ? undefined : () => toggleMovie(movie)}
         trailing={<AddedMark isAdded={isAdded} />}
       />
     );
@@ -58,21 +68,31 @@ function MoviePicker({ loadedItems, onAdd }: Props): ReactNode {
 
 export function AddWatchlistMoviesScreen(): ReactNode {
   const { items } = useWatchlist();
-  const { addMovies } = useWatchlistEdits();
+  const { addMovies, removeMovie } = useWatchlistEdits();
   return (
     <Screen title={t("add_to_watchlist")}>
-      <MoviePicker loadedItems={items} onAdd={(movie) => addMovies([movie])} />
+      <MoviePicker
+        loadedItems={items}
+        onAdd={(movie) => addMovies([movie])}
+        onRemove={removeMovie}
+      />
     </Screen>
   );
 }
 
 export function AddListMoviesScreen(): ReactNode {
   const { listQuery } = useList(useRouteId());
-  const { addItem } = useListEdits();
+  const { addItem, removeItem } = useListEdits();
   return (
     <Screen title={t("add_films")}>
       <QueryView query={listQuery}>
-        {(list) => <MoviePicker loadedItems={list.items} onAdd={(movie) => addItem(list, movie)} />}
+        {(list) => (
+          <MoviePicker
+            loadedItems={list.items}
+            onAdd={(movie) => addItem(list, movie)}
+            onRemove={(movie) => removeItem(list, movie)}
+          />
+        )}
       </QueryView>
     </Screen>
   );

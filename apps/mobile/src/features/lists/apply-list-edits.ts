@@ -24,6 +24,7 @@ export function findCreatedListPage(
     items: [],
     nextCursor: null,
     nextSortKey: null,
+    watchedCount: 0,
     canEdit: true,
     collaborators: [],
   };
@@ -48,6 +49,7 @@ function applyItemEdits(
         sortKey: getEndSortKey(edit.editedAt),
         addedBy: user.id,
         addedByName: user.displayName,
+        isWatched: false,
         syncState,
       });
     } else if (edit.endpointName === "moveListItems" && edit.arg.id === listId) {
@@ -60,6 +62,10 @@ function applyItemEdits(
     }
   }
   return [...itemsByMovieId.values()].sort(compareListItems);
+}
+
+function countWatchedItems(items: LocalListItem[]): number {
+  return items.filter((item) => item.isWatched).length;
 }
 
 export function applyListEdits(
@@ -75,6 +81,7 @@ export function applyListEdits(
   return {
     ...edits.reduce(applySettingsEdit, lastPage),
     itemCount: lastPage.itemCount + items.length - loadedItems.length,
+    watchedCount: lastPage.watchedCount + countWatchedItems(items) - countWatchedItems(loadedItems),
     // An item that belongs on an unloaded page would show with a wrong rank.
     items: items.filter(({ sortKey }) => sortKey <= (lastPage.nextSortKey ?? Infinity)),
   };

@@ -13,6 +13,7 @@ import { Touchable } from "@/shared/ui/touchable";
 
 import type { LocalList } from "./apply-list-edits";
 import { t } from "./translator";
+import { WatchedProgress } from "./watched-progress";
 
 const MAX_DISPLAY_TITLE_LENGTH = 48;
 
@@ -56,6 +57,7 @@ export function ListHeading({ list }: { list: LocalList }): ReactNode {
         </Touchable>
         {list.collaborative && list.canEdit && <CollaboratorsLink list={list} />}
       </View>
+      <WatchedProgress list={list} />
       {list.canEdit && <OutboxStatus />}
     </View>
   );

@@ -1,6 +1,6 @@
 import { canRemoveListItem } from "@draftinee/domain/lists";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { formatRelease } from "@/features/movies/format-movie";
 import { MoviePoster } from "@/features/movies/movie-poster";
@@ -14,6 +14,7 @@ import { Text } from "@/shared/ui/text";
 import type { LocalList, LocalListItem } from "./apply-list-edits";
 import { t } from "./translator";
 import { useListEdits } from "./use-list-edits";
+import { WatchedBadge } from "./watched-progress";
 
 type Props = { list: LocalList; item: LocalListItem; index: number };
 
@@ -68,7 +69,10 @@ export function ListItemRow({
               {index + 1}
             </Text>
           )}
-          <MoviePoster movie={movie} />
+          <View>
+            <MoviePoster movie={movie} />
+            {item.isWatched && <WatchedBadge />}
+          </View>
         </>
       }
       movie={movie}

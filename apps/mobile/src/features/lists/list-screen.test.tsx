@@ -77,6 +77,19 @@ describe("items", () => {
     expect(screen.getByRole("button", { name: /Diva.*Waiting to sync/ })).toBeOnTheScreen();
   });
 
+  test("undoes an add with a second press", async () => {
+    const app = await openList();
+    app.api.respond("searchMovies", buildPage([buildMovie({ title: "Diva" })]));
+    await pressControl("Add films");
+    await app.setOffline(true);
+
+    await pressControl(/Diva/);
+    await pressControl(/Diva/);
+    await pressControl("Done");
+
+    expect(getTitles()).toEqual(["Alien", "Brazil", "Casino"]);
+  });
+
   test("shows who added each item of a collaborative list", async () => {
     await openList({ owner: maya, collaborative: true });
 

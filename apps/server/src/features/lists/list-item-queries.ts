@@ -4,13 +4,31 @@ import type { ListItemState } from "@draftinee/domain/lists";
 import { buildMovieSummarySql } from "#features/movies/movies-queries";
 import { buildBlockedSql } from "#features/relationships/relationships-queries";
 import type { Queryable, Transaction } from "#shared/database/connection";
-import { executeStatement, queryOptionalRow, queryRows } from "#shared/database/query";
+import { executeStatement, queryOptionalRow, queryRow, queryRows } from "#shared/database/query";
 
 import { EDITABLE_LISTS_SQL } from "./lists-queries";
 
 type CursorKey = [sortKey: number, movieId: string, position: number];
 
 const FIRST_CURSOR_KEY: CursorKey = [-Infinity, "00000000-0000-0000-0000-000000000000", 0];
+
+/** Whether the viewer $2 has watched the movie of the row `items`. */
+const IS_WATCHED_SQL = ["journal_entries", "ratings", "watched_marks"]
+  .map((table) => `exists (select from ${table} where user_id = $2 and movie_id = items.movie_id)`)
+  .join(" or ");
+
+export async function countWatchedItems(
+  database: Queryable,
+  listId: string,
+  viewerId: string | null,
+): Promise<number> {
+  const row = await queryRow<{ count: number }>(
+    database,
+    `select count(*) from list_items items where list_id = $1 and (${IS_WATCHED_SQL})`,
+    [listId, viewerId],
+  );
+  return row.count;
+}
 
 export function listItems(
   database: Queryable,
@@ -23,7 +41,7 @@ export function listItems(
     database,
     `select movie_id, sort_key, ${buildMovieSummarySql("movies")} as movie,
        $6 + row_number() over (order by sort_key, movie_id) as position,
-       users.id as added_by, users.display_name as added_by_name
+       users.id as added_by, users.display_name as added_by_name, (${IS_WATCHED_SQL}) as is_watched
      from (select * from list_items where list_id = $1 and (sort_key, movie_id) > ($4, $5)
            order by sort_key, movie_id limit $3) items
      join movies on movies.id = movie_id

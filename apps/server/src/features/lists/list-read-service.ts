@@ -14,7 +14,7 @@ import { createPage, decodeCursor, decodeTimeCursor } from "#shared/http/paginat
 
 import { listCollaborators } from "./collaborator-queries";
 import { LIST_NOT_FOUND_MESSAGE } from "./list-access";
-import { listItems, listItemsOfMovie } from "./list-item-queries";
+import { countWatchedItems, listItems, listItemsOfMovie } from "./list-item-queries";
 import { findVisibleList, listEditableSummaries, listPublicSummaries } from "./lists-queries";
 
 const itemCursorSchema = z.tuple([z.number(), idSchema, z.int32().min(0)]);
@@ -37,6 +37,7 @@ export async function findList(
     ...list,
     ...createPage(rows, limit, (item) => [item.sortKey, item.movieId, item.position]),
     nextSortKey: rows[limit]?.sortKey ?? null,
+    watchedCount: await countWatchedItems(database, list.id, viewerId),
     collaborators: list.canEdit ? await listCollaborators(database, list.id, viewerId) : [],
   };
 }

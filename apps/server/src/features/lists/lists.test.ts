@@ -2,6 +2,7 @@ import { describe, expect, test } from "vitest";
 
 import { runTransaction } from "#shared/database/transaction";
 import { getEditTime } from "#test/edit-times";
+import { postEntry } from "#test/factories/journal";
 import {
   createCollaborativeList,
   createList,
@@ -147,6 +148,19 @@ describe("items", () => {
       [list.id],
     );
     expect(rows).toEqual([{ kind: "add" }, { kind: "move" }]);
+  });
+
+  test("marks the viewer's watched movies, and counts them on all pages", async () => {
+    const { owner, path, movies } = await createList(server, { visibility: "public" });
+    const viewer = await createUser(server);
+    await postEntry(viewer, movies[0]);
+    await postEntry(owner, movies[1]);
+    await viewer.put(`/movies/${movies[2].id}/rating`, { rating: 3 });
+
+    expect((await viewer.get(`${path}?limit=2`)).body).toMatchObject({
+      watchedCount: 2,
+      items: [{ isWatched: true }, { isWatched: false }],
+    });
   });
 
   test("names the user's lists that contain a movie", async () => {
