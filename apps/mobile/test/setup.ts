@@ -14,3 +14,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 80 }),
 }));
+
+// Node has all of Intl and Hermes only these, so code that needs more fails here as on a phone.
+const HERMES_INTL_MEMBERS = ["Collator", "DateTimeFormat", "NumberFormat", "getCanonicalLocales"];
+for (const name of Object.getOwnPropertyNames(Intl)) {
+  if (!HERMES_INTL_MEMBERS.includes(name)) delete Intl[name];
+}

@@ -12,6 +12,7 @@ export function NativeTabNavigator({ tabs }: TabNavigatorProps): ReactNode {
     <NativeTabs
       backgroundColor={colors.surface}
       badgeBackgroundColor={colors.action}
+      badgeTextColor={colors.onAction}
       disableTransparentOnScrollEdge
       iconColor={{ default: colors.textSecondary, selected: colors.accent }}
       indicatorColor={colors.surfaceRaised}
@@ -20,6 +21,7 @@ export function NativeTabNavigator({ tabs }: TabNavigatorProps): ReactNode {
         default: { fontFamily: fontFamilies.body, color: colors.textSecondary },
         selected: { fontFamily: fontFamilies.bodyStrong, color: colors.accent },
       }}
+      rippleColor={colors.surfaceRaised}
     >
       {tabs.map(({ name, label, icon, badgeCount }) => (
         // TabScreen applies the tab bar's inset itself, in the same way on both platforms.

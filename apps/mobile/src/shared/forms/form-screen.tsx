@@ -26,6 +26,7 @@ export function FormScreen({ children, footer, ...header }: Props): ReactNode {
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + space[10]}
         contentContainerStyle={styles.content}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       >
         {children}

@@ -34,9 +34,11 @@ export function InviteCodeForm({ title, submitLabel, onSubmit, ...field }: Props
       <FormTextField
         {...field}
         autoCapitalize="characters"
+        autoComplete="off"
         autoCorrect={false}
         autoFocus={!code}
         control={control}
+        enterKeyHint="go"
         isCode
         name="inviteCode"
         onSubmitEditing={submitForm}

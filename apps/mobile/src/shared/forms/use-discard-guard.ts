@@ -1,8 +1,7 @@
 import { usePreventRemove } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { t } from "@/shared/i18n/translator";
-import { useConfirmation } from "@/shared/ui/confirmation";
+import { useDiscardConfirmation } from "@/shared/ui/confirmation";
 
 type Options = {
   hasUnsavedInput: boolean;
@@ -13,24 +12,19 @@ type Options = {
 
 /** Asks before a screen with unsaved input closes. */
 export function useDiscardGuard({ hasUnsavedInput, isSaved, onSaved }: Options): void {
-  const confirmAction = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
   const [isDiscarded, setIsDiscarded] = useState(false);
   const handleSaved = useEffectEvent(onSaved);
 
-  async function confirmDiscard(repeatNavigation: () => void): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t("discard_title"),
-      message: t("discard_message"),
-      confirmLabel: t("discard_confirm"),
-    });
-    if (!isConfirmed) return;
+  async function requestDiscard(repeatNavigation: () => void): Promise<void> {
+    if (!(await confirmDiscard())) return;
     setIsDiscarded(true);
     repeatNavigation();
   }
 
   usePreventRemove(
     hasUnsavedInput && !isSaved && !isDiscarded,
-    ({ repeat }) => void confirmDiscard(repeat),
+    ({ repeat }) => void requestDiscard(repeat),
   );
 
   useEffect(() => {

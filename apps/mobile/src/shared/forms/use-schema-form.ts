@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import {
   useForm,
+  useFormState,
   type DefaultValues,
   type FieldPath,
   type FieldValues,
@@ -33,6 +34,8 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   refusalField,
 }: Options<Input, Output>): SchemaForm<Input, Output> {
   const form = useForm({ resolver: zodResolver(schema), defaultValues, mode: "onTouched" });
+  // `form` keeps its identity when `form.formState` changes, so React Compiler would miss the change.
+  const formState = useFormState({ control: form.control });
 
   function showRefusal(error: unknown): void {
     if (!refusalField || !isRefusal(error)) throw error;
@@ -42,5 +45,5 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   const [submitForm, isSubmitting] = useAction(() =>
     form.handleSubmit((values) => onSubmit(values).catch(showRefusal))(),
   );
-  return { ...form, submitForm, isSubmitting };
+  return { ...form, formState, submitForm, isSubmitting };
 }

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -8,6 +7,7 @@ import { Provider } from "react-redux";
 import { ThemeProvider } from "@/shared/theme/theme-provider";
 import { useAppFonts } from "@/shared/theme/use-app-fonts";
 import { ConfirmationProvider } from "@/shared/ui/confirmation";
+import { OverlayProvider } from "@/shared/ui/overlay";
 import { ToastHost } from "@/shared/ui/toast";
 
 import { useRuntime } from "./runtime";
@@ -32,9 +32,9 @@ export function AppProviders({ children }: PropsWithChildren): ReactNode {
       <GestureHandlerRootView>
         <KeyboardProvider>
           <ThemeProvider overlay={<ToastHost />}>
-            <ConfirmationProvider>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-            </ConfirmationProvider>
+            <OverlayProvider>
+              <ConfirmationProvider>{children}</ConfirmationProvider>
+            </OverlayProvider>
           </ThemeProvider>
         </KeyboardProvider>
       </GestureHandlerRootView>

@@ -59,12 +59,16 @@ export function ActionMenu({
   );
 }
 
-/** A "more" button, labelled `title`, that opens an `ActionMenu`. */
+/**
+ * A "more" button, labelled `title`, that opens an `ActionMenu`. In a `VirtualList` row, key it by
+ * the item's id, or a recycled row would keep the menu open with another item's actions.
+ */
 export function MenuButton({ isPlain, ...menu }: MenuProps & { isPlain?: boolean }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconButton
+        color={isPlain ? "textSecondary" : undefined}
         icon="more"
         isPlain={isPlain}
         label={menu.title}

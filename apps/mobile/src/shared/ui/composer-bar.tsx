@@ -1,6 +1,6 @@
 import { minTouchSize, radius, space, textStyles } from "@draftinee/design-tokens";
 import type { ReactNode } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useAction } from "@/shared/hooks/use-action";
 import { useColors } from "@/shared/theme/theme";
@@ -8,6 +8,7 @@ import { useColors } from "@/shared/theme/theme";
 import { FieldMessage } from "./field-message";
 import { Footer } from "./footer";
 import { Icon } from "./icon";
+import { TextInput } from "./text-input";
 import { Touchable } from "./touchable";
 
 type Props = {
@@ -27,11 +28,7 @@ export function ComposerBar(props: Props): ReactNode {
   const colors = useColors();
   const [sendText, isSending] = useAction(onSend);
   const canSend = value.trim() !== "" && !error && !isSending;
-  const inputColors = {
-    backgroundColor: colors.background,
-    borderColor: colors.outline,
-    color: colors.textPrimary,
-  };
+  const inputColors = { backgroundColor: colors.background, borderColor: colors.outline };
   const buttonColors = { backgroundColor: canSend ? colors.action : colors.surfaceRaised };
 
   return (
@@ -39,13 +36,9 @@ export function ComposerBar(props: Props): ReactNode {
       <FieldMessage error={error} />
       <View style={styles.row}>
         <TextInput
-          aria-label={label}
-          maxFontSizeMultiplier={2}
+          label={label}
           multiline
           onChangeText={onChangeText}
-          placeholder={label}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
           style={[styles.input, inputColors]}
           value={value}
         />
@@ -65,12 +58,10 @@ export function ComposerBar(props: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { alignItems: "flex-end", flexDirection: "row", gap: space[2] },
   input: {
-    ...textStyles.body,
     borderRadius: minTouchSize / 2,
     borderWidth: 1,
-    flex: 1,
+    lineHeight: textStyles.body.lineHeight,
     maxHeight: 128,
-    minHeight: minTouchSize,
     paddingBottom: 10,
     paddingHorizontal: space[4],
     paddingTop: 10,

@@ -20,6 +20,17 @@ export function useConfirmation(): ConfirmAction {
   return confirmAction;
 }
 
+/** Returns a function that asks whether to discard unsaved input. */
+export function useDiscardConfirmation(): () => Promise<boolean> {
+  const confirmAction = useConfirmation();
+  return () =>
+    confirmAction({
+      title: t("discard_title"),
+      message: t("discard_message"),
+      confirmLabel: t("discard_confirm"),
+    });
+}
+
 export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode {
   const [confirmation, setConfirmation] = useState<OpenConfirmation>();
 

@@ -1,26 +1,46 @@
 import { radius, space } from "@draftinee/design-tokens";
-import { useEffect, type ReactNode } from "react";
-import { Keyboard, ScrollView, StyleSheet } from "react-native";
-import { Dialog as PaperDialog, Portal } from "react-native-paper";
+import { usePathname } from "expo-router";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { Dialog as PaperDialog } from "react-native-paper";
 
+import { Overlay } from "./overlay";
 import { Text } from "./text";
 
 type Props = { title: string; onDismiss: () => void; children: ReactNode };
 
-/** Open while it is mounted. The backdrop and Android's back button call `onDismiss`. */
+function useNavigationListener(onNavigate: () => void): void {
+  const pathname = usePathname();
+  const [initialPathname] = useState(pathname);
+  const handleNavigate = useEffectEvent(onNavigate);
+  useEffect(() => {
+    if (pathname !== initialPathname) handleNavigate();
+  }, [initialPathname, pathname]);
+}
+
+/**
+ * Open while it is mounted. The backdrop, Android's back button, and a link or notification that
+ * opens another screen call `onDismiss`.
+ */
 export function Dialog({ title, onDismiss, children }: Props): ReactNode {
-  useEffect(() => Keyboard.dismiss(), []);
+  useNavigationListener(onDismiss);
   return (
-    <Portal>
+    <Overlay title={title}>
       <PaperDialog onDismiss={onDismiss} style={styles.dialog} visible>
-        <ScrollView aria-label={title} contentContainerStyle={styles.content} role="dialog">
+        <ScrollView
+          alwaysBounceVertical={false}
+          aria-label={title}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+          role="dialog"
+        >
           <Text role="heading" variant="title">
             {title}
           </Text>
           {children}
         </ScrollView>
       </PaperDialog>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -10,6 +10,12 @@ import { useColors } from "@/shared/theme/theme";
 
 import { Icon } from "./icon";
 
+/**
+ * A touch that ended while JavaScript was busy still reports its press-in. The library would never
+ * release a drag started by it, whereas this delay expires only if the finger is still down.
+ */
+const DRAG_DELAY_MS = 10;
+
 type Props<Item> = {
   items: Item[];
   getKey: (item: Item) => string;
@@ -37,10 +43,11 @@ function DragHandle({
         { name: "moveDown", label: t("move_down") },
       ]}
       aria-label={t("reorder", { label })}
+      delayLongPress={DRAG_DELAY_MS}
       onAccessibilityAction={({ nativeEvent }) =>
         onStep(nativeEvent.actionName === "moveUp" ? -1 : 1)
       }
-      onPressIn={startDrag}
+      onLongPress={startDrag}
       role="button"
       style={styles.handle}
     >
@@ -55,7 +62,7 @@ export function DragList<Item>(props: Props<Item>): ReactNode {
   const colors = useColors();
   const { playHaptic } = useServices();
   // A vertical-only pan leaves the horizontal back gesture to the navigator.
-  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]));
+  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-8, 8]));
 
   function moveItem(fromIndex: number, toIndex: number): void {
     if (toIndex < 0 || toIndex >= items.length) return;
@@ -67,6 +74,7 @@ export function DragList<Item>(props: Props<Item>): ReactNode {
     <ReorderableList
       contentContainerStyle={styles.content}
       data={items}
+      keyboardShouldPersistTaps="handled"
       keyExtractor={getKey}
       ListFooterComponent={footer}
       ListHeaderComponent={header}

@@ -18,7 +18,7 @@ export function Icon({ name, color = "textPrimary", size = 22 }: Props): ReactNo
       aria-hidden
       name={{ ios: sf, android: material, web: material }}
       size={Platform.OS === "android" ? size / fontScale : size}
-      style={{ width: size, height: size }}
+      style={{ alignItems: "center", height: size, justifyContent: "center", width: size }}
       tintColor={useColors()[color]}
     />
   );

@@ -16,7 +16,7 @@ export type QueryResult<Data> = {
   refetch: () => unknown;
 };
 
-type Props<Data> = { query: QueryResult<Data>; children: (data: Data) => ReactNode };
+type Props<Data> = { query: QueryResult<Data>; children?: (data: Data) => ReactNode };
 
 /**
  * Renders a query's data, its skeleton or its error. Cached data stays on screen through an
@@ -31,5 +31,5 @@ export function QueryView<Data>({ query, children }: Props<Data>): ReactNode {
       </ScrollContent>
     );
   }
-  return data === undefined ? <Skeleton /> : children(data);
+  return data === undefined ? <Skeleton /> : children?.(data);
 }

@@ -1,12 +1,13 @@
-import { minTouchSize, radius, space, textStyles } from "@draftinee/design-tokens";
+import { radius, space } from "@draftinee/design-tokens";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { t } from "@/shared/i18n/translator";
 import { useColors } from "@/shared/theme/theme";
 
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
+import { TextInput } from "./text-input";
 
 const DEBOUNCE_MS = 300;
 
@@ -27,17 +28,13 @@ export function SearchField({ label, onSearch, autoFocus }: Props): ReactNode {
     <View style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
       <Icon color="textSecondary" name="search" size={20} />
       <TextInput
-        aria-label={label}
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus={autoFocus}
         enterKeyHint="search"
+        label={label}
         onChangeText={setText}
-        placeholder={label}
-        placeholderTextColor={colors.textSecondary}
         role="searchbox"
-        selectionColor={colors.accent}
-        style={[styles.input, { color: colors.textPrimary }]}
         value={text}
       />
       {text ? (
@@ -61,12 +58,5 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     gap: space[2],
     paddingLeft: space[3],
-  },
-  input: {
-    flex: 1,
-    fontFamily: textStyles.body.fontFamily,
-    fontSize: textStyles.body.fontSize,
-    minHeight: minTouchSize,
-    minWidth: 0,
   },
 });

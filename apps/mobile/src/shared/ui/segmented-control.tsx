@@ -1,6 +1,6 @@
 import { minTouchSize, radius, space } from "@draftinee/design-tokens";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { useColors } from "@/shared/theme/theme";
 
@@ -21,7 +21,11 @@ export function SegmentedControl<Value extends string>({
 }: Props<Value>): ReactNode {
   const colors = useColors();
   return (
-    <View role="tablist" style={[styles.track, { backgroundColor: colors.surface }]}>
+    <View
+      // iOS has no trait for the tab roles, but announces the children of a tab bar as tabs.
+      accessibilityRole={Platform.OS === "ios" ? "tabbar" : "tablist"}
+      style={[styles.track, { backgroundColor: colors.surface }]}
+    >
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         return (

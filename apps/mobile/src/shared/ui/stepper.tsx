@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { t } from "@/shared/i18n/translator";
 
@@ -15,22 +15,27 @@ type Props = {
 };
 
 export function Stepper({ label, value, range, step = 1, onChange }: Props): ReactNode {
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
         icon="subtract"
         isDisabled={value <= range.min}
         label={t("decrease", { label })}
-        onPress={() => onChange(Math.max(range.min, value - step))}
+        onPress={() => changeValue(Math.max(range.min, value - step))}
       />
-      <Text align="center" aria-live="polite" style={styles.value} variant="figure">
+      <Text align="center" style={styles.value} variant="figure">
         {value}
       </Text>
       <IconButton
         icon="add"
         isDisabled={value >= range.max}
         label={t("increase", { label })}
-        onPress={() => onChange(Math.min(range.max, value + step))}
+        onPress={() => changeValue(Math.min(range.max, value + step))}
       />
     </View>
   );

@@ -5,13 +5,14 @@ import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 
 import { useColors } from "@/shared/theme/theme";
 
+import { FieldRow } from "./field-row";
 import { Touchable } from "./touchable";
 
 const THUMB_SIZE = 18;
 
 type Props = { label: string; value: boolean; onChange: (value: boolean) => void };
 
-export function Switch({ label, value, onChange }: Props): ReactNode {
+function SwitchTrack({ value }: { value: boolean }): ReactNode {
   const colors = useColors();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_SIZE : 0, { duration: 150 }) }],
@@ -21,6 +22,15 @@ export function Switch({ label, value, onChange }: Props): ReactNode {
     : { borderColor: colors.outline };
   const thumbColor = { backgroundColor: value ? colors.onAction : colors.outline };
   return (
+    <View style={[styles.track, trackColors]}>
+      <Animated.View style={[styles.thumb, thumbColor, thumbPosition]} />
+    </View>
+  );
+}
+
+/** Only screen readers get its `label`. Forms use `SwitchField`. */
+export function Switch({ label, value, onChange }: Props): ReactNode {
+  return (
     <Touchable
       aria-checked={value}
       aria-label={label}
@@ -28,9 +38,29 @@ export function Switch({ label, value, onChange }: Props): ReactNode {
       role="switch"
       style={styles.target}
     >
-      <View style={[styles.track, trackColors]}>
-        <Animated.View style={[styles.thumb, thumbColor, thumbPosition]} />
-      </View>
+      <SwitchTrack value={value} />
+    </Touchable>
+  );
+}
+
+/** A labelled row that toggles wherever it is pressed. */
+export function SwitchField({
+  label,
+  hint,
+  value,
+  onChange,
+}: Props & { hint?: string }): ReactNode {
+  return (
+    <Touchable
+      accessibilityHint={hint}
+      aria-checked={value}
+      aria-label={label}
+      onPress={() => onChange(!value)}
+      role="switch"
+    >
+      <FieldRow hint={hint} label={label}>
+        <SwitchTrack value={value} />
+      </FieldRow>
     </Touchable>
   );
 }

@@ -53,7 +53,8 @@ export function TextField({
 const styles = StyleSheet.create({
   field: { gap: space[1] + 2 },
   input: { fontSize: textStyles.body.fontSize },
-  code: { ...textStyles.figureLarge, letterSpacing: 8 },
+  // A line height moves the text of a single-line input off center on iOS.
+  code: { ...textStyles.figureLarge, letterSpacing: 8, lineHeight: undefined },
   multiline: { minHeight: 112 },
   outline: { borderRadius: radius.input },
 });
