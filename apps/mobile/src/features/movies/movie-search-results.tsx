@@ -47,7 +47,7 @@ export function MovieSearchResults({ query, renderMovie = renderMovieRow }: Prop
     return <SavedMovieResults query={query} renderMovie={renderMovie} />;
   }
   return (
-    <PagedList<MovieSummary>
+    <PagedList
       key={query}
       keyExtractor={(movie) => movie.id}
       ListEmptyComponent={

@@ -18,7 +18,14 @@ export type PagedQuery<Item> = QueryResult<{ pages: Page<Item>[] }> & {
   fetchNextPage: () => unknown;
 };
 
-type Props<Item> = Omit<VirtualListProps<Item>, "data"> & { query: PagedQuery<Item> };
+/** Inferring the item from a hook's result depends on the order in which tsc checks files. */
+type QueryItem<Query extends PagedQuery<unknown>> = NonNullable<
+  Query["data"]
+>["pages"][number]["items"][number];
+
+type Props<Query extends PagedQuery<unknown>> = Omit<VirtualListProps<QueryItem<Query>>, "data"> & {
+  query: Query;
+};
 
 export function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
   if (query.isFetchingNextPage)
@@ -34,7 +41,10 @@ export function loadNextPage(query: PagedQuery<unknown>): void {
 }
 
 /** A virtualized list that loads the next page near its end. */
-export function PagedList<Item>({ query, ...props }: Props<Item>): ReactNode {
+export function PagedList<Query extends PagedQuery<unknown>>({
+  query,
+  ...props
+}: Props<Query>): ReactNode {
   return (
     <QueryView query={query}>
       {({ pages }) => (
