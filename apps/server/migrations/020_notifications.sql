@@ -12,7 +12,9 @@ create table notifications (
   push_due_at timestamptz(3) default now(),
   created_at timestamptz(3) not null default clock_timestamp()
 );
-create unique index on notifications (subject_id, user_id, kind, actor_id) nulls not distinct
+-- A user has one notification per subject and actor, but one per conversation, whoever wrote last.
+create unique index on notifications
+  (subject_id, user_id, kind, (case when kind <> 'message' then actor_id end)) nulls not distinct
   where subject_id is not null;
 create index on notifications (user_id, created_at, id);
 create index on notifications (actor_id) where actor_id is not null;

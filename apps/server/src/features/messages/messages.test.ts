@@ -7,7 +7,7 @@ import {
   listMessageBodies,
   postMessage,
 } from "#test/factories/conversations";
-import { createUser } from "#test/factories/users";
+import { createUser, createUsers } from "#test/factories/users";
 import { spawnServer } from "#test/server-process";
 import { setUpTestServer } from "#test/test-server";
 import { openSocket } from "#test/test-socket";
@@ -179,15 +179,16 @@ test("sends a typing event to the other member", async () => {
   expect(await socket.waitForFrame("typing")).toMatchObject({ userId: ada.id });
 });
 
-test("keeps one notification for a sender's messages, with the latest text", async () => {
-  const [ada, bruno] = [await createUser(server, { displayName: "Ada" }), await createUser(server)];
-  const chat = await createGroupChat(server, [ada, bruno]);
+test("keeps one notification for a conversation, with its latest message", async () => {
+  const ada = await createUser(server, { displayName: "Ada" });
+  const [bruno, carmen] = await createUsers(server, 2);
+  const chat = await createGroupChat(server, [ada, bruno, carmen]);
 
-  await postMessage(ada, chat, "Heat at 8?");
+  await postMessage(carmen, chat, "Heat at 8?");
   await postMessage(ada, chat, "Or 9?");
 
   expect(await listNotifications(bruno)).toMatchObject([
-    { kind: "message", title: "Ada in Matinee Club", body: "Or 9?", path: chat.path },
+    { actor: { id: ada.id }, title: "Ada in Matinee Club", body: "Or 9?", path: chat.path },
   ]);
 });
 

@@ -9,7 +9,7 @@ export type NewNotifications = NotificationContent & {
   kind: NotificationKind;
   /** Required when the text holds a user's name or words, so that blocks and deletion apply. */
   actorId?: string;
-  /** A notification replaces an older one with the same user, kind, actor and `subjectId`. */
+  /** Replaces the user's notification with the same subject, kind and, except for messages, actor. */
   subjectId?: string;
 };
 
@@ -31,9 +31,11 @@ export async function upsertNotifications(
        and not exists (select from disabled_notification_kinds disabled
                        where disabled.user_id = users.id and disabled.kind = $2)
      order by users.id
-     on conflict (subject_id, user_id, kind, actor_id) where subject_id is not null do update
-     set title = excluded.title, body = excluded.body, path = excluded.path, is_read = false,
-         push_due_at = excluded.push_due_at, created_at = excluded.created_at
+     on conflict (subject_id, user_id, kind, (case when kind <> 'message' then actor_id end))
+       where subject_id is not null
+     do update set actor_id = excluded.actor_id, title = excluded.title, body = excluded.body,
+       path = excluded.path, is_read = false, push_due_at = excluded.push_due_at,
+       created_at = excluded.created_at
      returning user_id`,
     [userIds, kind, actorId, subjectId, title, body, path],
   );
