@@ -52,6 +52,7 @@ export function MessageBubble({ row, isGroup, readMark, onOpenMenu }: Props): Re
   const { sender, body } = message;
   const colors = useColors();
   const showsSender = isGroup && !isOwn;
+  const openMenu = (): void => onOpenMenu(row);
   return (
     <View>
       {isDayStart && <DaySeparator timestamp={message.createdAt} />}
@@ -76,8 +77,9 @@ export function MessageBubble({ row, isGroup, readMark, onOpenMenu }: Props): Re
         <Touchable
           accessibilityActions={[{ name: "activate", label: t("message_actions") }]}
           aria-label={t("preview", { name: isOwn ? t("you") : sender.displayName, body })}
-          onAccessibilityAction={() => onOpenMenu(row)}
-          onLongPress={() => onOpenMenu(row)}
+          onAccessibilityAction={openMenu}
+          onAccessibilityTap={openMenu}
+          onLongPress={openMenu}
           style={[
             styles.bubble,
             getCornerStyle(row),
@@ -87,7 +89,7 @@ export function MessageBubble({ row, isGroup, readMark, onOpenMenu }: Props): Re
           <MessageText
             body={body}
             color={isOwn ? "onAction" : "textPrimary"}
-            onLongPress={() => onOpenMenu(row)}
+            onLongPress={openMenu}
           />
           {showsSender && isClusterEnd && (
             <View style={styles.avatar}>

@@ -66,6 +66,8 @@ export function MessageList({ history, ref, onJumpToLatest }: Props): ReactNode 
           setIsAtLatest(nativeEvent.contentOffset.y <= FOLLOW_THRESHOLD)
         }
         ref={ref}
+        // Android would detach the row whose position the list maintains.
+        removeClippedSubviews={false}
         renderItem={({ item }) => (
           <MessageBubble
             isGroup={conversation?.type === "group"}

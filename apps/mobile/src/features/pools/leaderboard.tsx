@@ -49,6 +49,8 @@ export function Leaderboard({ pool, entries, viewer, onRefresh }: Props): ReactN
           entries.indexOf(viewer) >= VISIBLE_ROW_COUNT ? renderEntry(viewer) : undefined
         }
         refreshControl={refreshControl}
+        // Android would detach a row that moves in from outside the screen.
+        removeClippedSubviews={false}
         renderItem={({ item }) => renderEntry(item)}
         windowSize={5}
       />

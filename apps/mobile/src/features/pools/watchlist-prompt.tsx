@@ -21,7 +21,7 @@ export function WatchlistPrompt({ pool }: { pool: Pool }): ReactNode {
     addMovies(addableMovies);
     // The outbox may send the edits much later, so the ballot shows them now.
     updateCachedPool(store, pool.id, ({ movies }) => {
-      for (const movie of movies) movie.isOnWatchlist ||= !movie.isWatched;
+      for (const movie of movies.filter(({ isWatched }) => !isWatched)) movie.isOnWatchlist = true;
     });
   }
 
