@@ -2,6 +2,8 @@ create table conversations (
   id uuid primary key default gen_random_uuid(),
   type text not null check (type in ('dm', 'group')),
   title text,
+  -- The member who last named a group, and whom a report of its title concerns.
+  title_author_id uuid references users,
   -- The member who started a direct conversation, or who manages a group.
   owner_id uuid references users,
   league_id uuid unique references leagues on delete cascade check (league_id = id),

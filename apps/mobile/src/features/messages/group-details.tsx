@@ -80,6 +80,11 @@ export function GroupDetails({ group }: { group: Conversation }): ReactNode {
         ))}
       </Section>
       <Button label={t("leave_group")} onPress={leaveGroup} variant="destructive" />
+      <Button
+        label={t("report_group")}
+        onPress={() => router.push(`/report?targetType=group&targetId=${id}`)}
+        variant="text"
+      />
     </>
   );
 }

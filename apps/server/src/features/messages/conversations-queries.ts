@@ -1,6 +1,6 @@
 import type { ConversationRecord } from "@draftinee/contract/messages";
 
-import type { Transaction } from "#shared/database/connection";
+import type { Queryable, Transaction } from "#shared/database/connection";
 import { executeStatement, queryOptionalRow, queryRows } from "#shared/database/query";
 
 export const CONVERSATION_COLUMNS = `
@@ -60,7 +60,8 @@ export async function insertGroup(
 ): Promise<boolean> {
   const rowCount = await executeStatement(
     transaction,
-    `insert into conversations (id, type, owner_id, title) values ($1, 'group', $2, $3)
+    `insert into conversations (id, type, owner_id, title, title_author_id)
+     values ($1, 'group', $2, $3, $2)
      on conflict do nothing`,
     [id, ownerId, title],
   );
@@ -82,15 +83,43 @@ export async function upsertLeagueConversation(
   return rowCount === 1;
 }
 
-export async function updateGroup(
+/** Returns undefined unless `memberId` is in the group and a member wrote its title. */
+export function findGroupTitle(
+  database: Queryable,
+  groupId: string,
+  memberId: string,
+): Promise<{ authorId: string; text: string } | undefined> {
+  return queryOptionalRow(
+    database,
+    `select title_author_id as author_id, title as text
+     from conversations join conversation_members on conversation_id = conversations.id
+     where conversations.id = $1 and user_id = $2 and title_author_id is not null`,
+    [groupId, memberId],
+  );
+}
+
+export async function updateGroupTitle(
   transaction: Transaction,
-  { id, title, ownerId }: ConversationRecord,
+  groupId: string,
+  title: string,
+  authorId: string | null,
 ): Promise<void> {
   await executeStatement(
     transaction,
-    "update conversations set title = $2, owner_id = $3 where id = $1",
-    [id, title, ownerId],
+    "update conversations set title = $2, title_author_id = $3 where id = $1",
+    [groupId, title, authorId],
   );
+}
+
+export async function updateGroupOwner(
+  transaction: Transaction,
+  groupId: string,
+  ownerId: string,
+): Promise<void> {
+  await executeStatement(transaction, "update conversations set owner_id = $2 where id = $1", [
+    groupId,
+    ownerId,
+  ]);
 }
 
 export async function deleteConversation(

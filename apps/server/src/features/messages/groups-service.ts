@@ -3,11 +3,12 @@ import { GROUP_MEMBER_COUNT } from "@draftinee/domain/messages";
 
 import type { Database, Transaction } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
+import type { ReportableContent } from "#shared/feature";
 import { BadRequestError, ConflictError, ForbiddenError } from "#shared/http/errors";
 
 import { publishConversationChange } from "./chat-events";
 import { lockConversationAsMember } from "./conversation-access";
-import { updateGroup } from "./conversations-queries";
+import { findGroupTitle, updateGroupTitle } from "./conversations-queries";
 import { insertMembers, listMemberIds } from "./membership-queries";
 import { removeFromConversation } from "./membership-service";
 import { filterReachableUserIds } from "./message-settings-queries";
@@ -32,8 +33,8 @@ export async function addReachableMembers(
   { conversationId, actorId }: GroupRequest,
   userIds: string[],
 ): Promise<void> {
-  const memberCount = new Set([...(await listMemberIds(transaction, conversationId)), ...userIds])
-    .size;
+  const memberIds = await listMemberIds(transaction, conversationId);
+  const memberCount = new Set([...memberIds, ...userIds]).size;
   if (memberCount < GROUP_MEMBER_COUNT.min || memberCount > GROUP_MEMBER_COUNT.max) {
     throw new BadRequestError(GROUP_SIZE_MESSAGE);
   }
@@ -77,7 +78,17 @@ export function renameGroup(
 ): Promise<void> {
   return runTransaction(database, async (transaction) => {
     const group = await lockGroup(transaction, request);
-    await updateGroup(transaction, { ...group, title });
+    await updateGroupTitle(transaction, group.id, title, request.actorId);
     await publishConversationChange(transaction, group.id);
   });
 }
+
+/** A report concerns the title, and a removal replaces it. */
+export const reportableGroup: ReportableContent = {
+  targetType: "group",
+  find: findGroupTitle,
+  async remove(transaction, groupId) {
+    await updateGroupTitle(transaction, groupId, "Untitled group", null);
+    await publishConversationChange(transaction, groupId);
+  },
+};

@@ -9,7 +9,7 @@ import { requireRecipients } from "./conversation-access";
 import {
   deleteConversation,
   lockConversationsOfMember,
-  updateGroup,
+  updateGroupOwner,
 } from "./conversations-queries";
 import { deleteMember, listMemberIds, updateMute, type Recipient } from "./membership-queries";
 import { deleteMessageSettings } from "./message-settings-queries";
@@ -37,7 +37,7 @@ export async function removeFromConversation(
   if (!successorId) return deleteConversation(transaction, conversation.id);
 
   if (conversation.type === "group" && conversation.ownerId === userId) {
-    await updateGroup(transaction, { ...conversation, ownerId: successorId });
+    await updateGroupOwner(transaction, conversation.id, successorId);
   }
   await publishConversationChange(transaction, conversation.id);
 }
