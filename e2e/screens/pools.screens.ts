@@ -72,6 +72,16 @@ test("host's controls", async ({ openApp, server }) => {
   await captureScreen(page, "pools-host-winner");
 });
 
+test("a party of 20, seen from the last rank", async ({ openApp, server }) => {
+  const ballots = Array.from({ length: 20 }, (_, index) => [index % 3, index % 2]);
+  const fixture = await createLockedPool(server, ballots);
+  await markWinners(fixture, 1, [0]);
+  await markWinners(fixture, 0, [0]);
+  const page = await openApp(fixture.players[19], fixture.path);
+  await getText(page, "Anora").first().waitFor();
+  await captureScreen(page, "pools-party");
+});
+
 test("long names from the lock to the final result", async ({ openApp, server }) => {
   const longName =
     "Dr. Strangelove or: How I Learned to Stop Worrying and Love the Bomb, the Director's Cut";

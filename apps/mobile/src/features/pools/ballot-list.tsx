@@ -1,4 +1,4 @@
-import type { Pool, PoolCategory, PoolMovie } from "@draftinee/contract/pools";
+import type { Pool, PoolCategory } from "@draftinee/contract/pools";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useRef, type ReactNode } from "react";
 import { View } from "react-native";
@@ -17,29 +17,21 @@ import { WatchlistPrompt } from "./watchlist-prompt";
 
 type Props = { pool: Pool; ballot: EditableBallot };
 
-function describeViewing({ isWatched, isOnWatchlist }: PoolMovie): string {
-  if (isWatched) return t("seen");
-  return t(isOnWatchlist ? "on_watchlist" : "not_seen");
-}
-
 function BallotCategory({ pool, ballot, category }: Props & { category: PoolCategory }): ReactNode {
   return (
     <>
       <CategoryHeading category={category} />
       <View aria-label={category.name} role="radiogroup">
-        {category.nominees.map((nominee) => {
-          const movie = findMovie(pool, nominee);
-          return (
-            <NomineeOption
-              isChecked={ballot.picks[category.id] === nominee.id}
-              key={nominee.id}
-              nominee={nominee}
-              note={movie && describeViewing(movie)}
-              onPress={() => ballot.pickNominee(category.id, nominee.id)}
-              pool={pool}
-            />
-          );
-        })}
+        {category.nominees.map((nominee) => (
+          <NomineeOption
+            isChecked={ballot.picks[category.id] === nominee.id}
+            key={nominee.id}
+            movie={findMovie(pool, nominee)}
+            nominee={nominee}
+            onPress={() => ballot.pickNominee(category.id, nominee.id)}
+            pool={pool}
+          />
+        ))}
       </View>
     </>
   );
@@ -51,8 +43,9 @@ function NextStep({
   onShowCategory,
 }: Props & { onShowCategory: (category: PoolCategory) => void }): ReactNode {
   const nextCategory = pool.categories.find((category) => !ballot.picks[category.id]);
-  if (ballot.saveStatus === "failed")
+  if (ballot.saveStatus === "failed") {
     return <Button label={t("retry_save")} onPress={ballot.retrySave} />;
+  }
   if (!nextCategory) return <Notice icon="check" message={t("ballot_done")} />;
   return (
     <Button

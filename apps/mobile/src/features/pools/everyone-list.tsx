@@ -1,5 +1,5 @@
-import type { Pool, PoolCategory } from "@draftinee/contract/pools";
-import type { ReactNode } from "react";
+import type { Pool, PoolCategory, PoolNominee } from "@draftinee/contract/pools";
+import { useState, type ReactNode } from "react";
 
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { ListRow } from "@/shared/ui/list-row";
@@ -9,13 +9,21 @@ import { VirtualList } from "@/shared/ui/virtual-list";
 import { CategoryHeading } from "./category-heading";
 import { formatNominee, formatPlayers } from "./format-pool";
 import { NomineePoster } from "./nominee-poster";
+import { PickersSheet } from "./pickers-sheet";
 import { listAnnouncedCategories, listPendingCategories, listPickers } from "./pool-selectors";
 import { t } from "./translator";
 
 const MAX_NAME_COUNT = 4;
 
+type Props = { pool: Pool; onRefresh: () => unknown };
+type CategoryProps = {
+  pool: Pool;
+  category: PoolCategory;
+  onSelect: (nominee: PoolNominee) => void;
+};
+
 /** Lists the winners and every picked nominee, each with the players who picked it. */
-function CategoryPicks({ pool, category }: { pool: Pool; category: PoolCategory }): ReactNode {
+function CategoryPicks({ pool, category, onSelect }: CategoryProps): ReactNode {
   const viewerId = useCurrentUser().id;
   const rows = category.nominees
     .map((nominee) => ({
@@ -36,6 +44,7 @@ function CategoryPicks({ pool, category }: { pool: Pool; category: PoolCategory 
         <ListRow
           key={nominee.id}
           leading={<NomineePoster nominee={nominee} pool={pool} />}
+          onPress={pickers.length > 0 ? () => onSelect(nominee) : undefined}
           subtitle={formatPlayers(pickers, viewerId, MAX_NAME_COUNT) || t("nobody")}
           title={
             isWinner ? t("won_by", { winners: formatNominee(nominee) }) : formatNominee(nominee)
@@ -56,13 +65,8 @@ function CategoryPicks({ pool, category }: { pool: Pool; category: PoolCategory 
   );
 }
 
-export function EveryoneList({
-  pool,
-  onRefresh,
-}: {
-  pool: Pool;
-  onRefresh: () => unknown;
-}): ReactNode {
+export function EveryoneList({ pool, onRefresh }: Props): ReactNode {
+  const [selectedNominee, setSelectedNominee] = useState<PoolNominee>();
   // The latest winner comes first, then what is still to come, then the earlier winners.
   const announcedCategories = listAnnouncedCategories(pool);
   const categories = [
@@ -71,11 +75,22 @@ export function EveryoneList({
     ...announcedCategories.slice(1),
   ];
   return (
-    <VirtualList
-      data={categories}
-      keyExtractor={(category) => category.id}
-      onRefresh={onRefresh}
-      renderItem={({ item }) => <CategoryPicks category={item} pool={pool} />}
-    />
+    <>
+      <VirtualList
+        data={categories}
+        keyExtractor={(category) => category.id}
+        onRefresh={onRefresh}
+        renderItem={({ item }) => (
+          <CategoryPicks category={item} onSelect={setSelectedNominee} pool={pool} />
+        )}
+      />
+      {selectedNominee && (
+        <PickersSheet
+          nominee={selectedNominee}
+          onDismiss={() => setSelectedNominee(undefined)}
+          pool={pool}
+        />
+      )}
+    </>
   );
 }

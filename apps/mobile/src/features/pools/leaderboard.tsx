@@ -4,11 +4,13 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { LinearTransition } from "react-native-reanimated";
 
+import { Section } from "@/shared/ui/section";
 import { useRefreshControl } from "@/shared/ui/use-refresh-control";
 
 import { LeaderboardRow } from "./leaderboard-row";
 import { PlayerSheet } from "./player-sheet";
 import type { LeaderboardEntry } from "./pool-selectors";
+import { t } from "./translator";
 
 const RANK_TRANSITION = LinearTransition.duration(600);
 /** A viewer who is listed below this many rows also sees their own row at the top. */
@@ -37,6 +39,13 @@ export function Leaderboard({ pool, entries, viewer, onRefresh }: Props): ReactN
     );
   }
 
+  const viewerHeader = (
+    <>
+      <Section title={t("own_rank")}>{renderEntry(viewer)}</Section>
+      <Section title={t("player_count", { count: entries.length })} />
+    </>
+  );
+
   // Not a VirtualList: FlashList recycles its rows, so it cannot animate one to a new index.
   return (
     <>
@@ -46,7 +55,7 @@ export function Leaderboard({ pool, entries, viewer, onRefresh }: Props): ReactN
         itemLayoutAnimation={RANK_TRANSITION}
         keyExtractor={(entry) => entry.userId}
         ListHeaderComponent={
-          entries.indexOf(viewer) >= VISIBLE_ROW_COUNT ? renderEntry(viewer) : undefined
+          entries.indexOf(viewer) >= VISIBLE_ROW_COUNT ? viewerHeader : undefined
         }
         refreshControl={refreshControl}
         // Android would detach a row that moves in from outside the screen.

@@ -1,4 +1,4 @@
-import type { Pool, PoolNominee } from "@draftinee/contract/pools";
+import type { Pool, PoolMovie, PoolNominee } from "@draftinee/contract/pools";
 import { radius, space } from "@draftinee/design-tokens";
 import { splitNomineeName } from "@draftinee/domain/pool-text";
 import type { ReactNode } from "react";
@@ -8,9 +8,11 @@ import { joinDetails } from "@/shared/i18n/format";
 import { useColors } from "@/shared/theme/theme";
 import { Icon } from "@/shared/ui/icon";
 import { ListRow } from "@/shared/ui/list-row";
+import { Text } from "@/shared/ui/text";
 import { Touchable } from "@/shared/ui/touchable";
 
 import { NomineePoster } from "./nominee-poster";
+import { t } from "./translator";
 
 const POSTER_WIDTH = 30;
 
@@ -18,21 +20,28 @@ type Props = {
   pool: Pool;
   nominee: PoolNominee;
   role?: "radio" | "checkbox";
-  note?: string;
+  /** Says whether the user has seen this film. */
+  movie?: PoolMovie;
   isChecked: boolean;
   onPress: () => void;
 };
+
+function describeViewing({ isWatched, isOnWatchlist }: PoolMovie): string {
+  if (isWatched) return t("seen");
+  return t(isOnWatchlist ? "on_watchlist" : "not_seen");
+}
 
 export function NomineeOption({
   pool,
   nominee,
   role = "radio",
-  note,
+  movie,
   isChecked,
   onPress,
 }: Props): ReactNode {
   const colors = useColors();
   const [headline, detail] = splitNomineeName(nominee.name);
+  const subtitle = joinDetails(detail, movie && describeViewing(movie));
   const markColors = isChecked
     ? { backgroundColor: colors.action, borderColor: colors.action }
     : { borderColor: colors.outline };
@@ -40,7 +49,15 @@ export function NomineeOption({
     <Touchable aria-checked={isChecked} onPress={onPress} role={role}>
       <ListRow
         leading={<NomineePoster nominee={nominee} pool={pool} width={POSTER_WIDTH} />}
-        subtitle={joinDetails(detail, note)}
+        subtitle={
+          movie?.isWatched ? (
+            <Text color="success" variant="caption">
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )
+        }
         title={headline}
         titleColor={isChecked ? "accent" : "textPrimary"}
         trailing={

@@ -176,6 +176,25 @@ describe("a locked pool", () => {
     expect(screen.getByText("You called it, +3 · 1 of 2 did")).toBeOnTheScreen();
   });
 
+  test("lists the players who picked a nominee", async () => {
+    await openPool(buildLockedPool());
+    await pressControl("Everyone", "tab");
+
+    await pressControl(/Conclave/);
+
+    expect(screen.getByText("@maya")).toBeOnTheScreen();
+  });
+
+  test("shows the user's final rank when the host finalizes", async () => {
+    const pool = buildLockedPool();
+    const app = await openPool(pool);
+    await publishWinner(app, pool, 2, 0, 1);
+
+    await app.publishEvent(`pool:${pool.id}`, { type: "final", version: 3 });
+
+    expect(screen.getByText("You finished 2nd of 2")).toBeOnTheScreen();
+  });
+
   test("shows the ranks gained with the latest winner", async () => {
     const pool = buildLockedPool();
     const app = await openPool(pool);

@@ -23,10 +23,9 @@ export function WinnerSheet({ pool, category, onDismiss }: Props): ReactNode {
   const [isTie, setIsTie] = useState(category.winnerIds.length > 1);
 
   function toggleNominee(nomineeId: string): void {
-    if (!isTie) setCheckedIds([nomineeId]);
-    else if (checkedIds.includes(nomineeId))
-      setCheckedIds(checkedIds.filter((id) => id !== nomineeId));
-    else setCheckedIds([...checkedIds, nomineeId]);
+    if (!isTie) return setCheckedIds([nomineeId]);
+    const otherIds = checkedIds.filter((id) => id !== nomineeId);
+    setCheckedIds(checkedIds.includes(nomineeId) ? otherIds : [...otherIds, nomineeId]);
   }
 
   function toggleTie(): void {
