@@ -1,10 +1,16 @@
-import { createGroupChat, postMessage } from "@draftinee/server/test/factories/conversations";
+import {
+  createDirectChat,
+  createGroupChat,
+  postMessage,
+} from "@draftinee/server/test/factories/conversations";
 import { createUser } from "@draftinee/server/test/factories/users";
 
 import { fillField, getButton, getText, pressButton } from "../support/actions";
 import { captureScreen } from "../support/capture-screen";
 import { getSeedUser, test } from "../support/fixtures";
 import { setOffline } from "../support/network";
+
+const LONG_PRESS_DURATION_MS = 1000;
 
 test("conversations and group details", async ({ openApp, server }) => {
   const page = await openApp(await getSeedUser(server), "/messages");
@@ -15,6 +21,10 @@ test("conversations and group details", async ({ openApp, server }) => {
   await getText(page, "You can pay me back in popcorn").waitFor();
   await captureScreen(page, "messages-group");
 
+  await getText(page, "You can pay me back in popcorn").click({ delay: LONG_PRESS_DURATION_MS });
+  await captureScreen(page, "messages-menu");
+
+  await pressButton(page, "Close");
   await pressButton(page, "Chat details");
   await getText(page, "4 members").waitFor();
   await captureScreen(page, "messages-details");
@@ -46,6 +56,17 @@ test("long history with an unsent message", async ({ openApp, server }) => {
   await pressButton(page, "Send");
   await getButton(page, "Not sent — retry").waitFor();
   await captureScreen(page, "messages-unsent");
+});
+
+test("direct conversation that is closed to the viewer", async ({ openApp, server }) => {
+  const chat = await createDirectChat(server);
+  const [viewer, partner] = chat.members;
+  await postMessage(viewer, chat, "Loved your review of Heat");
+  await postMessage(partner, chat, "Thanks!");
+  await partner.put("/me/message-settings", { messagePolicy: "following" });
+  const page = await openApp(viewer, chat.path);
+  await getText(page, "Thanks!").waitFor();
+  await captureScreen(page, "messages-closed");
 });
 
 test("empty lists and New message", async ({ openApp, server }) => {

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useSelector } from "react-redux";
 
 import { api } from "@/shared/api/generated-api";
+import { formatTime, joinDetails } from "@/shared/i18n/format";
 import { useRuntime } from "@/shared/runtime/runtime";
 import { ActionMenu, type MenuAction } from "@/shared/ui/action-menu";
 import { useConfirmation } from "@/shared/ui/confirmation";
@@ -65,7 +66,10 @@ export function MessageMenu({ row, onDismiss }: Props): ReactNode {
     <ActionMenu
       actions={[...linkActions, copyAction, isOwn ? deleteAction : reportAction]}
       onDismiss={onDismiss}
-      title={t("message_actions")}
+      title={joinDetails(
+        isOwn ? t("you") : message.sender.displayName,
+        formatTime(message.createdAt),
+      )}
     />
   );
 }

@@ -29,8 +29,9 @@ function refreshConversationList(store: AppStore): void {
 function receiveMessage(store: AppStore, message: Message): void {
   // A retry of a message that was deleted on another phone returns an empty body.
   if (message.body !== "") addCachedMessage(store, message);
-  if (isCurrentUser(store, message.senderId))
+  if (isCurrentUser(store, message.senderId)) {
     store.dispatch(unsentMessageRemoved(message.clientId));
+  }
 }
 
 async function deliverMessage(store: AppStore, unsentMessage: UnsentMessage): Promise<void> {
