@@ -35,7 +35,7 @@ const NOMINEES_BY_CATEGORY = {
 
 const FIRST_ANNOUNCED_CATEGORY_INDEX = 3;
 /** Ballots cycle through these nominee indexes, so that most picks win and no two ballots match. */
-const PICKED_INDEXES = [0, 1, 0, 0, 2, 0, 0, 0, 1, 3, 0, 1, 1];
+const PICKED_INDEXES = [0, 0, 1, 0, 2, 0, 0, 0, 1, 0, 3, 1, 1];
 
 function buildCategories({ getMovieId }: SeedContext): CategorySetup[] {
   return Object.entries(NOMINEES_BY_CATEGORY).map(([categoryName, nomineeNames]) => ({
@@ -69,6 +69,20 @@ async function submitBallots(
   }
 }
 
+/** Locks `pool`, and announces its categories from the last one back to `firstCategoryIndex`. */
+async function announceWinners(
+  pool: Pool,
+  host: SeedMember,
+  firstCategoryIndex: number,
+): Promise<void> {
+  await host.sendRequest("post", `/pools/${pool.id}/lock`);
+  for (const { id, nominees } of pool.categories.slice(firstCategoryIndex).toReversed()) {
+    await host.sendRequest("put", `/pools/${pool.id}/categories/${id}/winners`, {
+      nomineeIds: [nominees[0]?.id],
+    });
+  }
+}
+
 export async function seedPools(seed: SeedContext): Promise<void> {
   const { sam, maya, priya, theo, jonas, lena, omar } = seed.members;
   const categories = buildCategories(seed);
@@ -80,28 +94,23 @@ export async function seedPools(seed: SeedContext): Promise<void> {
     categories,
   });
 
+  function createPool(host: SeedMember, name: string): Promise<Pool> {
+    return host.sendRequest("post", "/pools", { name, lockAt, categories });
+  }
+
+  // Sam won this one, and has its badges.
+  const finalPool = await createPool(priya, "Film Club Sweepstake");
+  await submitBallots(finalPool, [sam, priya, lena, omar]);
+  await announceWinners(finalPool, priya, 0);
+  await priya.sendRequest("post", `/pools/${finalPool.id}/finalize`);
+
   // Sam has a ballot to finish in this one.
-  const openPool = await maya.sendRequest<Pool>("post", "/pools", {
-    name: "Office Oscars",
-    lockAt,
-    categories,
-  });
+  const openPool = await createPool(maya, "Office Oscars");
   await submitBallots(openPool, [maya, theo, lena]);
   await submitBallots(openPool, [sam, jonas], 4);
 
   // Sam hosts this one, and has the top awards left to mark.
-  const livePool = await sam.sendRequest<Pool>("post", "/pools", {
-    name: "Oscar Night",
-    lockAt,
-    categories,
-  });
+  const livePool = await createPool(sam, "Oscar Night");
   await submitBallots(livePool, [sam, maya, priya, theo, jonas, lena, omar]);
-  await sam.sendRequest("post", `/pools/${livePool.id}/lock`);
-  for (const { id, nominees } of livePool.categories
-    .slice(FIRST_ANNOUNCED_CATEGORY_INDEX)
-    .toReversed()) {
-    await sam.sendRequest("put", `/pools/${livePool.id}/categories/${id}/winners`, {
-      nomineeIds: [nominees[0]?.id],
-    });
-  }
+  await announceWinners(livePool, sam, FIRST_ANNOUNCED_CATEGORY_INDEX);
 }

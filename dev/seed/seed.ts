@@ -8,6 +8,7 @@ import { seedLeagues } from "./seed-leagues";
 import { seedLists } from "./seed-lists";
 import { seedMembers } from "./seed-members";
 import { seedMessages } from "./seed-messages";
+import { seedNotifications } from "./seed-notifications";
 import { seedPools } from "./seed-pools";
 import { seedProfiles } from "./seed-profiles";
 import { seedSeasons } from "./seed-seasons";
@@ -32,4 +33,5 @@ export async function seedEmptyDatabase(server: RunningServer): Promise<void> {
   await seedLeagues(seed);
   await seedPools(seed);
   await seedMessages(seed);
+  await seedNotifications(seed);
 }

@@ -78,8 +78,11 @@ test("a party of 20, seen from the last rank", async ({ openApp, server }) => {
   await markWinners(fixture, 1, [0]);
   await markWinners(fixture, 0, [0]);
   const page = await openApp(fixture.players[19], fixture.path);
-  await getText(page, "Anora").first().waitFor();
+  await getText(page, "Live · 2 of 2 announced").waitFor();
   await captureScreen(page, "pools-party");
+  await selectTab(page, "Everyone");
+  await pressButton(page, /^Anora won/);
+  await captureScreen(page, "pools-party-pickers");
 });
 
 test("long names from the lock to the final result", async ({ openApp, server }) => {
@@ -96,7 +99,7 @@ test("long names from the lock to the final result", async ({ openApp, server })
     ],
   });
   const page = await openApp(fixture.players[2], fixture.path);
-  await getText(page, "Ballots are locked").waitFor();
+  await getText(page, "Live · 0 of 1 announced").waitFor();
   await captureScreen(page, "pools-long-locked");
   await markWinners(fixture, 0, [0, 1]);
   await captureScreen(page, "pools-long-tie");
