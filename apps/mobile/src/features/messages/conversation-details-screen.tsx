@@ -14,13 +14,12 @@ import {
 import { undoOnFailure } from "@/shared/api/undo-on-failure";
 import { useRouteId } from "@/shared/hooks/use-route-id";
 import { useAppDispatch } from "@/shared/runtime/runtime";
-import { FieldRow } from "@/shared/ui/field-row";
 import { LinkRow } from "@/shared/ui/link-row";
 import { QueryView } from "@/shared/ui/query-view";
 import { Screen } from "@/shared/ui/screen";
 import { ScrollContent } from "@/shared/ui/scroll-content";
 import { Section } from "@/shared/ui/section";
-import { Switch } from "@/shared/ui/switch";
+import { SwitchField } from "@/shared/ui/switch";
 import { Text } from "@/shared/ui/text";
 
 import { ConversationAvatar } from "./conversation-avatar";
@@ -41,9 +40,7 @@ function MuteSwitch({ conversation: { id, isMuted } }: { conversation: Conversat
   }
 
   return (
-    <FieldRow hint={t("mute_hint")} label={t("mute")}>
-      <Switch label={t("mute")} onChange={saveMute} value={isMuted} />
-    </FieldRow>
+    <SwitchField hint={t("mute_hint")} label={t("mute")} onChange={saveMute} value={isMuted} />
   );
 }
 

@@ -7,8 +7,8 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { UnreadBadge } from "@/features/notifications/unread-badge";
-import { formatAge } from "@/shared/i18n/format-age";
 import { useCurrentUser } from "@/shared/session/use-current-user";
+import { Age } from "@/shared/ui/age";
 import { Icon } from "@/shared/ui/icon";
 import { ListRow } from "@/shared/ui/list-row";
 import { Text } from "@/shared/ui/text";
@@ -54,7 +54,7 @@ export function ConversationRow({ conversation }: Props): ReactNode {
         <View style={styles.status}>
           {lastMessage && (
             <Text color={unreadCount > 0 ? "accent" : "textSecondary"} variant="caption">
-              {formatAge(lastMessage.createdAt)}
+              <Age timestamp={lastMessage.createdAt} />
             </Text>
           )}
           <View style={styles.marks}>

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Avatar } from "@/features/users/avatar";
+import { usePolledValue } from "@/shared/hooks/use-polled-value";
 import { useColors } from "@/shared/theme/theme";
 import { Text } from "@/shared/ui/text";
 import { Touchable } from "@/shared/ui/touchable";
@@ -27,12 +28,13 @@ type Props = {
 };
 
 function DaySeparator({ timestamp }: { timestamp: string }): ReactNode {
+  const day = usePolledValue(() => formatDay(timestamp));
   const lineStyle = [styles.dayLine, { backgroundColor: useColors().divider }];
   return (
     <View style={styles.day}>
       <View style={lineStyle} />
       <Text color="textSecondary" role="heading" variant="label">
-        {formatDay(timestamp)}
+        {day}
       </Text>
       <View style={lineStyle} />
     </View>

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/features/users/avatar";
-import { formatAge } from "@/shared/i18n/format-age";
+import { Age } from "@/shared/ui/age";
 import { IconAvatar } from "@/shared/ui/icon-avatar";
 import { ListRow } from "@/shared/ui/list-row";
 import { Text } from "@/shared/ui/text";
@@ -25,7 +25,7 @@ export function NotificationRow({ notification, isNew }: Props): ReactNode {
       trailing={
         <View style={styles.status}>
           <Text color="textSecondary" variant="caption">
-            {formatAge(createdAt)}
+            <Age timestamp={createdAt} />
           </Text>
           {isNew && (
             <Text color="accent" variant="label">

@@ -14,13 +14,12 @@ import {
 import { undoOnFailure } from "@/shared/api/undo-on-failure";
 import { useAppDispatch, useRuntime } from "@/shared/runtime/runtime";
 import { Button } from "@/shared/ui/button";
-import { FieldRow } from "@/shared/ui/field-row";
 import { Notice } from "@/shared/ui/notice";
 import { QueryView } from "@/shared/ui/query-view";
 import { Screen } from "@/shared/ui/screen";
 import { ScrollContent } from "@/shared/ui/scroll-content";
 import { Section } from "@/shared/ui/section";
-import { Switch } from "@/shared/ui/switch";
+import { SwitchField } from "@/shared/ui/switch";
 
 import { DETAILS_BY_KIND, SETTINGS_SECTIONS } from "./notification-kinds";
 import { selectPermission } from "./permission-slice";
@@ -49,7 +48,6 @@ function PermissionNotice(): ReactNode {
 function KindSwitch({ kind, isEnabled }: NotificationSetting): ReactNode {
   const dispatch = useAppDispatch();
   const [updateSetting] = useUpdateNotificationSettingMutation();
-  const label = t(`kind_${kind}`);
 
   function saveSetting(shouldEnable: boolean): void {
     const patch = dispatch(
@@ -62,9 +60,12 @@ function KindSwitch({ kind, isEnabled }: NotificationSetting): ReactNode {
   }
 
   return (
-    <FieldRow hint={t(`kind_${kind}_hint`)} label={label}>
-      <Switch label={label} onChange={saveSetting} value={isEnabled} />
-    </FieldRow>
+    <SwitchField
+      hint={t(`kind_${kind}_hint`)}
+      label={t(`kind_${kind}`)}
+      onChange={saveSetting}
+      value={isEnabled}
+    />
   );
 }
 

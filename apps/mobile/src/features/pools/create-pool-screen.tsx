@@ -31,7 +31,7 @@ export function CreatePoolScreen(): ReactNode {
   if (!templates) {
     return (
       <Screen title={t("create")}>
-        <QueryView query={templatesQuery}>{() => null}</QueryView>
+        <QueryView query={templatesQuery} />
       </Screen>
     );
   }

@@ -18,7 +18,7 @@ export function EditPoolScreen(): ReactNode {
   if (!poolQuery.data) {
     return (
       <Screen title={t("edit")}>
-        <QueryView query={poolQuery}>{() => null}</QueryView>
+        <QueryView query={poolQuery} />
       </Screen>
     );
   }

@@ -7,9 +7,8 @@ import { useSetWinnersMutation } from "@/shared/api/generated-api";
 import { useServices } from "@/shared/runtime/runtime";
 import { Button } from "@/shared/ui/button";
 import { ButtonRow } from "@/shared/ui/button-row";
-import { FieldRow } from "@/shared/ui/field-row";
 import { Sheet } from "@/shared/ui/sheet";
-import { Switch } from "@/shared/ui/switch";
+import { SwitchField } from "@/shared/ui/switch";
 
 import { NomineeOption } from "./nominee-option";
 import { t } from "./translator";
@@ -67,9 +66,7 @@ export function WinnerSheet({ pool, category, onDismiss }: Props): ReactNode {
           />
         ))}
       </View>
-      <FieldRow label={t("is_tie")}>
-        <Switch label={t("is_tie")} onChange={toggleTie} value={isTie} />
-      </FieldRow>
+      <SwitchField label={t("is_tie")} onChange={toggleTie} value={isTie} />
     </Sheet>
   );
 }
