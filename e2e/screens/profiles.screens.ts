@@ -79,10 +79,18 @@ test("profile with images and the longest text, then blocked and reported", asyn
   await pressButton(page, "Send report");
   await getText(page, "Choose a reason").waitFor();
   await captureScreen(page, "profile-report");
+
+  await page.goto("/settings/blocked");
+  await getText(page, "@longest_handle_there").waitFor();
+  await captureScreen(page, "settings-blocked");
 });
 
 test("Browse, Search and Filmmaker detail", async ({ openApp, server }) => {
-  const page = await openApp(await getSeedUser(server), "/search?view=members");
+  const page = await openApp(await getSeedUser(server), "/search");
+  await getText(page, "Popular now").waitFor();
+  await captureScreen(page, "search-movies");
+
+  await selectTab(page, "Members");
   await getText(page, "@maya").waitFor();
   await captureScreen(page, "search-members");
 
@@ -115,7 +123,9 @@ test("Settings, About and Delete account", async ({ openApp, server }) => {
   await captureScreen(page, "settings-delete-account");
 });
 
-test("privacy page", async ({ page, server }) => {
-  await page.goto(`${server.url}/privacy`);
-  await captureScreen(page, "settings-privacy-page");
+test("legal pages", async ({ page, server }) => {
+  for (const pageName of ["terms", "privacy", "delete-account"]) {
+    await page.goto(`${server.url}/${pageName}`);
+    await captureScreen(page, `legal-${pageName}`);
+  }
 });

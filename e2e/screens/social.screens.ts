@@ -39,6 +39,11 @@ test("Movie detail and its editors", async ({ openApp, server }) => {
   await scrollDown(page, 1000);
   await captureScreen(page, "social-movie-posts");
 
+  await pressButton(page, "All reviews");
+  await getButton(page, "Review by Omar Haddad").waitFor();
+  await captureScreen(page, "social-movie-reviews");
+
+  await pressButton(page, "Back");
   await pressButton(page, "Thought");
   await captureScreen(page, "social-thought-editor");
 

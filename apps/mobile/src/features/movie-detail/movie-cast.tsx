@@ -12,6 +12,8 @@ import { Touchable } from "@/shared/ui/touchable";
 import { t } from "./translator";
 
 const ACTOR_WIDTH = 80;
+/** The limit that `Text` applies. */
+const MAX_FONT_SCALE = 2;
 
 export function MovieCast({ credits }: { credits: Filmmaker[] }): ReactNode {
   const { fontScale } = useWindowDimensions();
@@ -31,7 +33,7 @@ export function MovieCast({ credits }: { credits: Filmmaker[] }): ReactNode {
             key={id}
             onPress={() => router.push(`/filmmakers/${id}`)}
             role="link"
-            style={[styles.actor, { width: ACTOR_WIDTH * fontScale }]}
+            style={[styles.actor, { width: ACTOR_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}
           >
             <Avatar size={60} user={{ id, displayName: name, photoUrl }} />
             <Text align="center" numberOfLines={3} variant="caption">

@@ -50,6 +50,7 @@ export function EditProfileScreen(): ReactNode {
       />
       <FormTextField
         autoCapitalize="none"
+        autoComplete="off"
         autoCorrect={false}
         control={control}
         label={t("handle_label")}
