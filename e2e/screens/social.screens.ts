@@ -59,6 +59,10 @@ test("empty feed and offline Movie detail", async ({ openApp, server }) => {
   await getText(page, "Suggested members").waitFor();
   await captureScreen(page, "social-feed-empty");
 
+  await pressButton(page, "Follow Lena Kowalska");
+  await getButton(page, "Show my feed").waitFor();
+  await captureScreen(page, "social-feed-ready");
+
   const [popularMovie] = (await user.get("/movies")).body.items;
   await setOffline(page, true);
   await page.goto(`/movies/${popularMovie.id}`);
@@ -86,4 +90,10 @@ test("long names and text", async ({ openApp, server }) => {
   await pressButton(page, `Open ${LONG_TITLE}`);
   await getText(page, "Cast").waitFor();
   await captureScreen(page, "social-movie-long");
+
+  await pressButton(page, "Replies, 0 replies");
+  await fillField(page, "Write a reply", "Does it ever arrive?");
+  await pressButton(page, "Send reply");
+  await getButton(page, `Reply by ${reader.displayName}`).waitFor();
+  await captureScreen(page, "social-review-long");
 });

@@ -3,6 +3,7 @@ import { PROFILE_IMAGE_KINDS } from "@draftinee/domain/images";
 import { z } from "zod";
 
 import { badgeSchema } from "./badges";
+import { idSchema } from "./common";
 import { profileStatsSchema } from "./journal-stats";
 import { movieSummarySchema } from "./movies";
 import { userSchema } from "./users";
@@ -13,11 +14,19 @@ const achievementSchema = z.object({
   target: z.int(),
 });
 
+const recentViewingSchema = z.object({
+  id: idSchema,
+  movie: movieSummarySchema,
+  rating: z.number().nullable(),
+});
+
 export const profileSchema = z
   .object({
     ...userSchema.shape,
     /** The movies of `top4`, in the same order. */
     topMovies: z.array(movieSummarySchema),
+    /** The latest few journal entries. */
+    recentViewings: z.array(recentViewingSchema),
     followerCount: z.int(),
     followingCount: z.int(),
     /** Whether the viewer follows this member. */

@@ -6,6 +6,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
   return {
     ...currentUser,
     topMovies: [],
+    recentViewings: [],
     followerCount: 128,
     followingCount: 94,
     isFollowing: false,

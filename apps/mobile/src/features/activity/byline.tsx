@@ -3,10 +3,10 @@ import type { UserSummary } from "@draftinee/contract/users";
 import { minTouchSize, space } from "@draftinee/design-tokens";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/features/users/avatar";
-import { formatAge } from "@/shared/i18n/format-age";
+import { Age } from "@/shared/ui/age";
 import { Text } from "@/shared/ui/text";
 import { Touchable } from "@/shared/ui/touchable";
 
@@ -23,16 +23,21 @@ export function Byline({ user, verb, createdAt }: BylineProps): ReactNode {
   return (
     <Touchable onPress={() => router.push(`/users/${user.id}`)} style={styles.byline}>
       <Avatar size={26} user={user} />
-      <Text color="textSecondary" style={styles.text} variant="caption">
-        <Text variant="captionStrong">{user.displayName}</Text>
-        {verb && ` ${t(`verb_${verb}`)}`}
-        {` · ${formatAge(createdAt)}`}
-      </Text>
+      <View style={styles.text}>
+        <Text numberOfLines={1} style={styles.name} variant="captionStrong">
+          {user.displayName}
+        </Text>
+        <Text color="textSecondary" variant="caption">
+          {verb && `${t(`verb_${verb}`)} · `}
+          <Age timestamp={createdAt} />
+        </Text>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   byline: { alignItems: "center", flexDirection: "row", gap: space[2], minHeight: minTouchSize },
-  text: { flexShrink: 1 },
+  text: { columnGap: space[1], flex: 1, flexDirection: "row", flexWrap: "wrap" },
+  name: { maxWidth: "100%" },
 });

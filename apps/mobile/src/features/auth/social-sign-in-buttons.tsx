@@ -1,6 +1,6 @@
 import type { ProviderName } from "@draftinee/contract/auth";
 import { radius, space, textStyles } from "@draftinee/design-tokens";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Divider, Button as PaperButton } from "react-native-paper";
 
@@ -12,9 +12,19 @@ import { ProviderLogo } from "./provider-logo";
 import { t } from "./translator";
 import { useSocialSignIn } from "./use-social-sign-in";
 
+const RETRY_DELAY_MS = 5000;
+
 /** One button for each provider that the server has configured. */
 export function SocialSignInButtons(): ReactNode {
-  const { data } = useGetSignInOptionsQuery();
+  const { data, error, refetch } = useGetSignInOptionsQuery();
+
+  // With no session there is no socket, whose reconnection refetches every other query.
+  useEffect(() => {
+    if (!error) return undefined;
+    const timer = setTimeout(() => void refetch(), RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [error, refetch]);
+
   if (!data?.providers.length) return null;
   return (
     <View style={styles.container}>

@@ -2,17 +2,16 @@ import type { PendingAction } from "@draftinee/contract/feed";
 import { space } from "@draftinee/design-tokens";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { router } from "expo-router";
-import { useSyncExternalStore, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { usePolledValue } from "@/shared/hooks/use-polled-value";
 import { useRuntime } from "@/shared/runtime/runtime";
 import { Button } from "@/shared/ui/button";
 import { Card } from "@/shared/ui/card";
 import { Text } from "@/shared/ui/text";
 
 import { t } from "./translator";
-
-const TICK_INTERVAL_MS = 10_000;
 
 function getPath({ kind, targetId }: PendingAction): string {
   switch (kind) {
@@ -37,16 +36,11 @@ function formatDelay(minutes: number): string {
   return t("delay_days", { count: Math.floor(hours / 24) });
 }
 
-function subscribeToTicks(onTick: () => void): () => void {
-  const timer = setInterval(onTick, TICK_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
-
 /** Shows the draft, trade offer, invite or ballot that most needs the user. */
 export function PendingActionCard({ action }: { action: PendingAction }): ReactNode {
   const { kind, name, dueAt } = action;
   const { serverClock } = useRuntime().socket;
-  const remainingMinutes = useSyncExternalStore(subscribeToTicks, () =>
+  const remainingMinutes = usePolledValue(() =>
     dueAt ? differenceInMinutes(dueAt, serverClock.getTime(), { roundingMethod: "ceil" }) : null,
   );
   if (remainingMinutes !== null && remainingMinutes <= 0) return null;

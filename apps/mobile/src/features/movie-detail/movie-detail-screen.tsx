@@ -3,6 +3,7 @@ import { buildShareUrl } from "@draftinee/domain/links";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useSharedValue, type SharedValue } from "react-native-reanimated";
 
 import { OwnViewings } from "@/features/journal/own-viewings";
 import { useViewerState } from "@/features/journal/use-viewer-state";
@@ -19,7 +20,7 @@ import { IconButton } from "@/shared/ui/icon-button";
 import { Notice } from "@/shared/ui/notice";
 import { QueryView } from "@/shared/ui/query-view";
 import { Screen } from "@/shared/ui/screen";
-import { ScrollContent } from "@/shared/ui/scroll-content";
+import { BackdropScrollContent, ScrollingBackdrop } from "@/shared/ui/scrolling-backdrop";
 import { Text } from "@/shared/ui/text";
 import { TmdbNotice } from "@/shared/ui/tmdb-notice";
 
@@ -31,14 +32,18 @@ import { MoviePosts } from "./movie-posts";
 import { ScoreCard } from "./score-card";
 import { t } from "./translator";
 
-function MovieBackdrop({ movieId }: { movieId: string }): ReactNode {
+type BackdropProps = { movieId: string; scrollOffset: SharedValue<number> };
+
+function MovieBackdrop({ movieId, scrollOffset }: BackdropProps): ReactNode {
   const [topColor] = getArtwork(movieId).gradient;
   const opacity = useThemeName() === "dark" ? 0.6 : 0.3;
   return (
-    <LinearGradient
-      colors={[topColor, useColors().background]}
-      style={[styles.backdrop, { opacity }]}
-    />
+    <ScrollingBackdrop heightBelowStatusBar={280} scrollOffset={scrollOffset}>
+      <LinearGradient
+        colors={[topColor, useColors().background]}
+        style={[StyleSheet.absoluteFill, { opacity }]}
+      />
+    </ScrollingBackdrop>
   );
 }
 
@@ -50,6 +55,7 @@ function ShareButton({ movie: { id, title } }: { movie: MovieSummary }): ReactNo
 
 export function MovieDetailScreen(): ReactNode {
   const id = useRouteId();
+  const scrollOffset = useSharedValue(0);
   const detailQuery = useOfflineQuery(`movie:${id}`, useGetMovieQuery({ id }));
   const { data: detail, edits } = detailQuery;
   const viewerState = useViewerState(id, detail?.viewerState, edits);
@@ -60,11 +66,11 @@ export function MovieDetailScreen(): ReactNode {
 
   return (
     <Screen
-      backdrop={<MovieBackdrop movieId={id} />}
+      backdrop={<MovieBackdrop movieId={id} scrollOffset={scrollOffset} />}
       headerActions={movie && <ShareButton movie={movie} />}
     >
       {movie ? (
-        <ScrollContent onRefresh={detailQuery.refetch}>
+        <BackdropScrollContent onRefresh={detailQuery.refetch} scrollOffset={scrollOffset}>
           <MovieHeading movie={movie} />
           <ScoreCard movie={movie} />
           <MovieActions
@@ -88,14 +94,10 @@ export function MovieDetailScreen(): ReactNode {
               <TmdbNotice />
             </>
           )}
-        </ScrollContent>
+        </BackdropScrollContent>
       ) : (
-        <QueryView query={detailQuery}>{() => null}</QueryView>
+        <QueryView query={detailQuery} />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  backdrop: { height: 320, left: 0, position: "absolute", right: 0, top: 0 },
-});

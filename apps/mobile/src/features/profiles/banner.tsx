@@ -2,14 +2,12 @@ import type { Profile } from "@draftinee/contract/profiles";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { SharedValue } from "react-native-reanimated";
 
 import { useColors } from "@/shared/theme/theme";
 import { getArtwork } from "@/shared/ui/artwork";
 import { RemoteImage } from "@/shared/ui/remote-image";
-
-const HEIGHT_BELOW_STATUS_BAR = 170;
+import { ScrollingBackdrop } from "@/shared/ui/scrolling-backdrop";
 
 type BannerOwner = Pick<Profile, "id" | "bannerUrl">;
 
@@ -32,25 +30,16 @@ export function BannerImage({ user }: { user: BannerOwner }): ReactNode {
 
 type Props = { user: BannerOwner; scrollOffset: SharedValue<number> };
 
-/** A screen's backdrop. It scrolls away with the content, which would be illegible over it. */
 export function BannerBackdrop({ user, scrollOffset }: Props): ReactNode {
   const { background } = useColors();
-  const height = useSafeAreaInsets().top + HEIGHT_BELOW_STATUS_BAR;
-  const scrollStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: -Math.max(0, scrollOffset.get()) }],
-  }));
   return (
-    <Animated.View aria-hidden style={[styles.backdrop, { height }, scrollStyle]}>
+    <ScrollingBackdrop heightBelowStatusBar={170} scrollOffset={scrollOffset}>
       <BannerImage user={user} />
       <LinearGradient
         colors={[`${background}26`, `${background}80`, `${background}D9`, background]}
         locations={[0, 0.45, 0.8, 1]}
         style={StyleSheet.absoluteFill}
       />
-    </Animated.View>
+    </ScrollingBackdrop>
   );
 }
-
-const styles = StyleSheet.create({
-  backdrop: { left: 0, position: "absolute", right: 0, top: 0 },
-});

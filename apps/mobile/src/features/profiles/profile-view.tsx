@@ -1,10 +1,10 @@
 import type { Profile } from "@draftinee/contract/profiles";
-import { gutter, space } from "@draftinee/design-tokens";
+import { space } from "@draftinee/design-tokens";
 import { isEarned } from "@draftinee/domain/achievements";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedScrollHandler, type SharedValue } from "react-native-reanimated";
+import type { SharedValue } from "react-native-reanimated";
 import { useSelector } from "react-redux";
 
 import { BadgeRow } from "@/features/badges/badge-row";
@@ -12,14 +12,14 @@ import { StatTotals } from "@/features/journal/stat-totals";
 import { selectIsOffline } from "@/shared/api/connectivity-slice";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { RoundAction } from "@/shared/ui/round-action";
+import { BackdropScrollContent } from "@/shared/ui/scrolling-backdrop";
 import { Section } from "@/shared/ui/section";
-import { useRefreshControl } from "@/shared/ui/use-refresh-control";
 
 import { AchievementSection } from "./achievement-section";
 import { ACTIVITY_VIEWS } from "./activity-views";
 import { MemberButtons } from "./member-buttons";
+import { RecentViewings, TopMovies } from "./poster-sections";
 import { ProfileHeading } from "./profile-heading";
-import { TopMovies } from "./top-movies";
 import { t } from "./translator";
 
 type Props = {
@@ -33,14 +33,9 @@ export function ProfileView({ profile, scrollOffset, onRefresh }: Props): ReactN
   const { id, badges, achievements } = profile;
   const isOwn = useCurrentUser().id === id;
   const isOffline = useSelector(selectIsOffline);
-  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
   return (
-    <Animated.ScrollView
-      contentContainerStyle={styles.content}
-      onScroll={handleScroll}
-      refreshControl={useRefreshControl(onRefresh)}
-    >
+    <BackdropScrollContent onRefresh={onRefresh} scrollOffset={scrollOffset}>
       <ProfileHeading profile={profile} />
       {!isOwn && <MemberButtons profile={profile} />}
       <StatTotals stats={profile.stats} />
@@ -55,6 +50,7 @@ export function ProfileView({ profile, scrollOffset, onRefresh }: Props): ReactN
           />
         ))}
       </View>
+      {!isOwn && <RecentViewings viewings={profile.recentViewings} />}
       {badges.length > 0 && (
         <Section title={t("badges")}>
           {badges.map((badge) => (
@@ -69,11 +65,10 @@ export function ProfileView({ profile, scrollOffset, onRefresh }: Props): ReactN
           title={t("next_achievements")}
         />
       )}
-    </Animated.ScrollView>
+    </BackdropScrollContent>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space[3], paddingBottom: space[6], paddingHorizontal: gutter },
   links: { flexDirection: "row", justifyContent: "space-around", paddingTop: space[2] },
 });

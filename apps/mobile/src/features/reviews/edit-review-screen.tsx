@@ -17,7 +17,7 @@ export function EditReviewScreen(): ReactNode {
   if (!reviewQuery.data) {
     return (
       <Screen title={t("edit")}>
-        <QueryView query={reviewQuery}>{() => null}</QueryView>
+        <QueryView query={reviewQuery} />
       </Screen>
     );
   }

@@ -1,8 +1,10 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
+import { useSavedMovie } from "@/features/movies/use-saved-movies";
 import { useListMovieReviewsPagesInfiniteQuery } from "@/shared/api/generated-api";
 import { useRouteId } from "@/shared/hooks/use-route-id";
+import { joinDetails } from "@/shared/i18n/format";
 import { Button } from "@/shared/ui/button";
 import { EmptyState } from "@/shared/ui/empty-state";
 import { Footer } from "@/shared/ui/footer";
@@ -18,10 +20,11 @@ const AUTHOR_FILTERS = ["everyone", "friends"] as const;
 
 export function MovieReviewsScreen(): ReactNode {
   const movieId = useRouteId();
+  const movie = useSavedMovie(movieId);
   const [authors, setAuthors] = useState<(typeof AUTHOR_FILTERS)[number]>("everyone");
   const reviewsQuery = useListMovieReviewsPagesInfiniteQuery({ id: movieId, authors });
   return (
-    <Screen title={t("movie_title")}>
+    <Screen title={joinDetails(t("movie_title"), movie?.title)}>
       <Toolbar>
         <SegmentedControl
           onChange={setAuthors}

@@ -4,9 +4,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { ChipGroup } from "@/shared/ui/chip-group";
-import { FieldRow } from "@/shared/ui/field-row";
 import { Section } from "@/shared/ui/section";
-import { Switch } from "@/shared/ui/switch";
+import { SwitchField } from "@/shared/ui/switch";
 
 import { t } from "./translator";
 
@@ -16,13 +15,12 @@ type Props = { value: Options; onChange: (value: Options) => void };
 export function ReviewOptions({ value: { spoiler, replyPolicy }, onChange }: Props): ReactNode {
   return (
     <View>
-      <FieldRow hint={t("spoiler_hint")} label={t("spoiler_label")}>
-        <Switch
-          label={t("spoiler_label")}
-          onChange={(isOn) => onChange({ spoiler: isOn, replyPolicy })}
-          value={spoiler}
-        />
-      </FieldRow>
+      <SwitchField
+        hint={t("spoiler_hint")}
+        label={t("spoiler_label")}
+        onChange={(isOn) => onChange({ spoiler: isOn, replyPolicy })}
+        value={spoiler}
+      />
       <Section title={t("reply_policy")}>
         <ChipGroup
           label={t("reply_policy")}

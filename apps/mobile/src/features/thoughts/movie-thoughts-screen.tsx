@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 
+import { useSavedMovie } from "@/features/movies/use-saved-movies";
 import { useRouteId } from "@/shared/hooks/use-route-id";
+import { joinDetails } from "@/shared/i18n/format";
 import { Screen } from "@/shared/ui/screen";
 
 import { PostThoughtFooter } from "./post-thought-footer";
@@ -9,8 +11,9 @@ import { t } from "./translator";
 
 export function MovieThoughtsScreen(): ReactNode {
   const movieId = useRouteId();
+  const movie = useSavedMovie(movieId);
   return (
-    <Screen title={t("title")}>
+    <Screen title={joinDetails(t("title"), movie?.title)}>
       <SubjectThoughts subjectId={movieId} subjectType="movie" />
       <PostThoughtFooter subjectId={movieId} subjectType="movie" />
     </Screen>

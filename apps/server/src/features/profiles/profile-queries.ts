@@ -8,6 +8,8 @@ import { ACTIVE_MEMBER_CONDITION, USER_COLUMNS } from "#features/users/users-que
 import type { Queryable, Transaction } from "#shared/database/connection";
 import { executeStatement, queryOptionalRow, queryRow } from "#shared/database/query";
 
+const RECENT_VIEWING_COUNT = 4;
+
 /** Returns undefined when `userId` is not an active member. */
 export function findBlockState(
   database: Queryable,
@@ -34,6 +36,12 @@ export function getProfileRecord(
        (select coalesce(json_agg(${buildMovieSummarySql("movies")}
                                  order by array_position(users.top4, movies.id)), '[]')
         from movies where movies.id = any(users.top4)) as top_movies,
+       array(select json_build_object(
+               'id', entries.id, 'rating', rating, 'movie', ${buildMovieSummarySql("movies")})
+             from journal_entries entries join movies on movies.id = entries.movie_id
+             where entries.user_id = $1
+             order by watched_on desc, entries.created_at desc, entries.id desc
+             limit ${RECENT_VIEWING_COUNT}) as recent_viewings,
        ${buildFollowCountSql("followers", "$1")} as follower_count,
        ${buildFollowCountSql("following", "$1")} as following_count,
        ${buildFollowingSql("$2", "$1")} as is_following,

@@ -30,6 +30,18 @@ describe("profile", () => {
     });
   });
 
+  test("lists the four latest viewings by watch date", async () => {
+    const user = await createUser(server);
+    const movie = await createMovie(server);
+    for (const day of [3, 5, 1, 4, 2]) {
+      await postEntry(user, movie, { watchedOn: `2024-05-0${day}`, rating: day });
+    }
+
+    const { recentViewings } = await getOwnProfile(user);
+
+    expect(recentViewings.map((viewing) => viewing.rating)).toEqual([5, 4, 3, 2]);
+  });
+
   test("omits the email address", async () => {
     const [viewer, owner] = await createUsers(server, 2);
 

@@ -1,4 +1,5 @@
 import type { MovieSummary } from "@draftinee/contract/movies";
+import type { Profile } from "@draftinee/contract/profiles";
 import { gutter, radius, space } from "@draftinee/design-tokens";
 import { MAX_TOP_MOVIE_COUNT } from "@draftinee/domain/users";
 import { router } from "expo-router";
@@ -10,33 +11,45 @@ import { useColors } from "@/shared/theme/theme";
 import { Icon } from "@/shared/ui/icon";
 import { POSTER_HEIGHT_RATIO } from "@/shared/ui/poster";
 import { Section } from "@/shared/ui/section";
+import { Stars } from "@/shared/ui/star-rating";
 import { Touchable } from "@/shared/ui/touchable";
 
 import { t } from "./translator";
 
 const POSTER_GAP = space[2];
 
-function EmptySlot({ width }: { width: number }): ReactNode {
+function usePosterWidth(): number {
+  const rowWidth = useWindowDimensions().width - 2 * gutter;
+  return (rowWidth + POSTER_GAP) / MAX_TOP_MOVIE_COUNT - POSTER_GAP;
+}
+
+function PosterLink({ movie }: { movie: MovieSummary }): ReactNode {
+  return (
+    <Touchable aria-label={movie.title} onPress={() => router.push(`/movies/${movie.id}`)}>
+      <MoviePoster movie={movie} width={usePosterWidth()} />
+    </Touchable>
+  );
+}
+
+function EmptySlot(): ReactNode {
   return (
     <Touchable
       aria-label={t("top_movies_add")}
       onPress={() => router.push("/profile/top-movies")}
-      style={[styles.emptySlot, { borderColor: useColors().outline, width }]}
+      style={[styles.emptySlot, { borderColor: useColors().outline, width: usePosterWidth() }]}
     >
       <Icon color="textSecondary" name="add" />
     </Touchable>
   );
 }
 
-type Props = {
+type TopMoviesProps = {
   movies: MovieSummary[];
   /** Shows each unused slot as a button that opens the editor. */
   isEditable: boolean;
 };
 
-export function TopMovies({ movies, isEditable }: Props): ReactNode {
-  const rowWidth = useWindowDimensions().width - 2 * gutter;
-  const posterWidth = (rowWidth + POSTER_GAP) / MAX_TOP_MOVIE_COUNT - POSTER_GAP;
+export function TopMovies({ movies, isEditable }: TopMoviesProps): ReactNode {
   const emptySlotCount = isEditable ? MAX_TOP_MOVIE_COUNT - movies.length : 0;
   if (movies.length === 0 && !isEditable) return null;
 
@@ -44,16 +57,26 @@ export function TopMovies({ movies, isEditable }: Props): ReactNode {
     <Section title={t("top_movies")}>
       <View style={styles.row}>
         {movies.map((movie) => (
-          <Touchable
-            aria-label={movie.title}
-            key={movie.id}
-            onPress={() => router.push(`/movies/${movie.id}`)}
-          >
-            <MoviePoster movie={movie} width={posterWidth} />
-          </Touchable>
+          <PosterLink key={movie.id} movie={movie} />
         ))}
         {Array.from({ length: emptySlotCount }, (_, index) => (
-          <EmptySlot key={index} width={posterWidth} />
+          <EmptySlot key={index} />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+export function RecentViewings({ viewings }: { viewings: Profile["recentViewings"] }): ReactNode {
+  if (viewings.length === 0) return null;
+  return (
+    <Section title={t("recent_viewings")}>
+      <View style={styles.row}>
+        {viewings.map(({ id, movie, rating }) => (
+          <View key={id} style={styles.viewing}>
+            <PosterLink movie={movie} />
+            {rating ? <Stars rating={rating} size={12} /> : null}
+          </View>
         ))}
       </View>
     </Section>
@@ -62,6 +85,7 @@ export function TopMovies({ movies, isEditable }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: POSTER_GAP },
+  viewing: { gap: space[1] },
   emptySlot: {
     alignItems: "center",
     aspectRatio: 1 / POSTER_HEIGHT_RATIO,
