@@ -22,6 +22,7 @@ export const FEATURE_ORDER = [
   "search",
   "feed",
   "profiles",
+  "export",
   "imports",
   "moderation",
   "account",

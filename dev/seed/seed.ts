@@ -3,6 +3,7 @@ import type { RunningServer } from "@draftinee/server/server";
 import { seedCatalog } from "./seed-catalog";
 import type { SeedContext } from "./seed-context";
 import { seedFollows } from "./seed-follows";
+import { seedImports } from "./seed-imports";
 import { seedJournal } from "./seed-journal";
 import { seedLeagues } from "./seed-leagues";
 import { seedLists } from "./seed-lists";
@@ -28,6 +29,7 @@ export async function seedEmptyDatabase(server: RunningServer): Promise<void> {
   await seedFollows(seed);
   await seedJournal(seed);
   await seedLists(seed);
+  await seedImports(seed);
   await seedSocial(seed);
   await seedSeasons(seed);
   await seedLeagues(seed);

@@ -3,6 +3,7 @@ import { activityFeature } from "#features/activity/activity-feature";
 import { authFeature } from "#features/auth/auth-feature";
 import { badgesFeature } from "#features/badges/badges-feature";
 import { draftFeature } from "#features/draft/draft-feature";
+import { createExportFeature } from "#features/export/export-feature";
 import { feedFeature } from "#features/feed/feed-feature";
 import { importsFeature } from "#features/imports/imports-feature";
 import { journalFeature } from "#features/journal/journal-feature";
@@ -52,6 +53,7 @@ const contentFeatures: Feature[] = [
   importsFeature,
 ];
 const moderationFeature = createModerationFeature(contentFeatures);
+const exportFeature = createExportFeature([...contentFeatures, moderationFeature]);
 const accountFeature = createAccountFeature([...contentFeatures, moderationFeature]);
 
 /** Every feature, in feature order. */
@@ -59,5 +61,6 @@ export const features: Feature[] = [
   infrastructureFeature,
   ...contentFeatures,
   moderationFeature,
+  exportFeature,
   accountFeature,
 ];

@@ -1,5 +1,6 @@
 import { createDirectChat, createGroupChat, postMessage } from "./conversations";
 import { createImage, uploadImage } from "./images";
+import { DIARY_HEADER, importFile, matchFirstFilm } from "./imports";
 import { postEntry } from "./journal";
 import { buildLeagueSetup, createActiveLeague } from "./leagues";
 import { buildPoolSetup, markWinners, submitBallot } from "./pools";
@@ -42,6 +43,16 @@ async function addJournalData({ user, movies: [logged, rated, marked] }) {
   await postEntry(user, logged, { rating: 4, location: { label: TEXT_MARKER }, review });
   await user.put(`/movies/${rated.id}/rating`, { rating: 3 });
   await user.put(`/movies/${marked.id}/watched`, { watched: true });
+}
+
+/** Adds an import with a chosen match and a row that is still unmatched. */
+async function addImportData({ user, movies }) {
+  const summary = await importFile(user, `${TEXT_MARKER}.csv`, [
+    DIARY_HEADER,
+    `,${TEXT_MARKER},2001,,,,,2021-05-30`,
+    `,${TEXT_MARKER},2002,,,,,2021-05-30`,
+  ]);
+  await matchFirstFilm(user, summary, movies[3]);
 }
 
 async function addSocialData({ user, friend, movies: [movie] }) {
@@ -137,6 +148,7 @@ export async function createFullAccount(server) {
   const account = { server, user, friend, stranger, league, movies };
   await addProfileData(account);
   await addJournalData(account);
+  await addImportData(account);
   await addLeagueData(account);
   return {
     ...account,

@@ -1,3 +1,13 @@
 import type { Feature } from "#shared/feature";
 
-export const importsFeature: Feature = {};
+import { failImportJob, runImportJob } from "./import-jobs";
+import { deleteImportData, exportImports } from "./import-queries";
+import { importRoutes } from "./import-routes";
+
+export const importsFeature: Feature = {
+  routes: importRoutes,
+  // A dead letter queue must exist before the queue that names it.
+  jobs: [failImportJob, runImportJob],
+  exportUserData: async (database, userId) => ({ imports: await exportImports(database, userId) }),
+  deleteUserData: deleteImportData,
+};

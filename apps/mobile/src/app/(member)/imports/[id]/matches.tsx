@@ -1,0 +1,1 @@
+export { UnmatchedFilmsScreen as default } from "@/features/imports/unmatched-films-screen";

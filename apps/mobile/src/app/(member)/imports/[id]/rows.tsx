@@ -1,0 +1,1 @@
+export { ImportRowsScreen as default } from "@/features/imports/import-rows-screen";

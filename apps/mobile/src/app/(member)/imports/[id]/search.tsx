@@ -1,0 +1,1 @@
+export { MatchSearchScreen as default } from "@/features/imports/match-search-screen";
