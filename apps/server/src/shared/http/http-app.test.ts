@@ -44,6 +44,10 @@ test("omits a field that is not in the response schema", async () => {
   expect((await server.anonymous.get("/filtered")).body).toEqual({ name: "Sam" });
 });
 
+test("forbids caches to store a response", async () => {
+  expect((await fetch(`${server.url}/filtered`)).headers.get("cache-control")).toBe("no-store");
+});
+
 test("hides the message of an internal error", async () => {
   expect(await server.anonymous.get("/failing")).toEqual({
     status: 500,
@@ -61,6 +65,18 @@ test("refuses a body over the size limit", async () => {
   expect((await server.anonymous.post("/auth/email", { email: "x".repeat(300_000) })).status).toBe(
     413,
   );
+});
+
+test("refuses a body over the size limit that declares no length", async () => {
+  const body = new Blob([JSON.stringify({ email: "x".repeat(300_000) })]).stream();
+
+  const response = await fetch(`${server.url}/auth/email`, {
+    method: "POST",
+    body,
+    duplex: "half",
+  });
+
+  expect(response.status).toBe(413);
 });
 
 test("refuses text with a NUL character", async () => {

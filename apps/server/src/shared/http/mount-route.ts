@@ -45,7 +45,7 @@ function limitRate({ config, database }: ServerContext, route: Route): Middlewar
 function limitBodySize(route: Route): Middleware {
   if (!route.body) return (_http, next) => next();
   const { maxBytes, message } = route.bodyLimit ?? DEFAULT_BODY_LIMIT;
-  return bodyLimit({
+  const enforceLimit = bodyLimit({
     maxSize: maxBytes,
     onError: (http) => {
       // The rest of the body stays unread, so the connection cannot carry another request.
@@ -53,6 +53,9 @@ function limitBodySize(route: Route): Middleware {
       throw new PayloadTooLargeError(message);
     },
   });
+  // `bodyLimit` wraps the body in a web stream, which is slow. A declared length needs no count.
+  return (http, next) =>
+    Number(http.req.header("content-length")) <= maxBytes ? next() : enforceLimit(http, next);
 }
 
 async function readBody(http: Context, { bodyFormat = "json" }: Route): Promise<unknown> {
@@ -84,7 +87,9 @@ export function mountRoute(
         body: route.body && parseInput(route.body, await readBody(http, route)),
       });
       if (result instanceof Response) return result;
-      return route.response ? http.json(route.response.parse(result)) : http.body(null, 204);
+      if (!route.response) return http.body(null, 204);
+      // A phone's HTTP cache would keep the response on disk after sign-out.
+      return http.json(route.response.parse(result), 200, { "cache-control": "no-store" });
     },
   );
 }
