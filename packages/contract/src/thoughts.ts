@@ -1,4 +1,4 @@
-import { MAX_THOUGHT_LENGTH } from "@draftinee/domain/social";
+import { MAX_THOUGHT_LENGTH, MAX_THOUGHT_LINE_COUNT } from "@draftinee/domain/social";
 import { z } from "zod";
 
 import { likeStateSchema } from "./activity";
@@ -21,7 +21,10 @@ export type ThoughtSubject = z.infer<typeof thoughtSubjectSchema>;
 
 export const newThoughtSchema = subjectKeySchema.extend({
   id: idSchema.optional(),
-  body: createTextSchema(MAX_THOUGHT_LENGTH, "Write your thought"),
+  body: createTextSchema(MAX_THOUGHT_LENGTH, "Write your thought").refine(
+    (body) => body.split("\n").length <= MAX_THOUGHT_LINE_COUNT,
+    `Use ${MAX_THOUGHT_LINE_COUNT} lines or fewer`,
+  ),
 });
 export type NewThought = z.infer<typeof newThoughtSchema>;
 

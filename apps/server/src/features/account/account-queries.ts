@@ -1,5 +1,13 @@
-import type { Queryable } from "#shared/database/connection";
-import { queryOptionalRow } from "#shared/database/query";
+import type { Queryable, Transaction } from "#shared/database/connection";
+import { executeStatement, queryOptionalRow } from "#shared/database/query";
+
+/** Serializes deletions. Two accounts that share rows would lock them in opposite orders. */
+export async function lockAccountDeletions(transaction: Transaction): Promise<void> {
+  await executeStatement(
+    transaction,
+    "select pg_advisory_xact_lock(hashtextextended('account-deletion', 0))",
+  );
+}
 
 export function findUserByEmail(
   database: Queryable,

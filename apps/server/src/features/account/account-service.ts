@@ -3,6 +3,8 @@ import type { ServerContext } from "#shared/context";
 import { runTransaction } from "#shared/database/transaction";
 import type { Feature } from "#shared/feature";
 
+import { lockAccountDeletions } from "./account-queries";
+
 /** Runs every `deleteUserData` in one transaction, so that a failure deletes nothing. */
 export function deleteAccount(
   context: ServerContext,
@@ -10,6 +12,7 @@ export function deleteAccount(
   userId: string,
 ): Promise<void> {
   return runTransaction(context.database, async (transaction) => {
+    await lockAccountDeletions(transaction);
     if (!(await lockUser(transaction, userId))) return;
 
     // A later feature's rows reference those of earlier features.

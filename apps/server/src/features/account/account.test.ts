@@ -4,6 +4,7 @@ import { usersFeature } from "#features/users/users-feature";
 import { runAdminCommand } from "#test/admin-command";
 import { createFullAccount, TEXT_MARKER } from "#test/factories/full-account";
 import { listMessageBodies } from "#test/factories/conversations";
+import { createMovie } from "#test/factories/movies";
 import {
   createFollowPair,
   listItems,
@@ -11,7 +12,7 @@ import {
   postReview,
   postThought,
 } from "#test/factories/social";
-import { createUser } from "#test/factories/users";
+import { createUser, createUsers } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 import { openSocket } from "#test/test-socket";
 
@@ -183,6 +184,19 @@ describe("account deletion", () => {
     await server.database.query("update users set deleted_at = now() where id = $1", [reader.id]);
 
     expect((await postContent(reader, review)).error).toBe("This account has been deleted");
+  });
+
+  test("succeeds for members who replied to each other and leave at once", async () => {
+    const users = await createUsers(server, 4);
+    const movie = await createMovie(server);
+    for (const author of users) {
+      const review = await postReview(author, movie);
+      await Promise.all(users.map((user) => postReply(user, review)));
+    }
+
+    const responses = await Promise.all(users.map((user) => user.delete("/me")));
+
+    expect(responses.map(({ status }) => status)).toEqual([204, 204, 204, 204]);
   });
 
   test("runs from the delete-account command", async () => {

@@ -74,6 +74,18 @@ describe("likes", () => {
     expect((await getHeatCounts()).like_count).toBe(0);
   });
 
+  test("accepts an unlike while the author deletes the review", async () => {
+    const users = await createUsers(server, 8);
+    await Promise.all(users.map((user) => user.put(likePath)));
+
+    const responses = await Promise.all([
+      author.delete(review.path),
+      ...users.map((user) => user.delete(likePath)),
+    ]);
+
+    expect(responses.filter(({ status }) => status !== 204)).toEqual([]);
+  });
+
   test("accepts a like on an imported review, which has no feed item", async () => {
     await server.database.query("delete from feed_items where object_id = $1", [review.id]);
 

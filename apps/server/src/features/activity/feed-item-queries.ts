@@ -54,17 +54,22 @@ export async function updateFeedItemKey(
   );
 }
 
+/** To avoid a deadlock, a transaction locks a feed item before it deletes the item's likes. */
+export async function lockFeedItems(transaction: Transaction, objectIds: string[]): Promise<void> {
+  await executeStatement(
+    transaction,
+    "select from feed_items where object_id = any($1) order by id for no key update",
+    [objectIds],
+  );
+}
+
 /** Updates the counts that heat reads. Call it after any change to the objects' likes or replies. */
 export async function recountFeedItems(
   transaction: Transaction,
   objectIds: string[],
 ): Promise<void> {
   // The lock is its own statement, so that the count sees the rows of the previous lock holder.
-  await executeStatement(
-    transaction,
-    "select from feed_items where object_id = any($1) order by id for no key update",
-    [objectIds],
-  );
+  await lockFeedItems(transaction, objectIds);
   await executeStatement(
     transaction,
     `update feed_items items

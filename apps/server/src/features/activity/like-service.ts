@@ -11,7 +11,7 @@ import { runTransaction } from "#shared/database/transaction";
 import { NotFoundError } from "#shared/http/errors";
 
 import { getNotificationSubjectId } from "./activity-subject";
-import { recountFeedItems } from "./feed-item-queries";
+import { lockFeedItems, recountFeedItems } from "./feed-item-queries";
 import { deleteLike, insertLike } from "./like-queries";
 import { lockLikeTarget } from "./like-target-queries";
 
@@ -50,6 +50,7 @@ export function unlikeActivity(
   userId: string,
 ): Promise<void> {
   return runTransaction(database, async (transaction) => {
+    await lockFeedItems(transaction, [key.objectId]);
     if (!(await deleteLike(transaction, key, userId))) return;
 
     await recountFeedItems(transaction, [key.objectId]);

@@ -45,6 +45,12 @@ test("refuses a Thought of 501 characters", async () => {
   });
 });
 
+test("refuses a Thought of 13 lines", async () => {
+  expect(await postThought(author, movie, { body: "x\n".repeat(13) })).toEqual({
+    error: "Use 12 lines or fewer",
+  });
+});
+
 test("creates one Thought for a repeated id", async () => {
   const { id } = await postThought(author, movie);
   await postThought(author, movie, { id });
