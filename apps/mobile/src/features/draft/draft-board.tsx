@@ -113,7 +113,7 @@ function BoardGrid({ draft }: { draft: Draft }): ReactNode {
           </View>
         )}
         style={styles.rounds}
-        windowSize={3}
+        windowSize={5}
       />
     </ScrollView>
   );
