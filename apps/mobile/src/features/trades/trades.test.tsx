@@ -72,6 +72,7 @@ describe("a new offer", () => {
   test("says why an uneven trade cannot be sent", async () => {
     await openNewTrade({ evenTradesOnly: true });
 
+    await pressControl("You give 1", "tab");
     await pressControl(/Wicked/);
 
     expect(screen.getByRole("button", { name: "Send offer" })).toBeDisabled();
