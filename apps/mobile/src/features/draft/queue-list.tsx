@@ -3,9 +3,8 @@ import type { ReactNode } from "react";
 
 import { DragList } from "@/shared/ui/drag-list";
 import { EmptyState } from "@/shared/ui/empty-state";
-import { FieldRow } from "@/shared/ui/field-row";
 import { IconButton } from "@/shared/ui/icon-button";
-import { Switch } from "@/shared/ui/switch";
+import { SwitchField } from "@/shared/ui/switch";
 
 import { DraftMovieRow, type MovieSelection } from "./draft-movie-row";
 import { QueueWatchlistButton } from "./queue-watchlist-button";
@@ -39,11 +38,7 @@ export function QueueList({ draft, queue, autoPick, selection, onBrowse }: Props
       }
       getKey={(movie) => movie.id}
       getLabel={(movie) => movie.title}
-      header={
-        <FieldRow hint={t("auto_pick_hint")} label={t("auto_pick")}>
-          <Switch {...autoPick} label={t("auto_pick")} />
-        </FieldRow>
-      }
+      header={<SwitchField {...autoPick} hint={t("auto_pick_hint")} label={t("auto_pick")} />}
       items={queue.movies}
       onMove={queue.moveMovie}
       renderRow={(movie, _index, dragHandle) => (

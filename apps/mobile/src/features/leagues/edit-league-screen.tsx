@@ -17,7 +17,7 @@ export function EditLeagueScreen(): ReactNode {
   if (!leagueQuery.data) {
     return (
       <Screen title={t("edit_title")}>
-        <QueryView query={leagueQuery}>{() => null}</QueryView>
+        <QueryView query={leagueQuery} />
       </Screen>
     );
   }

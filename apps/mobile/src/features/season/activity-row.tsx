@@ -3,8 +3,8 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { MoviePoster } from "@/features/movies/movie-poster";
-import { formatAge } from "@/shared/i18n/format-age";
 import { useCurrentUser } from "@/shared/session/use-current-user";
+import { Age } from "@/shared/ui/age";
 import { IconAvatar } from "@/shared/ui/icon-avatar";
 import { ListRow, type ListRowProps } from "@/shared/ui/list-row";
 import { Text } from "@/shared/ui/text";
@@ -44,7 +44,7 @@ export function ActivityRow({
       title={title}
       trailing={
         <Text color="textSecondary" variant="caption">
-          {formatAge(activity.createdAt)}
+          <Age timestamp={activity.createdAt} />
         </Text>
       }
     />

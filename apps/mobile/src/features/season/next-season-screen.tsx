@@ -39,7 +39,7 @@ export function NextSeasonScreen(): ReactNode {
   if (homeQuery.data) return <NextSeasonForm league={homeQuery.data.league} />;
   return (
     <Screen title={t("next_season_title")}>
-      <QueryView query={homeQuery}>{() => null}</QueryView>
+      <QueryView query={homeQuery} />
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { FieldRow } from "@/shared/ui/field-row";
 import { Icon } from "@/shared/ui/icon";
 import { ListRow } from "@/shared/ui/list-row";
 import { Section } from "@/shared/ui/section";
-import { Switch } from "@/shared/ui/switch";
+import { SwitchField } from "@/shared/ui/switch";
 import { Text } from "@/shared/ui/text";
 
 import { t } from "./translator";
@@ -29,7 +29,14 @@ function EvenTradesSwitch({ league }: { league: League }): ReactNode {
       throw error;
     }
   });
-  return <Switch label={t("even_trades")} onChange={saveSetting} value={isOn} />;
+  return (
+    <SwitchField
+      hint={t("even_trades_hint")}
+      label={t("even_trades")}
+      onChange={saveSetting}
+      value={isOn}
+    />
+  );
 }
 
 function SetupRow({ league, isCommissioner }: Props): ReactNode {
@@ -58,13 +65,13 @@ export function RuleSettings({ league, isCommissioner }: Props): ReactNode {
   return (
     <Section gap={space[3]} title={t("rules")}>
       <SetupRow isCommissioner={isCommissioner} league={league} />
-      <FieldRow hint={t("even_trades_hint")} label={t("even_trades")}>
-        {isCommissioner && league.state !== "complete" ? (
-          <EvenTradesSwitch league={league} />
-        ) : (
+      {isCommissioner && league.state !== "complete" ? (
+        <EvenTradesSwitch league={league} />
+      ) : (
+        <FieldRow hint={t("even_trades_hint")} label={t("even_trades")}>
           <Text color="textSecondary">{t(league.evenTradesOnly ? "on" : "off")}</Text>
-        )}
-      </FieldRow>
+        </FieldRow>
+      )}
     </Section>
   );
 }

@@ -1,21 +1,14 @@
 import type { Trade } from "@draftinee/contract/trades";
-import { useSyncExternalStore } from "react";
 
+import { usePolledValue } from "@/shared/hooks/use-polled-value";
 import { useRuntime } from "@/shared/runtime/runtime";
 
 import { t } from "./translator";
 
-const POLL_INTERVAL_MS = 5000;
-
-function subscribeToClock(onChange: () => void): () => void {
-  const timer = setInterval(onChange, POLL_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
-
 /** Returns "23h 5m left to veto", or undefined outside the veto period. */
 export function useVetoTimeLeft({ vetoDeadlineAt }: Trade): string | undefined {
   const { serverClock } = useRuntime().socket;
-  const minutesLeft = useSyncExternalStore(subscribeToClock, () =>
+  const minutesLeft = usePolledValue(() =>
     vetoDeadlineAt ? Math.ceil((Date.parse(vetoDeadlineAt) - serverClock.getTime()) / 60_000) : 0,
   );
   if (minutesLeft <= 0) return undefined;

@@ -1,13 +1,7 @@
-import { useSyncExternalStore } from "react";
-
+import { usePolledValue } from "@/shared/hooks/use-polled-value";
 import { useRuntime } from "@/shared/runtime/runtime";
 
 const TICK_INTERVAL_MS = 200;
-
-function subscribeToTicks(onTick: () => void): () => void {
-  const timer = setInterval(onTick, TICK_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
 
 /**
  * Returns the seconds until `deadlineAt` on the server's clock, or `pausedRemainingMs` in seconds
@@ -15,10 +9,10 @@ function subscribeToTicks(onTick: () => void): () => void {
  */
 export function useRemainingSec(deadlineAt: string | null, pausedRemainingMs = 0): number {
   const { serverClock } = useRuntime().socket;
-  return useSyncExternalStore(subscribeToTicks, () => {
+  return usePolledValue(() => {
     const remainingMs = deadlineAt
       ? Date.parse(deadlineAt) - serverClock.getTime()
       : pausedRemainingMs;
     return Math.max(0, Math.ceil(remainingMs / 1000));
-  });
+  }, TICK_INTERVAL_MS);
 }
