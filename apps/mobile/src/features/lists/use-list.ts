@@ -15,7 +15,6 @@ import {
   type LocalList,
   type LocalListItem,
 } from "./apply-list-edits";
-import { replaceQueryItems } from "./replace-query-items";
 import { getListKey } from "./saved-lists";
 
 type ListQueries = { listQuery: QueryResult<LocalList>; itemsQuery: PagedQuery<LocalListItem> };
@@ -37,8 +36,9 @@ export function useList(idOrSlug: string): ListQueries {
   const createdPage = findCreatedListPage(idOrSlug, query.edits, user);
   const pages = query.data?.pages ?? (createdPage ? [createdPage] : []);
   const list = applyListEdits(pages, query.edits, user);
+  const itemPages = list && { pages: [list] };
   return {
     listQuery: { ...query, data: list, currentData: list },
-    itemsQuery: replaceQueryItems(query, list?.items ?? []),
+    itemsQuery: { ...query, data: itemPages, currentData: itemPages },
   };
 }
