@@ -44,9 +44,8 @@ const moveSchema = z.object({
 export const listReorderSchema = editTimeSchema.extend({
   moves: z.array(moveSchema).min(1).max(MAX_MOVE_COUNT),
 });
-export type ListReorder = z.infer<typeof listReorderSchema>;
 
-export const listSummarySchema = z
+const listSummarySchema = z
   .object({
     id: idSchema,
     ownerId: idSchema,

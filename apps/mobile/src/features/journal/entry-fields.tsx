@@ -6,9 +6,8 @@ import { ReviewOptions } from "@/features/reviews/review-options";
 import { FormTextField } from "@/shared/forms/form-text-field";
 import { formatIsoDate } from "@/shared/i18n/format";
 import { DateField } from "@/shared/ui/date-field";
-import { FieldRow } from "@/shared/ui/field-row";
 import { renderSheetInput } from "@/shared/ui/sheet";
-import { Switch } from "@/shared/ui/switch";
+import { SwitchField } from "@/shared/ui/switch";
 
 import type { ViewerState } from "./apply-edits";
 import type { EntryFormControl } from "./entry-form";
@@ -43,13 +42,11 @@ export function ViewingFields({
         onChange={changeDate}
         value={parseISO(watchedOn.field.value)}
       />
-      <FieldRow label={t("rewatch")}>
-        <Switch
-          label={t("rewatch")}
-          onChange={rewatch.field.onChange}
-          value={rewatch.field.value ?? presets.rewatch}
-        />
-      </FieldRow>
+      <SwitchField
+        label={t("rewatch")}
+        onChange={rewatch.field.onChange}
+        value={rewatch.field.value ?? presets.rewatch}
+      />
     </>
   );
 }

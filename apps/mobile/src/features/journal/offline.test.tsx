@@ -138,6 +138,17 @@ describe("refused edits", () => {
     expect(screen.getByLabelText("Review")).toHaveDisplayValue("That last scene.");
   });
 
+  test("discards them all after one confirmation", async () => {
+    await refuseLog();
+    await logAnora();
+
+    await pressControl(/2 changes weren't saved/);
+    await pressControl("Discard all");
+    await fireEvent.press(screen.getAllByRole("button", { name: "Discard" }).at(-1));
+
+    expect(await screen.findByText("Log your first film.")).toBeOnTheScreen();
+  });
+
   test("is repeated only by Retry", async () => {
     const app = await refuseLog();
     await advanceTime(5000);

@@ -6,7 +6,7 @@ import { FieldRow } from "@/shared/ui/field-row";
 import { Icon } from "@/shared/ui/icon";
 import { RoundAction } from "@/shared/ui/round-action";
 import { Sheet } from "@/shared/ui/sheet";
-import { Switch } from "@/shared/ui/switch";
+import { SwitchField } from "@/shared/ui/switch";
 
 import type { ViewerState } from "./apply-edits";
 import { RatingInput } from "./rating-input";
@@ -32,17 +32,18 @@ function RateSheet({
       title={movie.title}
     >
       <RatingInput onChange={(value) => rateMovie(movie, value || null)} value={rating ?? 0} />
-      <FieldRow hint={t(needsMark ? "watched_hint" : "watched_note")} label={t("watched")}>
-        {needsMark ? (
-          <Switch
-            label={t("watched")}
-            onChange={(watched) => markWatched(movie, watched)}
-            value={isMarkedWatched}
-          />
-        ) : (
+      {needsMark ? (
+        <SwitchField
+          hint={t("watched_hint")}
+          label={t("watched")}
+          onChange={(watched) => markWatched(movie, watched)}
+          value={isMarkedWatched}
+        />
+      ) : (
+        <FieldRow hint={t("watched_note")} label={t("watched")}>
           <Icon color="success" name="check" />
-        )}
-      </FieldRow>
+        </FieldRow>
+      )}
     </Sheet>
   );
 }

@@ -25,7 +25,7 @@ type Props = {
   onRemove: (movie: MovieSummary) => void;
 };
 
-/** A second press undoes an add. A movie that was already there cannot be removed by accident. */
+/** A second press undoes an add. A press on any other of `loadedItems` does nothing. */
 function MoviePicker({ loadedItems, onAdd, onRemove }: Props): ReactNode {
   const [query, setQuery] = useState("");
   // An added movie can belong on a page that is not loaded, so `loadedItems` may never include it.

@@ -19,7 +19,7 @@ export function EditListScreen(): ReactNode {
   if (!listQuery.data) {
     return (
       <Screen title={t("edit_list")}>
-        <QueryView query={listQuery}>{() => null}</QueryView>
+        <QueryView query={listQuery} />
       </Screen>
     );
   }

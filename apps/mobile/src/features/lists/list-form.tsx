@@ -10,9 +10,8 @@ import { useSchemaForm } from "@/shared/forms/use-schema-form";
 import { Button } from "@/shared/ui/button";
 import { ChipGroup } from "@/shared/ui/chip-group";
 import { FieldMessage } from "@/shared/ui/field-message";
-import { FieldRow } from "@/shared/ui/field-row";
 import { Section } from "@/shared/ui/section";
-import { Switch } from "@/shared/ui/switch";
+import { SwitchField } from "@/shared/ui/switch";
 
 import { t } from "./translator";
 
@@ -29,16 +28,12 @@ type Props = {
   onSaved: () => void;
 };
 
-function SwitchField({
+function FlagField({
   control,
   name,
 }: FieldProps & { name: "ranked" | "collaborative" }): ReactNode {
   const { value = false, onChange } = useController({ control, name }).field;
-  return (
-    <FieldRow hint={t(`${name}_hint`)} label={t(name)}>
-      <Switch label={t(name)} onChange={onChange} value={value} />
-    </FieldRow>
-  );
+  return <SwitchField hint={t(`${name}_hint`)} label={t(name)} onChange={onChange} value={value} />;
 }
 
 function VisibilityField({ control }: FieldProps): ReactNode {
@@ -89,8 +84,8 @@ export function ListForm({
         name="description"
         placeholder={t("description_placeholder")}
       />
-      <SwitchField control={control} name="ranked" />
-      <SwitchField control={control} name="collaborative" />
+      <FlagField control={control} name="ranked" />
+      <FlagField control={control} name="collaborative" />
       <VisibilityField control={control} />
     </FormScreen>
   );

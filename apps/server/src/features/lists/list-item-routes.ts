@@ -4,7 +4,7 @@ import { editTimeSchema } from "@draftinee/contract/sync";
 
 import { defineRoute, type Route } from "#shared/http/route";
 
-import { addListItem, moveListItems, removeListItem } from "./list-item-service";
+import { editListItems } from "./list-item-service";
 
 export const listItemRoutes: Route[] = [
   defineRoute({
@@ -15,7 +15,7 @@ export const listItemRoutes: Route[] = [
     params: listItemParamsSchema,
     query: editTimeSchema,
     handle: ({ database }, { userId, params, query }) =>
-      addListItem(database, params.id, userId, { ...query, movieId: params.movieId }),
+      editListItems(database, params.id, userId, { ...query, kind: "add", items: [params] }),
   }),
   defineRoute({
     operationId: "moveListItems",
@@ -25,7 +25,7 @@ export const listItemRoutes: Route[] = [
     params: idParamsSchema,
     body: listReorderSchema,
     handle: ({ database }, { userId, params, body }) =>
-      moveListItems(database, params.id, userId, body),
+      editListItems(database, params.id, userId, { ...body, kind: "move", items: body.moves }),
   }),
   defineRoute({
     operationId: "removeListItem",
@@ -35,6 +35,6 @@ export const listItemRoutes: Route[] = [
     params: listItemParamsSchema,
     query: editTimeSchema,
     handle: ({ database }, { userId, params, query }) =>
-      removeListItem(database, params.id, userId, { ...query, movieId: params.movieId }),
+      editListItems(database, params.id, userId, { ...query, kind: "remove", items: [params] }),
   }),
 ];

@@ -49,7 +49,7 @@ export const listsRoutes: Route[] = [
     operationId: "getList",
     method: "get",
     path: "/lists/:id",
-    cacheTags: READ_CACHE_TAGS,
+    cacheTags: [...READ_CACHE_TAGS, "journal"],
     params: listReferenceSchema,
     query: pageQuerySchema,
     response: listSchema,
