@@ -20,7 +20,8 @@ import { IconButton } from "@/shared/ui/icon-button";
 import { Notice } from "@/shared/ui/notice";
 import { QueryView } from "@/shared/ui/query-view";
 import { Screen } from "@/shared/ui/screen";
-import { BackdropScrollContent, ScrollingBackdrop } from "@/shared/ui/scrolling-backdrop";
+import { ScrollContent } from "@/shared/ui/scroll-content";
+import { ScrollingBackdrop } from "@/shared/ui/scrolling-backdrop";
 import { Text } from "@/shared/ui/text";
 import { TmdbNotice } from "@/shared/ui/tmdb-notice";
 
@@ -70,7 +71,7 @@ export function MovieDetailScreen(): ReactNode {
       headerActions={movie && <ShareButton movie={movie} />}
     >
       {movie ? (
-        <BackdropScrollContent onRefresh={detailQuery.refetch} scrollOffset={scrollOffset}>
+        <ScrollContent onRefresh={detailQuery.refetch} scrollOffset={scrollOffset}>
           <MovieHeading movie={movie} />
           <ScoreCard movie={movie} />
           <MovieActions
@@ -94,7 +95,7 @@ export function MovieDetailScreen(): ReactNode {
               <TmdbNotice />
             </>
           )}
-        </BackdropScrollContent>
+        </ScrollContent>
       ) : (
         <QueryView query={detailQuery} />
       )}

@@ -12,7 +12,7 @@ import { StatTotals } from "@/features/journal/stat-totals";
 import { selectIsOffline } from "@/shared/api/connectivity-slice";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { RoundAction } from "@/shared/ui/round-action";
-import { BackdropScrollContent } from "@/shared/ui/scrolling-backdrop";
+import { ScrollContent } from "@/shared/ui/scroll-content";
 import { Section } from "@/shared/ui/section";
 
 import { AchievementSection } from "./achievement-section";
@@ -35,7 +35,7 @@ export function ProfileView({ profile, scrollOffset, onRefresh }: Props): ReactN
   const isOffline = useSelector(selectIsOffline);
 
   return (
-    <BackdropScrollContent onRefresh={onRefresh} scrollOffset={scrollOffset}>
+    <ScrollContent onRefresh={onRefresh} scrollOffset={scrollOffset}>
       <ProfileHeading profile={profile} />
       {!isOwn && <MemberButtons profile={profile} />}
       <StatTotals stats={profile.stats} />
@@ -65,7 +65,7 @@ export function ProfileView({ profile, scrollOffset, onRefresh }: Props): ReactN
           title={t("next_achievements")}
         />
       )}
-    </BackdropScrollContent>
+    </ScrollContent>
   );
 }
 

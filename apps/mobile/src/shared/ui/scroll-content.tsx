@@ -1,21 +1,31 @@
 import { gutter, space } from "@draftinee/design-tokens";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
+import Animated, { useAnimatedScrollHandler, type SharedValue } from "react-native-reanimated";
 
 import { useRefreshControl } from "./use-refresh-control";
 
-type Props = { children: ReactNode; onRefresh?: () => unknown };
+type Props = {
+  children: ReactNode;
+  onRefresh?: () => unknown;
+  /** Receives the scroll position, for a `ScrollingBackdrop`. */
+  scrollOffset?: SharedValue<number>;
+};
 
 /** A screen's scrolling body, for content of bounded length. Long lists use `PagedList`. */
-export function ScrollContent({ children, onRefresh }: Props): ReactNode {
+export function ScrollContent({ children, onRefresh, scrollOffset }: Props): ReactNode {
+  const handleScroll = useAnimatedScrollHandler((event) =>
+    scrollOffset?.set(event.contentOffset.y),
+  );
   return (
-    <ScrollView
+    <Animated.ScrollView
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
+      onScroll={scrollOffset && handleScroll}
       refreshControl={useRefreshControl(onRefresh)}
     >
       {children}
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }
 
