@@ -2,6 +2,7 @@ import { space } from "@draftinee/design-tokens";
 import { useState, type ReactNode } from "react";
 import { useSelector } from "react-redux";
 
+import { useAnnouncement } from "@/shared/hooks/use-announcement";
 import { formatIsoDate } from "@/shared/i18n/format";
 import { useServices } from "@/shared/runtime/runtime";
 import { selectToken } from "@/shared/session/session-slice";
@@ -16,6 +17,7 @@ export function ExportSection(): ReactNode {
   const { apiUrl, shareDownload } = useServices();
   const token = useSelector(selectToken) ?? "";
   const [hasFailed, setHasFailed] = useState(false);
+  useAnnouncement(hasFailed ? t("failed") : undefined);
 
   async function shareExport(): Promise<void> {
     setHasFailed(false);

@@ -2,6 +2,7 @@ import type { ImportSummary } from "@draftinee/contract/imports";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useAnnouncement } from "@/shared/hooks/use-announcement";
 import { joinDetails } from "@/shared/i18n/format";
 import { Card } from "@/shared/ui/card";
 import { ProgressBar } from "@/shared/ui/progress-bar";
@@ -52,10 +53,12 @@ function Totals({ counts, rowCount, importedKinds }: ImportSummary): ReactNode {
 
 export function ProgressCard({ summary }: { summary: ImportSummary }): ReactNode {
   const isRunning = summary.state === "running";
+  const stateLabel = t(`state_${summary.state}`);
+  useAnnouncement(stateLabel);
   return (
     <Card isHighlighted={isRunning}>
-      <Text aria-live="polite" color="accent" variant="label">
-        {t(`state_${summary.state}`)}
+      <Text color="accent" variant="label">
+        {stateLabel}
       </Text>
       {isRunning ? <Progress {...summary} /> : <Totals {...summary} />}
     </Card>

@@ -5,6 +5,7 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { getErrorMessage } from "@/shared/api/api-error";
+import { useAnnouncement } from "@/shared/hooks/use-announcement";
 import { useServices } from "@/shared/runtime/runtime";
 import { Button } from "@/shared/ui/button";
 import { Footer } from "@/shared/ui/footer";
@@ -18,6 +19,7 @@ export function UploadFooter(): ReactNode {
   const { pickDocument } = useServices();
   const [uploadFile, { isLoading: isUploading }] = useUploadImportFileMutation();
   const [errorMessage, setErrorMessage] = useState<string>();
+  useAnnouncement(errorMessage);
 
   async function chooseFile(): Promise<void> {
     const document = await pickDocument();
