@@ -48,7 +48,7 @@ test("completes in the background with a summary that accounts for every row", a
   });
 });
 
-test("resumes on another server after the first one stops between two batches", async () => {
+test("resumes on another server after the first one crashes between two batches", async () => {
   const databaseUrl = await createTemporaryDatabase(inject("templateUrl"));
   onTestFinished(() => dropDatabase(databaseUrl));
   const firstServer = await startTestServer(databaseUrl);
@@ -56,10 +56,11 @@ test("resumes on another server after the first one stops between two batches", 
   await createMovie(firstServer, { title: "Heat", year: 1995 });
   await firstServer.stop();
 
-  // A context has no job workers, so only the first batch is written.
+  // Like a crashed worker, this context takes the job, writes one batch and never reports back.
   const context = await openContext(firstServer.context.config, {});
   const upload = buildUpload("diary.csv", [DIARY_HEADER, ...Array(600).fill(DIARY_LINES[1])]);
   const { id } = await startImport(context, user.id, { file: upload.get("file") });
+  await context.jobQueue.fetch(runImportJob.name);
   await processNextBatch(context, id);
   await closeContext(context);
   const secondServer = await startTestServer(databaseUrl);

@@ -8,7 +8,12 @@ import { defineJob, enqueueJob, type Job } from "#shared/jobs/job";
 import type { JobQueue } from "#shared/jobs/job-queue";
 import { invalidateUserCaches } from "#shared/realtime/publish";
 
-import { deleteBatch, findNextBatch, updateRunningImport } from "./import-queries";
+import {
+  deleteBatch,
+  findNextBatch,
+  listRunningImports,
+  updateRunningImport,
+} from "./import-queries";
 import { matchRows } from "./matching/match-service";
 import { IMPORTED_DATA_TAGS, writeBatch } from "./writing/batch-writer";
 
@@ -68,4 +73,11 @@ export const runImportJob: Job<ImportJobData> = defineJob({
 export function notifyImportWorker(jobQueue: JobQueue): void {
   const worker = jobQueue.getWipData().find(({ name }) => name === runImportJob.name);
   if (worker) jobQueue.notifyWorker(worker.id);
+}
+
+/** pg-boss takes over a minute to retry a crashed process's job. A second job is harmless. */
+export async function resumeImports({ database, jobQueue }: ServerContext): Promise<void> {
+  for (const data of await listRunningImports(database)) {
+    await enqueueJob(jobQueue, database, runImportJob, data);
+  }
 }

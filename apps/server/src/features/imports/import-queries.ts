@@ -48,6 +48,10 @@ export async function listImports(
   return createPage(rows, limit, (row) => [row.createdAt, row.id]);
 }
 
+export function listRunningImports(database: Queryable): Promise<{ importId: string }[]> {
+  return queryRows(database, "select id as import_id from imports where state = 'running'");
+}
+
 /** Returns false when the id is already in use. */
 export async function insertImport(
   transaction: Transaction,

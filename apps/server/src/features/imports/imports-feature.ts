@@ -1,6 +1,6 @@
 import type { Feature } from "#shared/feature";
 
-import { failImportJob, runImportJob } from "./import-jobs";
+import { failImportJob, resumeImports, runImportJob } from "./import-jobs";
 import { deleteImportData, exportImports } from "./import-queries";
 import { importRoutes } from "./import-routes";
 
@@ -8,6 +8,12 @@ export const importsFeature: Feature = {
   routes: importRoutes,
   // A dead letter queue must exist before the queue that names it.
   jobs: [failImportJob, runImportJob],
+  startLoop(context) {
+    const resumption = resumeImports(context).catch((error: unknown) =>
+      context.logger.warn({ err: error }, "resuming imports failed"),
+    );
+    return () => resumption;
+  },
   exportUserData: async (database, userId) => ({ imports: await exportImports(database, userId) }),
   deleteUserData: deleteImportData,
 };
