@@ -15,18 +15,17 @@ async function parseArchivedCsv(file: SourceFile): Promise<ParsedRow[]> {
   }
 }
 
-/** Gives each favorite the title and year of another row with its URI. */
+/** Gives each favorite the title and year of another row with its movie id or URI. */
 function resolveFavorites(rows: ParsedRow[]): ParsedRow[] {
-  const favoriteUris = new Set(
-    rows.flatMap((row) => (row.kind === "favorite" && row.sourceKey) || []),
-  );
-  const filmsByUri = new Map(
+  const getKey = (row: ParsedRow): string | undefined => row.catalogId ?? row.sourceKey;
+  const favoriteKeys = new Set(rows.filter((row) => row.kind === "favorite").map(getKey));
+  const filmsByKey = new Map(
     rows
-      .filter((row) => row.kind !== "favorite" && favoriteUris.has(row.sourceKey ?? ""))
-      .map(({ sourceKey, title, year }) => [sourceKey, { title, year }]),
+      .filter((row) => row.kind !== "favorite" && favoriteKeys.has(getKey(row)))
+      .map((row) => [getKey(row), { title: row.title, year: row.year }]),
   );
   return rows.map((row) =>
-    row.kind === "favorite" ? { ...row, ...filmsByUri.get(row.sourceKey) } : row,
+    row.kind === "favorite" ? { ...row, ...filmsByKey.get(getKey(row)) } : row,
   );
 }
 
@@ -35,7 +34,7 @@ async function parseArchive({ path, bytes }: SourceFile): Promise<ParsedRow[]> {
   if (files.length === 0) {
     throw new BadRequestError(`${path} has no CSV files. If it's a spreadsheet, save it as CSV.`);
   }
-  if (isDraftineeExport(files)) return parseDraftineeExport(files);
+  if (isDraftineeExport(files)) return resolveFavorites(await parseDraftineeExport(files));
 
   let rows: ParsedRow[] = [];
   for (const file of files) {
