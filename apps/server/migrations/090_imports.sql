@@ -58,6 +58,6 @@ create table import_matches (
 
 -- An import compares titles without their spaces, so that "Spiderman" matches "Spider-Man".
 create index on movies (replace(search_title, ' ', ''), year);
-create index on movies (replace(search_original_title, ' ', ''), year);
+create index on movies (nullif(replace(search_original_title, ' ', ''), ''), year);
 -- The title without its subtitle.
 create index on movies (lower(split_part(title, ':', 1)));

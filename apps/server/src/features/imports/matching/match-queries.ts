@@ -16,7 +16,7 @@ export type Film = FilmReference & FilmIdentity & { sourceKey?: string };
 /** Compares `movies` with `film`. A title with no letter or digit must be identical. */
 const HAS_SAME_TITLE = `
   (replace(movies.search_title, ' ', '') = replace(film.search_title, ' ', '')
-   or replace(movies.search_original_title, ' ', '') = nullif(replace(film.search_title, ' ', ''), ''))
+   or nullif(replace(movies.search_original_title, ' ', ''), '') = replace(film.search_title, ' ', ''))
   and (film.search_title <> '' or movies.title = film.title)`;
 
 /** A candidate's title may add a subtitle, and its year may differ by one or be unknown. */
@@ -58,7 +58,7 @@ export async function findMatches(
   return new Map(rows.map((row) => [row.filmKey, row.movieId ?? undefined]));
 }
 
-/** Lists first the films that have a candidate. */
+/** Lists first the films that have a candidate. With `exists`, the plan would scan the catalog. */
 export async function listUnmatchedFilms(
   database: Queryable,
   importId: string,
@@ -73,7 +73,7 @@ export async function listUnmatchedFilms(
        from import_rows where import_id = $1 and status = 'unmatched' group by film_key
      ), page as (
        select * from films film
-       order by exists (select from movies where ${IS_CANDIDATE}) desc, first_row_id
+       order by (select count(*) > 0 from movies where ${IS_CANDIDATE}) desc, first_row_id
        offset $2 limit $3)
      select film_key, title, year, row_count,
        array(select ${buildMovieSummarySql("movies")} from movies where ${IS_CANDIDATE}

@@ -1,5 +1,5 @@
 import type { Transaction } from "#shared/database/connection";
-import { executeStatement, queryRows } from "#shared/database/query";
+import { queryRows } from "#shared/database/query";
 
 import type { RowResult } from "./row-result";
 
@@ -62,7 +62,7 @@ export async function insertEntries(
   userId: string,
   rows: RowResult[],
 ): Promise<void> {
-  await executeStatement(
+  await queryRows(
     transaction,
     `insert into journal_entries (
        id, user_id, movie_id, watched_on, rating, rewatch, location_label, location_lat,
@@ -75,5 +75,6 @@ export async function insertEntries(
        "entryId" uuid, "movieId" uuid, "watchedOn" date, rating numeric, rewatch boolean,
        location json, "recordedAt" timestamptz)`,
     [userId, JSON.stringify(rows)],
+    UNPREPARED,
   );
 }

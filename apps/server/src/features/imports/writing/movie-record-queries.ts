@@ -48,7 +48,7 @@ export async function insertRateActions(
   userId: string,
   rows: RowResult[],
 ): Promise<void> {
-  await executeStatement(
+  await queryRows(
     transaction,
     `insert into rate_actions (user_id, movie_id, rating, rated_at)
      select $1, "movieId", rating,
@@ -57,6 +57,7 @@ export async function insertRateActions(
                  where user_id = $1 and movie_id = "movieId"))
      from json_to_recordset($2) as input ("movieId" uuid, rating numeric, "recordedAt" timestamptz)`,
     [userId, JSON.stringify(rows)],
+    UNPREPARED,
   );
 }
 

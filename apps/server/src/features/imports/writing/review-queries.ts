@@ -1,5 +1,5 @@
 import type { Transaction } from "#shared/database/connection";
-import { executeStatement, queryRows } from "#shared/database/query";
+import { queryRows } from "#shared/database/query";
 
 import { UNPREPARED } from "./entry-queries";
 import type { RowResult } from "./row-result";
@@ -49,7 +49,7 @@ export async function insertReviews(
     entryId,
     recordedAt,
   }));
-  await executeStatement(
+  await queryRows(
     transaction,
     `with input as (
        select * from json_to_recordset($2) as input (
@@ -63,5 +63,6 @@ export async function insertReviews(
      update journal_entries entries set review_id = input.id
      from input where entries.id = "entryId" and review_id is null`,
     [userId, JSON.stringify(reviews)],
+    UNPREPARED,
   );
 }
