@@ -31,6 +31,7 @@ test("an offer is countered and accepted, and decides the champion", async ({
 
   await openOffer(partnerPage);
   await pressButton(partnerPage, "Counter");
+  await selectTab(partnerPage, "You get");
   await getText(partnerPage, commissioner.movies[1].title).click();
   await pressButton(partnerPage, "Send counteroffer");
 
