@@ -61,13 +61,13 @@ test("re-renders no list on a clock tick", async () => {
   expect(omitDraftedMovies).not.toHaveBeenCalled();
 });
 
-test("names the manager on the clock by handle when two share a first name", async () => {
+test("adds an initial to a first name that two managers share", async () => {
   const league = buildLeague({ state: "drafting" });
   league.members[2].user.displayName = "Maya Lindqvist";
 
-  await openDraftRoom(buildDraft({ league, clock: buildClock(league, 2) }));
+  await openDraftRoom(buildDraft({ league, clock: buildClock(league, 3) }));
 
-  expect(screen.getByText("@maya is on the clock")).toBeOnTheScreen();
+  expect(screen.getByText("Maya L. is on the clock")).toBeOnTheScreen();
 });
 
 test("opens the league's chat", async () => {

@@ -6,7 +6,7 @@ function getFirstName({ user }: LeagueMember): string {
   return user.displayName.replace(/\s.*/, "");
 }
 
-/** "You", or the member's first name, or their handle when another member has that first name. */
+/** "You", or the member's first name. A shared first name gets the next initial: "Ada L." */
 export function getShortName(
   { members }: League,
   member: LeagueMember,
@@ -18,5 +18,6 @@ export function getShortName(
 
   const firstName = getFirstName(member);
   const isAmbiguous = members.filter((other) => getFirstName(other) === firstName).length > 1;
-  return isAmbiguous ? `@${user.handle}` : firstName;
+  const initial = /\s(\S)/u.exec(user.displayName)?.[1];
+  return isAmbiguous && initial ? `${firstName} ${initial}.` : firstName;
 }
