@@ -58,14 +58,7 @@ export const draftSchema = z
 export type Draft = z.infer<typeof draftSchema>;
 
 /** Events of the topic `draft:<leagueId>`. Each raises the draft's version by 1. */
-export const draftEventSchema = z.discriminatedUnion("type", [
-  z.object({
-    type: z.literal("pick"),
-    version: z.int(),
-    pick: draftPickSchema,
-    clock: draftClockSchema.nullable(),
-  }),
-  z.object({ type: z.literal("clock"), version: z.int(), clock: draftClockSchema.nullable() }),
-  z.object({ type: z.literal("board"), version: z.int() }),
-]);
-export type DraftEvent = z.infer<typeof draftEventSchema>;
+export type DraftEvent =
+  | { type: "pick"; version: number; pick: DraftPick; clock: DraftClock | null }
+  | { type: "clock"; version: number; clock: DraftClock | null }
+  | { type: "board"; version: number };

@@ -59,14 +59,14 @@ export type LeagueUpdate = z.infer<typeof leagueUpdateSchema>;
 export const leagueInviteRequestSchema = z.object({ handle: handleSchema });
 export const eligibleCountSchema = z.object({ eligibleCount: z.int() });
 
-export const leagueStateSchema = z.enum(["setup", "drafting", "active", "complete"]);
+const leagueStateSchema = z.enum(["setup", "drafting", "active", "complete"]);
 export type LeagueState = z.infer<typeof leagueStateSchema>;
 
 const startFailureSchema = z.enum(["missing_teams", "too_few_movies"]);
 export type StartFailure = z.infer<typeof startFailureSchema>;
 
 /** A league's own columns, without its members. */
-export const leagueRecordSchema = z.object({
+const leagueRecordSchema = z.object({
   id: idSchema,
   ...setupFields,
   evenTradesOnly: z.boolean(),
@@ -79,7 +79,7 @@ export const leagueRecordSchema = z.object({
 });
 export type LeagueRecord = z.infer<typeof leagueRecordSchema>;
 
-export const leagueMemberSchema = z
+const leagueMemberSchema = z
   .object({
     userId: idSchema,
     user: userSummarySchema,

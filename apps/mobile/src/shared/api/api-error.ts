@@ -3,7 +3,7 @@ import { t } from "@/shared/i18n/translator";
 /** `status` is null when no response arrived: the device is offline or the request timed out. */
 export type ApiError = { status: number | null; message: string };
 
-export function isApiError(error: unknown): error is ApiError {
+function isApiError(error: unknown): error is ApiError {
   return typeof error === "object" && error !== null && "status" in error && "message" in error;
 }
 
