@@ -1,6 +1,7 @@
 import { createMovie } from "@draftinee/server/test/factories/movies";
 import { postReview } from "@draftinee/server/test/factories/social";
 import { createUser } from "@draftinee/server/test/factories/users";
+import { expect } from "@playwright/test";
 
 import { fillField, getButton, getText, pressButton } from "../support/actions";
 import { captureScreen } from "../support/capture-screen";
@@ -94,6 +95,6 @@ test("long names and text", async ({ openApp, server }) => {
   await pressButton(page, "Replies, 0 replies");
   await fillField(page, "Write a reply", "Does it ever arrive?");
   await pressButton(page, "Send reply");
-  await getButton(page, `Reply by ${reader.displayName}`).waitFor();
+  await expect(getButton(page, `Reply by ${reader.displayName}`)).toBeInViewport();
   await captureScreen(page, "social-review-long");
 });

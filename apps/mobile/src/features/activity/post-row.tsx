@@ -20,45 +20,66 @@ type Props = BylineProps & {
   children?: ReactNode;
   /** The like, reply and menu buttons. */
   actions: ReactNode;
+  /** Puts `children` and `actions` under the poster rather than beside it, for long text. */
+  isFullWidth?: boolean;
 };
 
-/** The layout of a review, a Thought and every other feed item. */
-export function PostRow({ subject, rating, children, actions, ...byline }: Props): ReactNode {
-  const colors = useColors();
+function SubjectTitle({ subject }: { subject: PostSubject }): ReactNode {
   return (
-    <View style={[styles.row, { borderBottomColor: colors.divider }]}>
-      <View style={styles.content}>
-        <Byline {...byline} />
-        <View style={styles.body}>
-          {subject && (
-            <Touchable hitSlop={space[2]} onPress={() => router.push(subject.path)}>
-              <Text numberOfLines={3} variant="title">
-                {subject.title}
-              </Text>
-            </Touchable>
-          )}
-          {rating ? <Stars rating={rating} /> : null}
-          {children}
+    <Touchable hitSlop={space[2]} onPress={() => router.push(subject.path)}>
+      <Text numberOfLines={3} variant="title">
+        {subject.title}
+      </Text>
+    </Touchable>
+  );
+}
+
+function SubjectPoster({ subject }: { subject: PostSubject }): ReactNode {
+  return (
+    <Touchable
+      aria-label={t("open_subject", { title: subject.title })}
+      onPress={() => router.push(subject.path)}
+      style={styles.poster}
+    >
+      <Poster id={subject.id} imageUrl={subject.imageUrl} title={subject.title} width={78} />
+    </Touchable>
+  );
+}
+
+/** The layout of a review, a Thought and every other feed item. */
+export function PostRow(props: Props): ReactNode {
+  const { subject, rating, children, actions, isFullWidth, ...byline } = props;
+  const colors = useColors();
+  const body = (
+    <>
+      <View style={styles.body}>{children}</View>
+      <View style={styles.actions}>{actions}</View>
+    </>
+  );
+  return (
+    <View style={[styles.post, { borderBottomColor: colors.divider }]}>
+      <View style={styles.columns}>
+        <View style={styles.content}>
+          <Byline {...byline} />
+          <View style={styles.heading}>
+            {subject && <SubjectTitle subject={subject} />}
+            {rating ? <Stars rating={rating} /> : null}
+          </View>
+          {!isFullWidth && body}
         </View>
-        <View style={styles.actions}>{actions}</View>
+        {subject && <SubjectPoster subject={subject} />}
       </View>
-      {subject && (
-        <Touchable
-          aria-label={t("open_subject", { title: subject.title })}
-          onPress={() => router.push(subject.path)}
-          style={styles.poster}
-        >
-          <Poster id={subject.id} imageUrl={subject.imageUrl} title={subject.title} width={78} />
-        </Touchable>
-      )}
+      {isFullWidth && body}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { borderBottomWidth: 1, flexDirection: "row", gap: space[4], paddingVertical: space[1] },
+  post: { borderBottomWidth: 1, paddingVertical: space[1] },
+  columns: { flexDirection: "row", gap: space[4] },
   content: { flex: 1, paddingTop: space[1] },
-  body: { gap: space[1] },
+  heading: { gap: space[1] },
+  body: { gap: space[1], paddingTop: space[1] },
   actions: { alignItems: "center", flexDirection: "row", flexWrap: "wrap", marginTop: "auto" },
   poster: { alignSelf: "flex-start", marginVertical: space[3] },
 });

@@ -59,6 +59,7 @@ export function ReviewRow({ review, isMovieHidden, isExpanded }: Props): ReactNo
         </>
       }
       createdAt={review.createdAt}
+      isFullWidth={isExpanded}
       rating={review.rating}
       subject={isMovieHidden ? undefined : buildMovieSubject(review.movie)}
       user={review.user}

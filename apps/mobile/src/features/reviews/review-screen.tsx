@@ -72,6 +72,7 @@ function ReviewThread({ firstPage: { review, canReply }, query }: ThreadProps): 
             </>
           }
           query={query}
+          ref={listRef}
           renderItem={({ item }) => <ReplyRow reply={item} reviewAuthorId={review.userId} />}
         />
       )}
