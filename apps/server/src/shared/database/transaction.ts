@@ -2,6 +2,9 @@ import pg from "pg";
 
 import type { Database, Transaction } from "./connection";
 
+const UNIQUE_VIOLATION_CODE = "23505";
+const DEADLOCK_CODE = "40P01";
+
 type TransactionBody<Result> = (transaction: Transaction) => Promise<Result>;
 
 async function runBlock<Result>(
@@ -24,12 +27,20 @@ async function runBlock<Result>(
   }
 }
 
-/** Commits when `body` resolves and rolls back when it throws. */
-export function runTransaction<Result>(
+/**
+ * Commits when `body` resolves and rolls back when it throws. When PostgreSQL aborts it to end a
+ * deadlock, `body` runs once more, so its effects outside the database must be safe to repeat.
+ */
+export async function runTransaction<Result>(
   database: Database,
   body: TransactionBody<Result>,
 ): Promise<Result> {
-  return runBlock(database, "begin", body);
+  try {
+    return await runBlock(database, "begin", body);
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError) || error.code !== DEADLOCK_CODE) throw error;
+    return runBlock(database, "begin", body);
+  }
 }
 
 /** Runs read-only queries that all see the same snapshot. */
@@ -42,6 +53,6 @@ export function readSnapshot<Result>(
 
 export function isUniqueViolation(error: unknown, constraint: string): boolean {
   return (
-    error instanceof pg.DatabaseError && error.code === "23505" && error.constraint === constraint
+    error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION_CODE && error.constraint === constraint
   );
 }
