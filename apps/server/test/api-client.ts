@@ -12,7 +12,8 @@ export function createApiClient(baseUrl: string, token?: string): ApiClient {
       const request = { method, headers, body: isMultipart ? body : JSON.stringify(body) };
       const response = await fetch(baseUrl + path, request);
       const text = await response.text();
-      return { status: response.status, body: text ? JSON.parse(text) : undefined };
+      const isJson = response.headers.get("content-type")?.startsWith("application/json");
+      return { status: response.status, body: isJson ? JSON.parse(text) : undefined };
     };
   }
   return {
