@@ -78,7 +78,7 @@ const poolRecordSchema = z.object({
   version: z.int(),
 });
 export type PoolRecord = z.infer<typeof poolRecordSchema>;
-export type PoolState = PoolRecord["state"];
+type PoolState = PoolRecord["state"];
 
 export const poolSchema = poolRecordSchema
   .extend({

@@ -112,6 +112,16 @@ test.each(["/settings/messages", "/profile"])("opens %s for a tapped banner", as
   expect(app.getPathname()).toBe(path);
 });
 
+test("shows the leagues for an invite while their tab shows pools", async () => {
+  const app = await openApp("/leagues?view=pools");
+  await app.navigate("/notifications");
+
+  await act(() => app.services.notifications.tapNotification("/leagues"));
+  await advanceTime(50);
+
+  expect(screen.getByRole("tab", { name: "Film leagues" })).toBeSelected();
+});
+
 test.each([
   ["/notifications", 1],
   [turnContent.path, 0],
