@@ -26,5 +26,8 @@ export const FEATURE_ORDER = [
   "imports",
   "moderation",
   "account",
+  "links",
+  "shortcuts",
   "widgets",
+  "crash-recovery",
 ];

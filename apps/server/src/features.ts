@@ -8,6 +8,7 @@ import { feedFeature } from "#features/feed/feed-feature";
 import { importsFeature } from "#features/imports/imports-feature";
 import { journalFeature } from "#features/journal/journal-feature";
 import { leaguesFeature } from "#features/leagues/leagues-feature";
+import { linksFeature } from "#features/links/links-feature";
 import { listsFeature } from "#features/lists/lists-feature";
 import { messagesFeature } from "#features/messages/messages-feature";
 import { createModerationFeature } from "#features/moderation/moderation-feature";
@@ -63,4 +64,5 @@ export const features: Feature[] = [
   moderationFeature,
   exportFeature,
   accountFeature,
+  linksFeature,
 ];

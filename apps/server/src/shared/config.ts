@@ -1,6 +1,18 @@
+import { APP_ID } from "@draftinee/domain/links";
 import { z } from "zod";
 
 import { OperatorError } from "./operator-error";
+
+/** A comma-separated variable whose items match `pattern`. It is empty by default. */
+function createListSchema(pattern: RegExp, message: string): z.ZodType<string[]> {
+  return z
+    .string()
+    .transform((text) => text.split(","))
+    .pipe(z.array(z.string().trim().regex(pattern, message)))
+    .default([]);
+}
+
+const storeUrlSchema = z.url({ protocol: /^https$/, error: "must be an https:// URL" }).default("");
 
 const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must be a postgres:// URL"),
@@ -16,6 +28,14 @@ const configSchema = z.object({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   WRITE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(600),
+  IOS_APP_IDS: createListSchema(/^[A-Z\d]{10}\.[\w.-]+$/, "must list <team id>.<bundle id> values"),
+  ANDROID_PACKAGE: z.string().default(APP_ID),
+  ANDROID_CERT_FINGERPRINTS: createListSchema(
+    /^([A-F\d]{2}:){31}[A-F\d]{2}$/,
+    "must list SHA-256 fingerprints in the form AB:CD:…",
+  ),
+  APP_STORE_URL: storeUrlSchema,
+  PLAY_STORE_URL: storeUrlSchema,
 });
 
 export type Config = Required<z.infer<typeof configSchema>>;
