@@ -1,5 +1,4 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import NetInfo from "@react-native-community/netinfo";
 import * as Clipboard from "expo-clipboard";
 import * as WebBrowser from "expo-web-browser";
 import { Share } from "react-native";
@@ -13,6 +12,7 @@ import { playHaptic } from "./haptics";
 import { pickImage } from "./image-picker";
 import { getCurrentPosition } from "./location";
 import { NativeTabNavigator } from "./native-tab-navigator";
+import { watchNetwork } from "./network";
 import { notifications } from "./notifications";
 import { secureTokenStore } from "./secure-token-store";
 
@@ -20,8 +20,7 @@ import { secureTokenStore } from "./secure-token-store";
 export const deviceServices = {
   httpAdapter: "xhr",
   openSocket: (url) => new WebSocket(url),
-  watchNetwork: (listener) =>
-    NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+  watchNetwork,
   tokenStore: secureTokenStore,
   storage: AsyncStorage,
   playHaptic,
