@@ -9,4 +9,8 @@ const metroHost = Constants.expoConfig?.hostUri?.split(":")[0] ?? "localhost";
 registerApp({
   ...deviceServices,
   apiUrl: `http://${metroHost}:${process.env.EXPO_PUBLIC_API_PORT}`,
+  // Expo Go has no native code for widgets, Sentry or Siri.
+  updateWidgets: async () => {},
+  reportError: (error) => console.error(error),
+  SiriListener: () => null,
 });

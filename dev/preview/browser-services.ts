@@ -52,6 +52,10 @@ export const browserServices: Services = {
   openWebPage: async (url) => open(url),
   authBrowser: browserAuthBrowser,
   notifications: browserNotifications,
+  updateWidgets: async () => {},
+  // An uncaught error fails an end-to-end test, so an error boundary must not hide one.
+  reportError: (error) => reportError(error),
+  SiriListener: () => null,
   TabNavigator: BrowserTabNavigator,
   DatePicker: BrowserDatePicker,
 };

@@ -8,6 +8,7 @@ import { notificationsFeature } from "@/features/notifications/notifications-fea
 import { poolsFeature } from "@/features/pools/pools-feature";
 import { profilesFeature } from "@/features/profiles/profiles-feature";
 import { searchFeature } from "@/features/search/search-feature";
+import { shortcutsFeature } from "@/features/shortcuts/shortcuts-feature";
 import { usersFeature } from "@/features/users/users-feature";
 import { outboxFeature } from "@/shared/outbox/outbox-feature";
 import type { Feature } from "@/shared/runtime/feature";
@@ -26,4 +27,5 @@ export const features: Feature[] = [
   poolsFeature,
   searchFeature,
   profilesFeature,
+  shortcutsFeature,
 ];

@@ -58,6 +58,9 @@ export function createFakeServices(api, socketServer): Services {
     openWebPage: jest.fn(async () => {}),
     authBrowser: createFakeAuthBrowser(),
     notifications: createFakeNotifications(),
+    updateWidgets: jest.fn(async () => {}),
+    reportError: jest.fn(),
+    SiriListener: () => null,
     TabNavigator: FakeTabNavigator,
     DatePicker: FakeDatePicker,
   };

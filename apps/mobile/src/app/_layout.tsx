@@ -2,13 +2,19 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { useSelector } from "react-redux";
 
+import { PendingLink } from "@/features/links/pending-link";
+import { WidgetSync } from "@/features/widgets/widget-sync";
 import { AppProviders } from "@/shared/runtime/app-providers";
 import { selectSessionStage } from "@/shared/session/session-slice";
+
+export { AppErrorBoundary as ErrorBoundary } from "@/features/crash-recovery/error-boundaries";
 
 export default function RootLayout(): ReactNode {
   return (
     <AppProviders>
       <RootStack />
+      <PendingLink />
+      <WidgetSync />
     </AppProviders>
   );
 }

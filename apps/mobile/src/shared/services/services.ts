@@ -6,6 +6,7 @@ import type { IconName } from "@/shared/ui/icon-symbols";
 
 import type { AuthBrowser } from "./auth-browser";
 import type { NotificationService } from "./notification-service";
+import type { WidgetSnapshot } from "./widget-snapshot";
 
 export type TokenStore = {
   readToken: () => Promise<string | null>;
@@ -37,6 +38,8 @@ export type DatePickerProps = {
   onChange: (value: Date) => void;
 };
 
+export type SiriListenerProps = { onShortcut: (shortcutId: string) => void };
+
 /** What the app needs from the device and the network. An entry point passes it to registerApp. */
 export type Services = {
   apiUrl: string;
@@ -59,6 +62,9 @@ export type Services = {
   openWebPage: (url: string) => Promise<unknown>;
   authBrowser: AuthBrowser;
   notifications: NotificationService;
+  updateWidgets: (snapshot: WidgetSnapshot) => Promise<void>;
+  reportError: (error: unknown) => void;
+  SiriListener: ComponentType<SiriListenerProps>;
   TabNavigator: ComponentType<TabNavigatorProps>;
   DatePicker: ComponentType<DatePickerProps>;
 };

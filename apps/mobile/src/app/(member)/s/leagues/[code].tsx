@@ -1,0 +1,1 @@
+export { JoinLeagueScreen as default } from "@/features/leagues/join-league-screen";

@@ -1,0 +1,1 @@
+export { DraftShortcutScreen as default } from "@/features/shortcuts/shortcut-screens";

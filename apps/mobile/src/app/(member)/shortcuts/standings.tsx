@@ -1,0 +1,1 @@
+export { StandingsShortcutScreen as default } from "@/features/shortcuts/shortcut-screens";
