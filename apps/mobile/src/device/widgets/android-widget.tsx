@@ -1,7 +1,14 @@
 // The library calls these components as plain functions, so React Compiler must add no hooks.
 "use no memo";
 
-import { fontFamilies, minTouchSize, radius, space, type Colors } from "@draftinee/design-tokens";
+import {
+  fontFamilies,
+  minTouchSize,
+  radius,
+  space,
+  themeColors,
+  type Colors,
+} from "@draftinee/design-tokens";
 import type { JSX } from "react";
 import {
   FlexWidget,
@@ -9,6 +16,7 @@ import {
   type ColorProp,
   type FlexWidgetProps,
   type TextWidgetStyle,
+  type WidgetRepresentation,
 } from "react-native-android-widget";
 
 import type { WidgetContent, WidgetRow } from "@/shared/services/widget-snapshot";
@@ -83,11 +91,7 @@ function Summary({ content, colors }: SummaryProps): JSX.Element {
   );
 }
 
-export function AndroidWidget({
-  widthDp,
-  content,
-  colors,
-}: SummaryProps & { widthDp: number }): JSX.Element {
+function Widget({ widthDp, content, colors }: SummaryProps & { widthDp: number }): JSX.Element {
   const rows = widthDp >= MIN_MEDIUM_WIDTH_DP ? content.rows : [];
   return (
     <Link
@@ -104,6 +108,13 @@ export function AndroidWidget({
       )}
     </Link>
   );
+}
+
+export function renderAndroidWidget(content: WidgetContent, widthDp: number): WidgetRepresentation {
+  return {
+    light: <Widget colors={themeColors.light} content={content} widthDp={widthDp} />,
+    dark: <Widget colors={themeColors.dark} content={content} widthDp={widthDp} />,
+  };
 }
 
 const styles = {

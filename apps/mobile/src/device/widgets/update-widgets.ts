@@ -1,4 +1,4 @@
-// iOS. Android loads update-widgets.android.tsx instead, since it links no expo-widgets code.
+// iOS. Android loads update-widgets.android.ts instead, since it links no expo-widgets code.
 import { themeColors } from "@draftinee/design-tokens";
 import { createWidget } from "expo-widgets";
 

@@ -1,4 +1,3 @@
-import { themeColors } from "@draftinee/design-tokens";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import {
   registerWidgetTaskHandler,
@@ -15,7 +14,7 @@ import {
   type WidgetSnapshot,
 } from "@/shared/services/widget-snapshot";
 
-import { AndroidWidget } from "./android-widget";
+import { renderAndroidWidget } from "./android-widget";
 
 const STORAGE_KEY_PREFIX = "widget:";
 
@@ -25,11 +24,7 @@ async function readContent(name: WidgetName): Promise<WidgetContent> {
 }
 
 async function renderStoredWidget(info: WidgetInfo): Promise<WidgetRepresentation> {
-  const props = { content: await readContent(info.widgetName as WidgetName), widthDp: info.width };
-  return {
-    light: <AndroidWidget {...props} colors={themeColors.light} />,
-    dark: <AndroidWidget {...props} colors={themeColors.dark} />,
-  };
+  return renderAndroidWidget(await readContent(info.widgetName as WidgetName), info.width);
 }
 
 // Android runs this without the app's screens, when a widget is added or resized and after a reboot.
