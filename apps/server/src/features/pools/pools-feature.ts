@@ -4,7 +4,6 @@ import { listBallotsOfUser } from "./ballot-queries";
 import { listCategories } from "./category-queries";
 import { ceremonyRoutes } from "./ceremony-routes";
 import { importCeremonyCommand } from "./import-ceremony-command";
-import { createInvitePage } from "./invite-page";
 import { removeDeletedUser } from "./player-service";
 import { deletePool } from "./pool-setup-service";
 import { findPoolOfPlayer } from "./pools-queries";
@@ -24,7 +23,6 @@ const reportablePool: ReportableContent = {
 
 export const poolsFeature: Feature = {
   routes: [...poolsRoutes, ...ceremonyRoutes],
-  createPages: createInvitePage,
   commands: [importCeremonyCommand],
   topics: [
     {
