@@ -13,6 +13,14 @@ const TRANSFORMED_PACKAGES = [
   "standard-navigation",
 ];
 
+/** Builds run React Compiler, whose memoization changes behavior, so tests run it too. */
+function buildAppTransform(platform) {
+  const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform[
+    "\\.[jt]sx?$"
+  ];
+  return [transformer, { ...options, caller: { ...options.caller, supportsReactCompiler: true } }];
+}
+
 module.exports = {
   testTimeout: 90_000,
   projects: ["ios", "android"].map((platform) => ({
@@ -21,6 +29,7 @@ module.exports = {
     resolver: "react-native-reanimated/jest/resolver",
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
+    transform: { "/apps/mobile/src/.+\\.tsx?$": buildAppTransform(platform) },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
   })),
 };
