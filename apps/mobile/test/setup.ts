@@ -7,6 +7,12 @@ jest.mock("expo-crypto", () => ({
   randomUUID: () => require("node:crypto").randomUUID(),
 }));
 
+// On Android a symbol is a hidden text glyph, which Testing Library would add to a row's name.
+jest.mock("expo-symbols", () => ({
+  ...jest.requireActual("expo-symbols"),
+  SymbolView: "SymbolView",
+}));
+
 // Jest has no layout engine, so FlashList is given a tall viewport and a fixed row height.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
