@@ -6,6 +6,8 @@ const mockSendEnvelope = jest.fn(async () => ({}));
 
 // The real SDK, with a transport that records instead of sending.
 jest.mock("@sentry/react-native", () => {
+  // The SDK starts an interval when it loads, which would keep Jest running.
+  jest.useFakeTimers({ advanceTimers: true });
   const sdk = jest.requireActual("@sentry/react-native");
   const transport = () => ({ send: mockSendEnvelope, flush: async () => true });
   return { ...sdk, init: (options) => sdk.init({ ...options, transport, enableNative: false }) };
