@@ -1,1 +1,1 @@
-export { LogScreen as default } from "@/features/journal/log-screen";
+export { LogScreen as default } from "@/features/journal/logging/log-screen";

@@ -1,1 +1,1 @@
-export { WatchedMoviesScreen as default } from "@/features/journal/watched-movies-screen";
+export { WatchedMoviesScreen as default } from "@/features/journal/stats/watched-movies-screen";

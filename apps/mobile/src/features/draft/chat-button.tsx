@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { useUnreadMessageCount } from "@/features/messages/use-unread-message-count";
+import { useUnreadMessageCount } from "@/features/messages/inbox/use-unread-message-count";
 import { UnreadButton } from "@/features/notifications/unread-button";
 
 import { t } from "./translator";

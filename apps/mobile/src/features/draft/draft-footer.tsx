@@ -7,7 +7,7 @@ import { useCurrentUser } from "@/shared/session/use-current-user";
 import { Button } from "@/shared/ui/button";
 import { Footer } from "@/shared/ui/footer";
 
-import { PickButton } from "./pick-button";
+import { PickButton } from "./picking/pick-button";
 import { StartButton } from "./start-button";
 import { t } from "./translator";
 

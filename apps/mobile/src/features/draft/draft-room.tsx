@@ -7,14 +7,14 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { SegmentedControl } from "@/shared/ui/segmented-control";
 import { Toolbar } from "@/shared/ui/toolbar";
 
-import { AvailableMovies } from "./available-movies";
-import { DraftBoard } from "./draft-board";
+import { DraftBoard } from "./board/draft-board";
+import { DraftRoster } from "./board/draft-roster";
+import { PickStrip } from "./board/pick-strip";
+import { DraftStatusCard } from "./clock/draft-status-card";
 import { DraftFooter } from "./draft-footer";
-import { DraftRoster } from "./draft-roster";
 import { omitDraftedMovies } from "./draft-selectors";
-import { DraftStatusCard } from "./draft-status-card";
-import { PickStrip } from "./pick-strip";
-import { QueueList } from "./queue-list";
+import { AvailableMovies } from "./picking/available-movies";
+import { QueueList } from "./picking/queue-list";
 import { t } from "./translator";
 import { useAutoPick, useDraftQueue } from "./use-draft-settings";
 

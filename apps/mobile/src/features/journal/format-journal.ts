@@ -2,7 +2,7 @@ import { convertToHours } from "@draftinee/domain/journal";
 
 import { createDateFormatter, joinDetails } from "@/shared/i18n/format";
 
-import type { LocalEntry } from "./apply-edits";
+import type { LocalEntry } from "./edits/apply-edits";
 import { t } from "./translator";
 
 /** "November 2026" */

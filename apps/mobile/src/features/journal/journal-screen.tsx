@@ -2,14 +2,14 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ListsView } from "@/features/lists/lists-view";
-import { WatchlistView } from "@/features/lists/watchlist-view";
+import { WatchlistView } from "@/features/lists/watchlist/watchlist-view";
 import { OutboxStatus } from "@/shared/outbox/outbox-status";
 import { SegmentedControl } from "@/shared/ui/segmented-control";
 import { TabScreen } from "@/shared/ui/tab-screen";
 import { Toolbar } from "@/shared/ui/toolbar";
 
-import { DiaryView } from "./diary-view";
-import { StatsView } from "./stats-view";
+import { DiaryView } from "./diary/diary-view";
+import { StatsView } from "./stats/stats-view";
 import { t } from "./translator";
 
 const VIEW_NAMES = ["diary", "watchlist", "lists", "stats"] as const;

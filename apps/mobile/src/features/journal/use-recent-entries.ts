@@ -5,7 +5,7 @@ import { useListJournalPagesInfiniteQuery } from "@/shared/api/generated-api";
 import { useOfflinePages, type WithEdits } from "@/shared/outbox/use-offline-query";
 import type { PagedQuery } from "@/shared/ui/paged-list";
 
-import { applyEntryEdits, type LocalEntry } from "./apply-edits";
+import { applyEntryEdits, type LocalEntry } from "./edits/apply-edits";
 
 export type EntriesQuery = WithEdits<PagedQuery<JournalEntry>>;
 

@@ -2,7 +2,7 @@ import type { ViewerMovieState } from "@draftinee/contract/journal";
 
 import type { Edit } from "@/shared/outbox/edit";
 
-import { applyViewerEdits, type ViewerState } from "./apply-edits";
+import { applyViewerEdits, type ViewerState } from "./edits/apply-edits";
 import { listEntries, useRecentEntries } from "./use-recent-entries";
 
 /** Applies `edits` to `serverState`. With no `serverState`, the saved diary supplies the entries. */

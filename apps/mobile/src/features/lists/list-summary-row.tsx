@@ -13,7 +13,7 @@ import { Icon } from "@/shared/ui/icon";
 import { ListRow, type ListRowProps } from "@/shared/ui/list-row";
 import { POSTER_HEIGHT_RATIO } from "@/shared/ui/poster";
 
-import type { LocalListSummary } from "./apply-summary-edits";
+import type { LocalListSummary } from "./edits/apply-summary-edits";
 import { t } from "./translator";
 
 const POSTER_WIDTH = 44;

@@ -8,7 +8,7 @@ import { useAppDispatch } from "@/shared/runtime/runtime";
 
 import { preloadLists, selectSavedListPages } from "./saved-lists";
 import { useOwnLists } from "./use-own-lists";
-import { useWatchlist } from "./use-watchlist";
+import { useWatchlist } from "./watchlist/use-watchlist";
 
 /** Keeps the watchlist and the newest lists on the phone, even if they are never opened. */
 function ListsSync(): null {

@@ -14,7 +14,7 @@ import {
   findCreatedListPage,
   type LocalList,
   type LocalListItem,
-} from "./apply-list-edits";
+} from "./edits/apply-list-edits";
 import { getListKey } from "./saved-lists";
 
 type ListQueries = { listQuery: QueryResult<LocalList>; itemsQuery: PagedQuery<LocalListItem> };

@@ -3,7 +3,7 @@ import { useOfflinePages } from "@/shared/outbox/use-offline-query";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import type { PagedQuery } from "@/shared/ui/paged-list";
 
-import { applySummaryEdits, type LocalListSummary } from "./apply-summary-edits";
+import { applySummaryEdits, type LocalListSummary } from "./edits/apply-summary-edits";
 import { replaceQueryItems } from "./replace-query-items";
 
 /** The lists that the user owns or collaborates on, with the phone's edits applied. */

@@ -24,7 +24,7 @@ import { Text } from "@/shared/ui/text";
 
 import { ConversationAvatar } from "./conversation-avatar";
 import { getConversationTitle } from "./format-chat";
-import { GroupDetails } from "./group-details";
+import { GroupDetails } from "./groups/group-details";
 import { t } from "./translator";
 
 function MuteSwitch({ conversation: { id, isMuted } }: { conversation: Conversation }): ReactNode {

@@ -4,11 +4,11 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { ViewerState } from "@/features/journal/apply-edits";
-import { LogButton } from "@/features/journal/log-button";
-import { RateAction } from "@/features/journal/rate-action";
-import { AddToListAction } from "@/features/lists/add-to-list-action";
-import { WatchlistAction } from "@/features/lists/watchlist-action";
+import type { ViewerState } from "@/features/journal/edits/apply-edits";
+import { LogButton } from "@/features/journal/logging/log-button";
+import { RateAction } from "@/features/journal/logging/rate-action";
+import { AddToListAction } from "@/features/lists/adding/add-to-list-action";
+import { WatchlistAction } from "@/features/lists/watchlist/watchlist-action";
 import type { Edit } from "@/shared/outbox/edit";
 import { RoundAction } from "@/shared/ui/round-action";
 

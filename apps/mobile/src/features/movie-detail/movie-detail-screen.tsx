@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
 
-import { OwnViewings } from "@/features/journal/own-viewings";
+import { OwnViewings } from "@/features/journal/logging/own-viewings";
 import { useViewerState } from "@/features/journal/use-viewer-state";
 import { useSavedMovie } from "@/features/movies/use-saved-movies";
 import { MovieOwners } from "@/features/season/movie-owners";

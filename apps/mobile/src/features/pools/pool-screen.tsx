@@ -8,9 +8,9 @@ import { IconButton } from "@/shared/ui/icon-button";
 import { QueryView } from "@/shared/ui/query-view";
 import { Screen } from "@/shared/ui/screen";
 
+import { OpenPool } from "./ballot/open-pool";
+import { LockedPool } from "./ceremony/locked-pool";
 import { InviteSheet } from "./invite-sheet";
-import { LockedPool } from "./locked-pool";
-import { OpenPool } from "./open-pool";
 import { poolResource } from "./pool-cache";
 import { PoolMenu } from "./pool-menu";
 import { t } from "./translator";

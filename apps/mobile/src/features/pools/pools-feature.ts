@@ -1,8 +1,8 @@
 import type { Feature } from "@/shared/runtime/feature";
 
-import { ballotSlice } from "./ballot-slice";
-import { useBallotSender } from "./use-ballot-sender";
-import { useLockReminders } from "./use-lock-reminders";
+import { ballotSlice } from "./ballot/ballot-slice";
+import { useBallotSender } from "./ballot/use-ballot-sender";
+import { useLockReminders } from "./ballot/use-lock-reminders";
 
 function PoolsSync(): null {
   useBallotSender();

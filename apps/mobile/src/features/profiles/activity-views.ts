@@ -1,4 +1,4 @@
-import { MemberDiary } from "@/features/journal/member-diary";
+import { MemberDiary } from "@/features/journal/diary/member-diary";
 import { MemberLists } from "@/features/lists/member-lists";
 import { MemberReviews } from "@/features/reviews/member-reviews";
 import { MemberThoughts } from "@/features/thoughts/member-thoughts";

@@ -8,7 +8,7 @@ import type { SharedValue } from "react-native-reanimated";
 import { useSelector } from "react-redux";
 
 import { BadgeRow } from "@/features/badges/badge-row";
-import { StatTotals } from "@/features/journal/stat-totals";
+import { StatTotals } from "@/features/journal/stats/stat-totals";
 import { selectIsOffline } from "@/shared/api/connectivity-slice";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { RoundAction } from "@/shared/ui/round-action";

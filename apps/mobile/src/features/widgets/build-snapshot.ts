@@ -1,4 +1,4 @@
-import type { LocalEntry } from "@/features/journal/apply-edits";
+import type { LocalEntry } from "@/features/journal/edits/apply-edits";
 import type { WidgetSnapshot } from "@/shared/services/widget-snapshot";
 
 import { buildDiaryContent } from "./diary-content";

@@ -1,6 +1,6 @@
 import { buildAppUrl } from "@draftinee/domain/links";
 
-import type { LocalEntry } from "@/features/journal/apply-edits";
+import type { LocalEntry } from "@/features/journal/edits/apply-edits";
 import { formatMonthDay, joinDetails } from "@/shared/i18n/format";
 import type { WidgetContent, WidgetRow } from "@/shared/services/widget-snapshot";
 import { getArtwork, getInitial } from "@/shared/ui/artwork";

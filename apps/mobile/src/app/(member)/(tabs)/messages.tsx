@@ -1,1 +1,1 @@
-export { MessagesScreen as default } from "@/features/messages/messages-screen";
+export { MessagesScreen as default } from "@/features/messages/inbox/messages-screen";

@@ -1,1 +1,1 @@
-export { NewConversationScreen as default } from "@/features/messages/new-conversation-screen";
+export { NewConversationScreen as default } from "@/features/messages/inbox/new-conversation-screen";

@@ -1,1 +1,1 @@
-export { CreateListScreen as default } from "@/features/lists/create-list-screen";
+export { CreateListScreen as default } from "@/features/lists/setup/create-list-screen";

@@ -1,1 +1,1 @@
-export { CreatePoolScreen as default } from "@/features/pools/create-pool-screen";
+export { CreatePoolScreen as default } from "@/features/pools/setup/create-pool-screen";

@@ -1,1 +1,1 @@
-export { ConversationScreen as default } from "@/features/messages/conversation-screen";
+export { ConversationScreen as default } from "@/features/messages/conversation/conversation-screen";

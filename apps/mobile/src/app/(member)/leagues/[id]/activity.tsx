@@ -1,1 +1,1 @@
-export { LeagueActivityScreen as default } from "@/features/season/league-activity-screen";
+export { LeagueActivityScreen as default } from "@/features/season/activity/league-activity-screen";

@@ -1,1 +1,1 @@
-export { LeagueHomeScreen as default } from "@/features/season/league-home-screen";
+export { LeagueHomeScreen as default } from "@/features/season/home/league-home-screen";

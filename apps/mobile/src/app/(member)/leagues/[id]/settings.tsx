@@ -1,1 +1,1 @@
-export { LeagueSettingsScreen as default } from "@/features/season/league-settings-screen";
+export { LeagueSettingsScreen as default } from "@/features/season/settings/league-settings-screen";

@@ -1,1 +1,1 @@
-export { CollaboratorsScreen as default } from "@/features/lists/collaborators-screen";
+export { CollaboratorsScreen as default } from "@/features/lists/setup/collaborators-screen";

@@ -1,1 +1,1 @@
-export { EditListScreen as default } from "@/features/lists/edit-list-screen";
+export { EditListScreen as default } from "@/features/lists/setup/edit-list-screen";

@@ -1,1 +1,1 @@
-export { ListScreen as default } from "@/features/lists/list-screen";
+export { ListScreen as default } from "@/features/lists/detail/list-screen";

@@ -1,1 +1,1 @@
-export { InviteCollaboratorScreen as default } from "@/features/lists/invite-collaborator-screen";
+export { InviteCollaboratorScreen as default } from "@/features/lists/setup/invite-collaborator-screen";

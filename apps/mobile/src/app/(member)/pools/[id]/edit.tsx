@@ -1,1 +1,1 @@
-export { EditPoolScreen as default } from "@/features/pools/edit-pool-screen";
+export { EditPoolScreen as default } from "@/features/pools/setup/edit-pool-screen";

@@ -1,1 +1,1 @@
-export { SharedListScreen as default } from "@/features/lists/list-screen";
+export { SharedListScreen as default } from "@/features/lists/detail/list-screen";

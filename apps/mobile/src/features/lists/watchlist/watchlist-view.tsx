@@ -1,0 +1,108 @@
+import { watchlistSortSchema, type WatchlistSort } from "@draftinee/contract/watchlist";
+import { gutter, space } from "@draftinee/design-tokens";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { formatRelease, formatRuntime } from "@/features/movies/format-movie";
+import { MovieRow } from "@/features/movies/movie-row";
+import { joinDetails } from "@/shared/i18n/format";
+import { useRowDetails } from "@/shared/outbox/use-row-details";
+import { ChipGroup } from "@/shared/ui/chip-group";
+import { useConfirmation } from "@/shared/ui/confirmation";
+import { EmptyState } from "@/shared/ui/empty-state";
+import { FloatingAddButton, floatingButtonListStyle } from "@/shared/ui/floating-add-button";
+import { IconButton } from "@/shared/ui/icon-button";
+import { PagedList } from "@/shared/ui/paged-list";
+import { Text } from "@/shared/ui/text";
+
+import type { LocalWatchlistItem } from "../edits/apply-watchlist-edits";
+import { useWatchlistEdits } from "../edits/use-watchlist-edits";
+import { t } from "../translator";
+import { useWatchlist } from "./use-watchlist";
+
+function WatchlistRow({ item: { movie, syncState } }: { item: LocalWatchlistItem }): ReactNode {
+  const { title, runtimeMin } = movie;
+  const { removeMovie } = useWatchlistEdits();
+  const confirmAction = useConfirmation();
+  const details = joinDetails(formatRelease(movie), runtimeMin && formatRuntime(runtimeMin));
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t("remove_movie_title", { title }),
+      message: t("remove_movie_message"),
+      confirmLabel: t("remove"),
+    });
+    if (isConfirmed) removeMovie(movie);
+  }
+
+  return (
+    <MovieRow
+      actions={
+        <IconButton
+          color="textSecondary"
+          icon="close"
+          isPlain
+          label={t("remove_movie", { title })}
+          onPress={confirmRemoval}
+        />
+      }
+      movie={movie}
+      subtitle={useRowDetails(details, syncState)}
+    />
+  );
+}
+
+export function WatchlistView(): ReactNode {
+  const [sort, setSort] = useState<WatchlistSort>("added");
+  const { query, totalCount } = useWatchlist(sort);
+  const addAction = { label: t("add_films"), onPress: () => router.push("/watchlist/add") };
+  return (
+    <>
+      {totalCount > 0 && (
+        <View style={styles.toolbar}>
+          <Text color="textSecondary" variant="label">
+            {t("film_count", { count: totalCount })}
+          </Text>
+          <ChipGroup
+            label={t("sort")}
+            onChange={setSort}
+            options={watchlistSortSchema.options.map((value) => ({
+              value,
+              label: t(`sort_${value}`),
+            }))}
+            value={sort}
+          />
+        </View>
+      )}
+      <PagedList
+        contentContainerStyle={floatingButtonListStyle}
+        // A new sort starts at the top.
+        key={sort}
+        keyExtractor={(item) => item.movieId}
+        ListEmptyComponent={
+          <EmptyState
+            action={addAction}
+            illustration="ticket"
+            message={t("watchlist_empty_message")}
+            title={t("watchlist_empty_title")}
+          />
+        }
+        query={query}
+        renderItem={({ item }) => <WatchlistRow item={item} />}
+      />
+      {totalCount > 0 && <FloatingAddButton {...addAction} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    alignItems: "center",
+    columnGap: space[2],
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    paddingHorizontal: gutter,
+  },
+});

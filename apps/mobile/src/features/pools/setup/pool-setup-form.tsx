@@ -1,0 +1,87 @@
+import {
+  PAST_LOCK_TIME_MESSAGE,
+  poolSetupSchema,
+  type CeremonyTemplate,
+  type PoolSetup,
+} from "@draftinee/contract/pool-setup";
+import { space } from "@draftinee/design-tokens";
+import { isFuture } from "date-fns/isFuture";
+import type { ReactNode } from "react";
+import { useController, useFormState, type Control } from "react-hook-form";
+
+import { FormScreen } from "@/shared/forms/form-screen";
+import { FormTextField } from "@/shared/forms/form-text-field";
+import { useDiscardGuard } from "@/shared/forms/use-discard-guard";
+import { useSchemaForm } from "@/shared/forms/use-schema-form";
+import { Button } from "@/shared/ui/button";
+import { DateField } from "@/shared/ui/date-field";
+import { FieldMessage } from "@/shared/ui/field-message";
+import { Section } from "@/shared/ui/section";
+
+import { t } from "../translator";
+import { CategoryFields } from "./category-fields";
+import { TemplateField } from "./template-field";
+import { useCategoryList } from "./use-category-list";
+
+const formSchema = poolSetupSchema.refine(({ lockAt }) => isFuture(lockAt), {
+  path: ["lockAt"],
+  error: PAST_LOCK_TIME_MESSAGE,
+});
+
+type Props = {
+  title: string;
+  submitLabel: string;
+  initialSetup: PoolSetup;
+  /** `initialSetup` is built from the first one. */
+  templates?: CeremonyTemplate[];
+  saveSetup: (setup: PoolSetup) => Promise<unknown>;
+  onSaved: () => void;
+};
+
+function LockFields({ control }: { control: Control<PoolSetup> }): ReactNode {
+  const { field, fieldState } = useController({ control, name: "lockAt" });
+  const picker = {
+    value: new Date(field.value),
+    onChange: (date: Date) => field.onChange(date.toISOString()),
+  };
+  return (
+    <Section gap={space[2]} title={t("ballots_lock")}>
+      <DateField {...picker} label={t("lock_date")} mode="date" />
+      <DateField {...picker} error={fieldState.error?.message} label={t("lock_time")} mode="time" />
+    </Section>
+  );
+}
+
+export function PoolSetupForm(props: Props): ReactNode {
+  const { title, submitLabel, initialSetup, templates = [], saveSetup, onSaved } = props;
+  const form = useSchemaForm({
+    schema: formSchema,
+    defaultValues: initialSetup,
+    onSubmit: saveSetup,
+  });
+  const { control } = form;
+  const categoryList = useCategoryList(control);
+  const { isDirty, isSubmitSuccessful } = useFormState({ control });
+  const hasUnsavedInput = isDirty || categoryList.pastedCount > 0;
+  useDiscardGuard({ hasUnsavedInput, isSaved: isSubmitSuccessful, onSaved });
+
+  function submitSetup(): void {
+    categoryList.addPastedCategories();
+    form.submitForm();
+  }
+
+  const footer = (
+    <>
+      <FieldMessage error={categoryList.error} />
+      <Button isBusy={form.isSubmitting} label={submitLabel} onPress={submitSetup} />
+    </>
+  );
+  return (
+    <FormScreen footer={footer} title={title}>
+      <FormTextField autoCapitalize="words" control={control} label={t("name_label")} name="name" />
+      {templates.length > 0 && <TemplateField form={form} templates={templates} />}
+      <LockFields control={control} />
+      <CategoryFields categoryList={categoryList} control={control} />
+    </FormScreen>
+  );
+}

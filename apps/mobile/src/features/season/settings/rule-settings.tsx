@@ -1,0 +1,77 @@
+import type { League } from "@draftinee/contract/leagues";
+import { space } from "@draftinee/design-tokens";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+
+import { useUpdateLeagueMutation } from "@/shared/api/generated-api";
+import { useAction } from "@/shared/hooks/use-action";
+import { formatDate, joinDetails } from "@/shared/i18n/format";
+import { FieldRow } from "@/shared/ui/field-row";
+import { Icon } from "@/shared/ui/icon";
+import { ListRow } from "@/shared/ui/list-row";
+import { Section } from "@/shared/ui/section";
+import { SwitchField } from "@/shared/ui/switch";
+import { Text } from "@/shared/ui/text";
+
+import { t } from "../translator";
+
+type Props = { league: League; isCommissioner: boolean };
+
+function EvenTradesSwitch({ league }: { league: League }): ReactNode {
+  const [updateLeague] = useUpdateLeagueMutation();
+  const [isOn, setIsOn] = useState(league.evenTradesOnly);
+  const [saveSetting] = useAction(async (evenTradesOnly: boolean) => {
+    setIsOn(evenTradesOnly);
+    try {
+      await updateLeague({ id: league.id, body: { evenTradesOnly } }).unwrap();
+    } catch (error) {
+      setIsOn(!evenTradesOnly);
+      throw error;
+    }
+  });
+  return (
+    <SwitchField
+      hint={t("even_trades_hint")}
+      label={t("even_trades")}
+      onChange={saveSetting}
+      value={isOn}
+    />
+  );
+}
+
+function SetupRow({ league, isCommissioner }: Props): ReactNode {
+  const isFinal = league.state !== "setup";
+  const summary = t("setup_summary", {
+    rounds: league.rounds,
+    windowStart: formatDate(league.windowStart),
+    windowEnd: formatDate(league.windowEnd),
+  });
+  if (isFinal || !isCommissioner) {
+    return (
+      <ListRow subtitle={joinDetails(summary, isFinal && t("setup_final"))} title={t("setup")} />
+    );
+  }
+  return (
+    <ListRow
+      onPress={() => router.push(`/leagues/${league.id}/setup`)}
+      subtitle={summary}
+      title={t("edit_setup")}
+      trailing={<Icon color="textSecondary" name="forward" size={18} />}
+    />
+  );
+}
+
+export function RuleSettings({ league, isCommissioner }: Props): ReactNode {
+  return (
+    <Section gap={space[3]} title={t("rules")}>
+      <SetupRow isCommissioner={isCommissioner} league={league} />
+      {isCommissioner && league.state !== "complete" ? (
+        <EvenTradesSwitch league={league} />
+      ) : (
+        <FieldRow hint={t("even_trades_hint")} label={t("even_trades")}>
+          <Text color="textSecondary">{t(league.evenTradesOnly ? "on" : "off")}</Text>
+        </FieldRow>
+      )}
+    </Section>
+  );
+}
