@@ -6,8 +6,8 @@ import { getText } from "../support/actions";
 import { captureScreen } from "../support/capture-screen";
 import { getSeedUser, test } from "../support/fixtures";
 
-test("unknown link", async ({ openApp }) => {
-  const page = await openApp(undefined, "/s/festivals/cannes");
+test("unknown link", async ({ openApp, server }) => {
+  const page = await openApp(await createUser(server), "/s/festivals/cannes");
   await getText(page, "Nothing's showing here").waitFor();
   await captureScreen(page, "link-unknown");
 });

@@ -142,11 +142,21 @@ describe("an unknown link", () => {
     expect(app.getPathname()).toBe("/");
   });
 
+  test("keeps the same socket when a notification opens a screen above it", async () => {
+    const app = createTestApp();
+    await app.open("/");
+    await app.navigate("/s/festivals/cannes");
+
+    await act(async () => app.services.notifications.tapNotification("/log"));
+    await advanceTime(50);
+
+    expect(app.socketServer.connectionCount).toBe(1);
+  });
+
   test("leads a signed-out user to Sign-in", async () => {
     const app = createTestApp();
-    await app.open("/s/festivals/cannes", { user: null });
 
-    await pressControl("Go to Home");
+    await app.open("/s/festivals/cannes", { user: null });
 
     expect(app.getPathname()).toBe("/sign-in");
   });
