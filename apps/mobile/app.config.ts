@@ -6,6 +6,7 @@ import router from "expo-router/plugin";
 import splashScreen from "expo-splash-screen/plugin";
 import type { ExpoConfig } from "expo/config";
 
+import { withAndroidKeepRules } from "./config/android-keep-rules.mts";
 import { withAndroidShortcuts } from "./config/android-shortcuts.mts";
 import { readBuildSettings } from "./config/build-settings.mts";
 import { ANDROID_PERMISSIONS, PERMISSION_PLUGINS } from "./config/permissions.mts";
@@ -84,4 +85,4 @@ const config: ExpoConfig = {
   extra: { apiUrl, environment, sentryDsn },
 };
 
-export default withAndroidShortcuts(config);
+export default withAndroidKeepRules(withAndroidShortcuts(config));

@@ -73,6 +73,15 @@ test("links only the Android widget library", () => {
   ]);
 });
 
+test.each(["androidx.room.RoomDatabase", "androidx.work.InputMerger"])(
+  "keeps the constructor of each %s in a release build",
+  (className) => {
+    expect(readText("../../proguard-rules.pro")).toContain(
+      `\n-keep class * extends ${className} { <init>(); }\n`,
+    );
+  },
+);
+
 test("opens the scheme, and verified share links on the server's host", () => {
   expect(mainActivity["intent-filter"].filter((filter) => filter.data)).toMatchObject([
     { data: [{ $: { "android:scheme": "draftinee" } }] },
