@@ -2,6 +2,7 @@ import { buildLeaguePage } from "@test/builders/league-summaries";
 import { currentUser } from "@test/builders/users";
 import { advanceTime, createTestApp, pressControl } from "@test/test-app";
 import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { SiriListener } from "@/device/siri-listener";
 import { startSession } from "@/shared/session/session";
@@ -44,6 +45,16 @@ test("the shortcut watchlist opens that view of Journal", async () => {
   await launchFromSiri("watchlist");
 
   expect(screen.getByRole("tab", { name: "Watchlist" })).toBeSelected();
+});
+
+test("the shortcut watchlist closes the screens above the tabs", async () => {
+  mockInvocations.set("1", { id: "1", name: "watchlist", params: {} });
+
+  await createTestApp({ SiriListener }).open("/settings");
+  await advanceTime(50);
+
+  expect(screen.getByRole("tab", { name: "Watchlist" })).toBeSelected();
+  expect(router.canDismiss()).toBe(false);
 });
 
 test("a handled invocation leaves the queue", async () => {
