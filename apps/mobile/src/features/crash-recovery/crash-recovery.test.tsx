@@ -45,11 +45,27 @@ describe("a screen that throws", () => {
   });
 });
 
-test("an error outside any screen offers a sign-out, which leads to Sign-in", async () => {
-  const app = createTestApp({ TabNavigator: createThrowingComponent() });
-  await app.open("/");
+describe("signing out after an error outside any screen", () => {
+  async function openThrowingLayout() {
+    const app = createTestApp({ TabNavigator: createThrowingComponent() });
+    await app.open("/");
+    return app;
+  }
 
-  await pressControl("Sign out");
+  test("leads to Sign-in", async () => {
+    const app = await openThrowingLayout();
 
-  expect(app.getPathname()).toBe("/sign-in");
+    await pressControl("Sign out");
+
+    expect(app.getPathname()).toBe("/sign-in");
+  });
+
+  test("cancels the user's reminders", async () => {
+    const { notifications } = (await openThrowingLayout()).services;
+    await notifications.scheduleReminder({ id: "draft-reminder" });
+
+    await pressControl("Sign out");
+
+    expect(await notifications.listReminderIds()).toEqual([]);
+  });
 });

@@ -44,6 +44,14 @@ export function ScreenErrorBoundary(props: ErrorBoundaryProps): ReactNode {
 export function AppErrorBoundary(props: ErrorBoundaryProps): ReactNode {
   const runtime = useRuntime();
   const colors = useColors();
+
+  async function signOutAndRetry(): Promise<void> {
+    await signOut(runtime);
+    // The error has unmounted NotificationsSync, which otherwise does this at sign-out.
+    void runtime.services.notifications.resetDevice();
+    await props.retry();
+  }
+
   return (
     <SafeAreaView style={[styles.container, { backgroundColor: colors.background }]}>
       <ScrollContent>
@@ -51,11 +59,7 @@ export function AppErrorBoundary(props: ErrorBoundaryProps): ReactNode {
         <Text align="center" color="textSecondary" variant="caption">
           {t("sign_out_hint")}
         </Text>
-        <Button
-          label={t("sign_out")}
-          onPress={() => signOut(runtime).then(props.retry)}
-          variant="text"
-        />
+        <Button label={t("sign_out")} onPress={signOutAndRetry} variant="text" />
       </ScrollContent>
     </SafeAreaView>
   );
