@@ -1,29 +1,15 @@
-import { shareSlugSchema, type List, type ListItem } from "@draftinee/contract/lists";
+import { shareSlugSchema, type List } from "@draftinee/contract/lists";
 import { buildShareUrl } from "@draftinee/domain/links";
 import { Hono } from "hono";
 import { html } from "hono/html";
 
+import { renderMovieRow } from "#features/movies/movie-row-markup";
 import type { ServerContext } from "#shared/context";
-import { renderPage, type Markup } from "#shared/http/html-page";
+import { renderPage } from "#shared/http/html-page";
 
 import { findList } from "./list-read-service";
 
 const ITEMS_PER_PAGE = 100;
-
-function renderItem({ movie, position }: ListItem, isRanked: boolean): Markup {
-  const [initial] = movie.title;
-  const details = [movie.year, movie.directorNames[0]].filter(Boolean).join(" · ");
-  return html`<li>
-    ${isRanked && html`<span class="figure">${position}</span>`}
-    <span class="poster" aria-hidden="true">
-      ${initial} ${movie.posterUrl && html`<img src="${movie.posterUrl}" alt="" loading="lazy" />`}
-    </span>
-    <div>
-      <strong>${movie.title}</strong>
-      <div class="secondary">${details}</div>
-    </div>
-  </li>`;
-}
 
 function renderListPage(list: List, publicUrl: string): Promise<Response> {
   const { title, description, ranked, itemCount, items, nextCursor } = list;
@@ -38,7 +24,7 @@ function renderListPage(list: List, publicUrl: string): Promise<Response> {
       <p class="secondary">${byline}</p>
       ${description && html`<p class="multiline">${description}</p>`}
       <ol class="rows">
-        ${items.map((item) => renderItem(item, ranked))}
+        ${items.map(({ movie, position }) => renderMovieRow(movie, ranked ? position : undefined))}
       </ol>
       ${nextCursor && html`<a class="button" href="?cursor=${nextCursor}">More films</a>`}`,
   });
