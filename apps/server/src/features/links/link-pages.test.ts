@@ -58,6 +58,14 @@ test("a movie page names the movie in its link preview", async () => {
   expect(text).toContain('<meta property="og:title" content="Past Lives" />');
 });
 
+test("a movie page carries TMDB's notice", async () => {
+  const movie = await createMovie(server);
+
+  const { text } = await fetchPage(`/s/movies/${movie.id}`);
+
+  expect(text).toContain("not endorsed, certified, or otherwise approved by TMDB");
+});
+
 describe("review page", () => {
   test("shows the review's text, escaped", async () => {
     const { pagePath } = await createReview({ body: "<b>Loved</b> it" });

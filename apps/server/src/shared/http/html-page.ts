@@ -1,6 +1,7 @@
 import { hash } from "node:crypto";
 
 import { buildAppUrl } from "@draftinee/domain/links";
+import { TMDB_NOTICE } from "@draftinee/domain/tmdb-notice";
 import { html, raw } from "hono/html";
 
 import { PAGE_STYLES } from "./page-styles";
@@ -64,6 +65,9 @@ export async function renderPage(options: PageOptions): Promise<Response> {
           ${appUrl && html`<a class="button" href="${appUrl}">Open in the app</a>`}
         </header>
         <main>${body}</main>
+        <footer>
+          <p class="secondary"><small>${TMDB_NOTICE}</small></p>
+        </footer>
       </body>
     </html>`;
   return new Response(page.toString(), { status, headers: PAGE_HEADERS });
