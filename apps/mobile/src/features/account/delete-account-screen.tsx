@@ -49,7 +49,7 @@ export function DeleteAccountScreen(): ReactNode {
         <View>
           <LinkRow
             icon="download"
-            onPress={() => router.push("/imports")}
+            onPress={() => router.navigate("/imports")}
             title={t("export_first")}
           />
           <LegalPageRow icon="document" path="/delete-account" title={t("deletion_details")} />

@@ -41,23 +41,31 @@ export function SettingsScreen(): ReactNode {
         <Section title={t("preferences")}>
           <LinkRow
             icon="bell"
-            onPress={() => router.push("/settings/notifications")}
+            onPress={() => router.navigate("/settings/notifications")}
             title={t("notifications")}
           />
           <LinkRow
             icon="chat"
-            onPress={() => router.push("/settings/messages")}
+            onPress={() => router.navigate("/settings/messages")}
             title={t("messages")}
           />
           <LinkRow
             icon="block"
-            onPress={() => router.push("/settings/blocked")}
+            onPress={() => router.navigate("/settings/blocked")}
             title={t("blocked_members")}
           />
-          <LinkRow icon="download" onPress={() => router.push("/imports")} title={t("imports")} />
+          <LinkRow
+            icon="download"
+            onPress={() => router.navigate("/imports")}
+            title={t("imports")}
+          />
         </Section>
         <Section title={t("app_name")}>
-          <LinkRow icon="info" onPress={() => router.push("/settings/about")} title={t("about")} />
+          <LinkRow
+            icon="info"
+            onPress={() => router.navigate("/settings/about")}
+            title={t("about")}
+          />
           <LegalPageRow icon="document" path="/terms" title={t("terms")} />
           <LegalPageRow icon="lock" path="/privacy" title={t("privacy")} />
           <LegalPageRow icon="edit" path="/terms#contact" title={t("contact")} />
@@ -67,7 +75,7 @@ export function SettingsScreen(): ReactNode {
           <SignOutRow scope="everywhere" />
           <LinkRow
             icon="delete"
-            onPress={() => router.push("/settings/delete-account")}
+            onPress={() => router.navigate("/settings/delete-account")}
             title={t("delete_account")}
             titleColor="error"
           />

@@ -21,7 +21,7 @@ export type BylineProps = {
 /** "Priya reviewed · 2h". It opens the author's profile. */
 export function Byline({ user, verb, createdAt }: BylineProps): ReactNode {
   return (
-    <Touchable onPress={() => router.push(`/users/${user.id}`)} style={styles.byline}>
+    <Touchable onPress={() => router.navigate(`/users/${user.id}`)} style={styles.byline}>
       <Avatar size={26} user={user} />
       <View style={styles.text}>
         <Text numberOfLines={1} style={styles.name} variant="captionStrong">

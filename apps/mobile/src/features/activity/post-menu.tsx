@@ -23,7 +23,7 @@ export function PostMenu({ author, targetType, targetId, actions = [] }: Props):
   const reportAction: MenuAction = {
     label: t(`report_${targetType}`, { name: author.displayName }),
     icon: "flag",
-    onPress: () => router.push({ pathname: "/report", params: { targetType, targetId } }),
+    onPress: () => router.navigate({ pathname: "/report", params: { targetType, targetId } }),
   };
 
   return (

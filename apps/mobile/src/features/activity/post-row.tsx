@@ -26,7 +26,7 @@ type Props = BylineProps & {
 
 function SubjectTitle({ subject }: { subject: PostSubject }): ReactNode {
   return (
-    <Touchable hitSlop={space[2]} onPress={() => router.push(subject.path)}>
+    <Touchable hitSlop={space[2]} onPress={() => router.navigate(subject.path)}>
       <Text numberOfLines={3} variant="title">
         {subject.title}
       </Text>
@@ -38,7 +38,7 @@ function SubjectPoster({ subject }: { subject: PostSubject }): ReactNode {
   return (
     <Touchable
       aria-label={t("open_subject", { title: subject.title })}
-      onPress={() => router.push(subject.path)}
+      onPress={() => router.navigate(subject.path)}
       style={styles.poster}
     >
       <Poster id={subject.id} imageUrl={subject.imageUrl} title={subject.title} width={78} />

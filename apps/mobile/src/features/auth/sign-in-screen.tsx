@@ -32,7 +32,7 @@ export function SignInScreen(): ReactNode {
     refusalField: "email",
     onSubmit: async (body) => {
       await requestSignInCode({ body }).unwrap();
-      router.push({ pathname: "/verify-code", params: body });
+      router.navigate({ pathname: "/verify-code", params: body });
     },
   });
 

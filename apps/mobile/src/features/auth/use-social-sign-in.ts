@@ -35,7 +35,7 @@ export function useSocialSignIn(): (provider: ProviderName) => Promise<void> {
     if (result.status === "signedIn") {
       await startSession(runtime, { token: result.token, user: result.user });
     } else {
-      router.push({ pathname: "/verify-code", params: { email: result.email } });
+      router.navigate({ pathname: "/verify-code", params: { email: result.email } });
     }
   };
 }

@@ -13,7 +13,7 @@ export function ChatButton({ leagueId }: { leagueId: string }): ReactNode {
       count={count}
       icon="chat"
       label={t(count > 0 ? "chat_unread" : "chat", { count })}
-      onPress={() => router.push(`/conversations/${leagueId}`)}
+      onPress={() => router.navigate(`/conversations/${leagueId}`)}
     />
   );
 }

@@ -20,7 +20,7 @@ type IntroductionProps = { hasItems: boolean; onShowFeed: () => void };
 function FeedIntroduction({ hasItems, onShowFeed }: IntroductionProps): ReactNode {
   const action = hasItems
     ? { label: t("show_feed"), onPress: onShowFeed }
-    : { label: t("find_members"), onPress: () => router.push("/search?view=members") };
+    : { label: t("find_members"), onPress: () => router.navigate("/search?view=members") };
   return (
     <EmptyState
       action={action}

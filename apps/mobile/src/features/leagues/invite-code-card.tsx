@@ -53,7 +53,7 @@ export function InviteCodeCard({ league }: { league: League }): ReactNode {
         <Button
           isCompact
           label={t("invite_title")}
-          onPress={() => router.push(`/leagues/${id}/invite`)}
+          onPress={() => router.navigate(`/leagues/${id}/invite`)}
           variant="secondary"
         />
       </ButtonRow>

@@ -21,7 +21,7 @@ export function InviteRow({ invite }: { invite: LeagueInvite }): ReactNode {
 
   async function acceptInvite(): Promise<void> {
     await acceptLeagueInvite({ id: leagueId }).unwrap();
-    router.push(`/leagues/${leagueId}`);
+    router.navigate(`/leagues/${leagueId}`);
   }
 
   return (

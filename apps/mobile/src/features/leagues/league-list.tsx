@@ -45,10 +45,10 @@ export function LeagueList(): ReactNode {
           <ButtonRow>
             <Button
               label={t("join_by_code")}
-              onPress={() => router.push("/leagues/join")}
+              onPress={() => router.navigate("/leagues/join")}
               variant="secondary"
             />
-            <Button label={t("create")} onPress={() => router.push("/leagues/new")} />
+            <Button label={t("create")} onPress={() => router.navigate("/leagues/new")} />
           </ButtonRow>
         </Toolbar>
       </View>

@@ -39,7 +39,7 @@ export function LeagueLobby({ league }: { league: League }): ReactNode {
         <Button
           isCompact
           label={t("edit_title")}
-          onPress={() => router.push(`/leagues/${league.id}/setup`)}
+          onPress={() => router.navigate(`/leagues/${league.id}/setup`)}
           variant="secondary"
         />
       )}

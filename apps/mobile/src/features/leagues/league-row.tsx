@@ -31,12 +31,12 @@ export function LeagueRow({ league }: { league: LeagueSummary }): ReactNode {
           <Button
             isCompact
             label={t("enter_draft")}
-            onPress={() => router.push(`/leagues/${id}/draft`)}
+            onPress={() => router.navigate(`/leagues/${id}/draft`)}
           />
         )
       }
       leading={<Poster id={id} imageUrl={null} title={name} width={38} />}
-      onPress={() => router.push(`/leagues/${id}`)}
+      onPress={() => router.navigate(`/leagues/${id}`)}
       subtitle={isChampion ? t("status_champion") : describeStatus(league)}
       title={name}
       trailing={hasPoints && <PointsFigure dailyChange={dailyChange} points={points} />}

@@ -50,7 +50,7 @@ export function ListSummaryRow({
   return (
     <ListRow
       leading={<PosterStack movies={list.previewMovies} />}
-      onPress={() => router.push(`/lists/${list.id}`)}
+      onPress={() => router.navigate(`/lists/${list.id}`)}
       subtitle={useRowDetails(details, list.syncState)}
       title={list.title}
       trailing={<Icon color="textSecondary" name="forward" size={18} />}

@@ -12,7 +12,7 @@ import { useOwnLists } from "./use-own-lists";
 export function ListsView(): ReactNode {
   const listsQuery = useOwnLists();
   const isEmpty = listsQuery.data?.pages[0]?.items.length === 0;
-  const createAction = { label: t("new_list"), onPress: () => router.push("/lists/new") };
+  const createAction = { label: t("new_list"), onPress: () => router.navigate("/lists/new") };
   return (
     <>
       <PagedList

@@ -58,7 +58,7 @@ function LeagueChatDetails({
     <>
       <LinkRow
         icon="trophy"
-        onPress={() => router.push(`/leagues/${id}`)}
+        onPress={() => router.navigate(`/leagues/${id}`)}
         subtitle={t("open_league_hint")}
         title={t("open_league")}
       />

@@ -30,14 +30,14 @@ export function MovieActions({ movie, viewerState, isOnWatchlist, edits }: Props
         <RoundAction
           icon="edit"
           label={t("review")}
-          onPress={() => router.push(`/reviews/new?movieId=${movie.id}`)}
+          onPress={() => router.navigate(`/reviews/new?movieId=${movie.id}`)}
         />
         <WatchlistAction edits={edits} isOnWatchlist={isOnWatchlist} movie={movie} />
         <AddToListAction movie={movie} />
         <RoundAction
           icon="thought"
           label={t("thought")}
-          onPress={() => router.push(`/thoughts/new?subjectType=movie&subjectId=${movie.id}`)}
+          onPress={() => router.navigate(`/thoughts/new?subjectType=movie&subjectId=${movie.id}`)}
         />
       </View>
     </>

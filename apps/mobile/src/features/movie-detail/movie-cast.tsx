@@ -31,7 +31,7 @@ export function MovieCast({ credits }: { credits: Filmmaker[] }): ReactNode {
         {actors.map(({ id, name, photoUrl }) => (
           <Touchable
             key={id}
-            onPress={() => router.push(`/filmmakers/${id}`)}
+            onPress={() => router.navigate(`/filmmakers/${id}`)}
             role="link"
             style={[styles.actor, { width: ACTOR_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}
           >

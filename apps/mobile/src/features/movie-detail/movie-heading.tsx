@@ -24,7 +24,7 @@ export function MovieHeading({ movie }: Props): ReactNode {
         <Touchable
           hitSlop={space[3]}
           key={id}
-          onPress={() => router.push(`/filmmakers/${id}`)}
+          onPress={() => router.navigate(`/filmmakers/${id}`)}
           role="link"
         >
           <Text color="accent">{name}</Text>

@@ -24,7 +24,7 @@ export function MoviePosts({
         {reviews.length > 0 ? (
           <Button
             label={t("all_reviews")}
-            onPress={() => router.push(`/movies/${id}/reviews`)}
+            onPress={() => router.navigate(`/movies/${id}/reviews`)}
             variant="text"
           />
         ) : (
@@ -38,7 +38,7 @@ export function MoviePosts({
           ))}
           <Button
             label={t("all_thoughts")}
-            onPress={() => router.push(`/movies/${id}/thoughts`)}
+            onPress={() => router.navigate(`/movies/${id}/thoughts`)}
             variant="text"
           />
         </Section>

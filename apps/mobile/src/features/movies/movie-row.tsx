@@ -18,7 +18,7 @@ export function MovieRow({
   return (
     <ListRow
       leading={<MoviePoster movie={movie} />}
-      onPress={() => router.push(`/movies/${movie.id}`)}
+      onPress={() => router.navigate(`/movies/${movie.id}`)}
       subtitle={joinDetails(formatRelease(movie), movie.directorNames[0])}
       title={movie.title}
       trailing={

@@ -13,7 +13,7 @@ export function BellButton(): ReactNode {
       count={count}
       icon="bell"
       label={count > 0 ? t("bell_unread", { count }) : t("title")}
-      onPress={() => router.push("/notifications")}
+      onPress={() => router.navigate("/notifications")}
     />
   );
 }

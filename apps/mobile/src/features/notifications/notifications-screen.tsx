@@ -41,7 +41,7 @@ export function NotificationsScreen(): ReactNode {
         <IconButton
           icon="settings"
           label={t("settings_title")}
-          onPress={() => router.push("/settings/notifications")}
+          onPress={() => router.navigate("/settings/notifications")}
         />
       }
       title={t("title")}
@@ -50,7 +50,10 @@ export function NotificationsScreen(): ReactNode {
         keyExtractor={(notification) => notification.id}
         ListEmptyComponent={
           <EmptyState
-            action={{ label: t("find_people"), onPress: () => router.push("/search?view=members") }}
+            action={{
+              label: t("find_people"),
+              onPress: () => router.navigate("/search?view=members"),
+            }}
             illustration="ticket"
             message={t("empty_message")}
             title={t("empty_title")}

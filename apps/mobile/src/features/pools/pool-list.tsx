@@ -24,7 +24,7 @@ function PoolRow({ pool }: { pool: PoolSummary }): ReactNode {
   return (
     <ListRow
       leading={<Poster id={id} imageUrl={null} title={name} width={38} />}
-      onPress={() => router.push(`/pools/${id}`)}
+      onPress={() => router.navigate(`/pools/${id}`)}
       subtitle={joinDetails(
         state === "open"
           ? t("locks_at", { lockAt: formatDateTime(pool.lockAt) })
@@ -60,10 +60,10 @@ export function PoolList(): ReactNode {
           <ButtonRow>
             <Button
               label={t("join_by_code")}
-              onPress={() => router.push("/pools/join")}
+              onPress={() => router.navigate("/pools/join")}
               variant="secondary"
             />
-            <Button label={t("create")} onPress={() => router.push("/pools/new")} />
+            <Button label={t("create")} onPress={() => router.navigate("/pools/new")} />
           </ButtonRow>
         </Toolbar>
       </View>

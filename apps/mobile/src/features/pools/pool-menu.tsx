@@ -16,7 +16,7 @@ export function PoolMenu({ pool }: { pool: Pool }): ReactNode {
   const actions: MenuAction[] = [];
   if (isHost && state === "open") {
     actions.push(
-      { label: t("edit"), icon: "edit", onPress: () => router.push(`/pools/${id}/edit`) },
+      { label: t("edit"), icon: "edit", onPress: () => router.navigate(`/pools/${id}/edit`) },
       { label: t("lock_now"), icon: "lock", onPress: lockBallots },
     );
   }
@@ -24,7 +24,7 @@ export function PoolMenu({ pool }: { pool: Pool }): ReactNode {
     actions.push({ label: t("finalize"), icon: "trophy", onPress: finalizePool });
   }
   if (!isHost) {
-    const onPress = (): void => router.push(`/report?targetType=pool&targetId=${id}`);
+    const onPress = (): void => router.navigate(`/report?targetType=pool&targetId=${id}`);
     actions.push({ label: t("report"), icon: "flag", onPress });
   }
   if (state !== "final") {

@@ -37,7 +37,7 @@ export function EditProfileScreen(): ReactNode {
       <ImageEditor />
       <LinkRow
         icon="star"
-        onPress={() => router.push("/profile/top-movies")}
+        onPress={() => router.navigate("/profile/top-movies")}
         subtitle={t("top_movies_hint")}
         title={t("top_movies")}
       />

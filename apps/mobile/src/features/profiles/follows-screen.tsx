@@ -25,7 +25,10 @@ function FollowList({
       keyExtractor={(user) => user.id}
       ListEmptyComponent={
         <EmptyState
-          action={{ label: t("find_members"), onPress: () => router.push("/search?view=members") }}
+          action={{
+            label: t("find_members"),
+            onPress: () => router.navigate("/search?view=members"),
+          }}
           illustration="seats"
           message={t("follows_empty_message")}
           title={emptyTitle}

@@ -16,7 +16,7 @@ export function MemberButtons({ profile }: { profile: Profile }): ReactNode {
     const conversation = await createConversation({
       body: { type: "dm", memberIds: [profile.id] },
     }).unwrap();
-    router.push(`/conversations/${conversation.id}`);
+    router.navigate(`/conversations/${conversation.id}`);
   }
 
   return (

@@ -28,7 +28,7 @@ function SafetyMenu({ userId, displayName = t("this_member"), isBlocked }: MenuP
   const reportAction: MenuAction = {
     label: t("report"),
     icon: "flag",
-    onPress: () => router.push(`/report?targetType=user&targetId=${userId}`),
+    onPress: () => router.navigate(`/report?targetType=user&targetId=${userId}`),
   };
   return (
     <MenuButton

@@ -35,12 +35,12 @@ export function OwnProfileScreen(): ReactNode {
             icon="edit"
             isDisabled={isOffline}
             label={t("edit_profile")}
-            onPress={() => router.push("/profile/edit")}
+            onPress={() => router.navigate("/profile/edit")}
           />
           <IconButton
             icon="settings"
             label={t("settings")}
-            onPress={() => router.push("/settings")}
+            onPress={() => router.navigate("/settings")}
           />
         </>
       }

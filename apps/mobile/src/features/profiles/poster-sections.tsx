@@ -25,7 +25,7 @@ function usePosterWidth(): number {
 
 function PosterLink({ movie }: { movie: MovieSummary }): ReactNode {
   return (
-    <Touchable aria-label={movie.title} onPress={() => router.push(`/movies/${movie.id}`)}>
+    <Touchable aria-label={movie.title} onPress={() => router.navigate(`/movies/${movie.id}`)}>
       <MoviePoster movie={movie} width={usePosterWidth()} />
     </Touchable>
   );
@@ -35,7 +35,7 @@ function EmptySlot(): ReactNode {
   return (
     <Touchable
       aria-label={t("top_movies_add")}
-      onPress={() => router.push("/profile/top-movies")}
+      onPress={() => router.navigate("/profile/top-movies")}
       style={[styles.emptySlot, { borderColor: useColors().outline, width: usePosterWidth() }]}
     >
       <Icon color="textSecondary" name="add" />

@@ -22,7 +22,7 @@ function FollowCount({
   path: string;
 }): ReactNode {
   return (
-    <Touchable onPress={() => router.push(path)} style={styles.count}>
+    <Touchable onPress={() => router.navigate(path)} style={styles.count}>
       <Text color="textSecondary" variant="caption">
         <Text variant="captionStrong">{count.toLocaleString()}</Text> {unit}
       </Text>

@@ -46,7 +46,7 @@ export function ProfileView({ profile, scrollOffset, onRefresh }: Props): ReactN
             icon={icon}
             key={value}
             label={label}
-            onPress={() => router.push(`/users/${id}/activity?view=${value}`)}
+            onPress={() => router.navigate(`/users/${id}/activity?view=${value}`)}
           />
         ))}
       </View>

@@ -48,7 +48,7 @@ export function MovieReviewsScreen(): ReactNode {
       <Footer>
         <Button
           label={t("new_title")}
-          onPress={() => router.push(`/reviews/new?movieId=${movieId}`)}
+          onPress={() => router.navigate(`/reviews/new?movieId=${movieId}`)}
         />
       </Footer>
     </Screen>

@@ -29,7 +29,7 @@ export function ReviewMenu({ review: { id, user, movie }, onDeleted }: Props): R
   const editAction: MenuAction = {
     label: t("edit"),
     icon: "edit",
-    onPress: () => router.push(`/reviews/${id}/edit`),
+    onPress: () => router.navigate(`/reviews/${id}/edit`),
   };
   const deleteAction = useDeleteAction({
     label: t("delete"),

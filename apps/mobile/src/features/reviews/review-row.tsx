@@ -33,7 +33,7 @@ function ReviewBody({ review, isExpanded }: Props): ReactNode {
   return (
     <Touchable
       accessibilityHint={t("open_hint")}
-      onPress={() => router.push(`/reviews/${review.id}`)}
+      onPress={() => router.navigate(`/reviews/${review.id}`)}
     >
       <Text numberOfLines={EXCERPT_LINE_COUNT}>{review.body}</Text>
     </Touchable>
@@ -52,7 +52,7 @@ export function ReviewRow({ review, isMovieHidden, isExpanded }: Props): ReactNo
               count={replyCount}
               icon={<Icon color="textSecondary" name="chat" size={COUNT_ICON_SIZE} />}
               label={t("open_replies", { count: replyCount })}
-              onPress={() => router.push(`/reviews/${id}`)}
+              onPress={() => router.navigate(`/reviews/${id}`)}
             />
           )}
           <ReviewMenu onDeleted={isExpanded ? navigateBack : undefined} review={review} />

@@ -16,7 +16,7 @@ function FilmmakerRow({ filmmaker }: { filmmaker: FilmmakerResult }): ReactNode 
   return (
     <ListRow
       leading={<Avatar user={{ id, displayName: name, photoUrl }} />}
-      onPress={() => router.push(`/filmmakers/${id}`)}
+      onPress={() => router.navigate(`/filmmakers/${id}`)}
       subtitle={joinDetails(t(role), knownFor.join(", "))}
       title={name}
     />

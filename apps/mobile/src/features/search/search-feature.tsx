@@ -7,7 +7,7 @@ import { IconButton } from "@/shared/ui/icon-button";
 import { t } from "./translator";
 
 function SearchButton(): ReactNode {
-  return <IconButton icon="search" label={t("title")} onPress={() => router.push("/search")} />;
+  return <IconButton icon="search" label={t("title")} onPress={() => router.navigate("/search")} />;
 }
 
 export const searchFeature: Feature = { name: "search", HeaderAction: SearchButton };

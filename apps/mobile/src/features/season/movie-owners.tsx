@@ -16,7 +16,7 @@ export function MovieOwners({ owners }: { owners: MovieOwner[] }): ReactNode {
       {owners.map(({ leagueId, leagueName, user }) => (
         <UserRow
           key={leagueId}
-          onPress={() => router.push(`/leagues/${leagueId}`)}
+          onPress={() => router.navigate(`/leagues/${leagueId}`)}
           subtitle={leagueName}
           title={t(user.id === userId ? "owner_you" : "owner_member", { name: user.displayName })}
           user={user}

@@ -12,7 +12,7 @@ export function PostThoughtFooter(subjectKey: SubjectKey): ReactNode {
     <Footer>
       <Button
         label={t("new_title")}
-        onPress={() => router.push({ pathname: "/thoughts/new", params: subjectKey })}
+        onPress={() => router.navigate({ pathname: "/thoughts/new", params: subjectKey })}
       />
     </Footer>
   );

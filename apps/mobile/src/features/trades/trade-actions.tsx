@@ -44,7 +44,7 @@ function RecipientActions({ id }: { id: string }): ReactNode {
         <Button
           isCompact
           label={t("counter")}
-          onPress={() => router.push(`/trades/${id}/counter`)}
+          onPress={() => router.navigate(`/trades/${id}/counter`)}
           variant="secondary"
         />
       </ButtonRow>

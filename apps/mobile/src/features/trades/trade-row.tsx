@@ -27,7 +27,7 @@ export function TradeRow({ trade, league }: { trade: Trade; league: League }): R
           ))}
         </View>
       }
-      onPress={() => router.push(`/trades/${trade.id}`)}
+      onPress={() => router.navigate(`/trades/${trade.id}`)}
       subtitle={joinDetails(
         formatTradeState(trade, userId),
         vetoTimeLeft ?? formatMonthDay(trade.resolvedAt ?? trade.createdAt),

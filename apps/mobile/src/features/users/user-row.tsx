@@ -14,7 +14,7 @@ export function UserRow({
   return (
     <ListRow
       leading={<Avatar user={user} />}
-      onPress={user.handle ? () => router.push(`/users/${user.id}`) : undefined}
+      onPress={user.handle ? () => router.navigate(`/users/${user.id}`) : undefined}
       subtitle={user.handle && `@${user.handle}`}
       title={user.displayName}
       {...overrides}

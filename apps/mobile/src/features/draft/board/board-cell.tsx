@@ -29,7 +29,7 @@ export const BoardCell = memo(function BoardCell({
           overall,
           title: pick.movie.title,
         })}
-        onPress={() => router.push(`/movies/${pick.movieId}`)}
+        onPress={() => router.navigate(`/movies/${pick.movieId}`)}
       >
         <MoviePoster movie={pick.movie} width={width}>
           <Text

@@ -34,7 +34,7 @@ export function DraftMovieRow({
       actions={actions}
       isSelected={isSelected}
       movie={movie}
-      onPress={() => (onSelect ? onSelect(movie) : router.push(`/movies/${movie.id}`))}
+      onPress={() => (onSelect ? onSelect(movie) : router.navigate(`/movies/${movie.id}`))}
       subtitle={joinDetails(
         movie.releaseDate && formatReleaseDate(movie.releaseDate),
         !isCompact && movie.directorNames[0],

@@ -52,7 +52,7 @@ export function PickButton(props: Props): ReactNode {
           <IconButton
             icon="info"
             label={t("about_movie", { title: movie.title })}
-            onPress={() => router.push(`/movies/${movie.id}`)}
+            onPress={() => router.navigate(`/movies/${movie.id}`)}
           />
         </View>
       )}

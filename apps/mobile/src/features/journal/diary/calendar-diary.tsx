@@ -32,7 +32,7 @@ export function CalendarDiary({ onSearch }: { onSearch: () => void }): ReactNode
   const selectedDate = loggedDates.find((date) => date === selection.date);
 
   function handleDatePress(date: string): void {
-    if (!loggedDates.includes(date)) router.push(`/log?date=${date}`);
+    if (!loggedDates.includes(date)) router.navigate(`/log?date=${date}`);
     else setSelection({ month, date: date === selectedDate ? undefined : date });
   }
 
@@ -80,7 +80,7 @@ export function CalendarDiary({ onSearch }: { onSearch: () => void }): ReactNode
       />
       <FloatingAddButton
         label={t("log_film")}
-        onPress={() => router.push(selectedDate ? `/log?date=${selectedDate}` : "/log")}
+        onPress={() => router.navigate(selectedDate ? `/log?date=${selectedDate}` : "/log")}
       />
     </>
   );

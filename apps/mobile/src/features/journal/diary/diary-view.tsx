@@ -18,7 +18,7 @@ export function DiaryView(): ReactNode {
     return (
       <ScrollContent onRefresh={recentQuery.refetch}>
         <EmptyState
-          action={{ label: t("log_film"), onPress: () => router.push("/log") }}
+          action={{ label: t("log_film"), onPress: () => router.navigate("/log") }}
           illustration="ticket"
           message={t("empty_message")}
           title={t("empty_title")}
@@ -26,7 +26,7 @@ export function DiaryView(): ReactNode {
         <Button
           isCompact
           label={t("import")}
-          onPress={() => router.push("/imports")}
+          onPress={() => router.navigate("/imports")}
           variant="text"
         />
       </ScrollContent>

@@ -30,7 +30,7 @@ export function MemberDiary({ userId }: { userId: string }): ReactNode {
           entry={item}
           heading={isFirstOfMonth(entries, index) ? formatMonthYear(item.watchedOn) : undefined}
           onPress={() =>
-            router.push(item.reviewId ? `/reviews/${item.reviewId}` : `/movies/${item.movieId}`)
+            router.navigate(item.reviewId ? `/reviews/${item.reviewId}` : `/movies/${item.movieId}`)
           }
           details={joinDetails(
             item.movie.year,

@@ -89,7 +89,7 @@ export function EditEntrySheet({ entry, hasMovieLink, onDismiss }: EditProps): R
 
   function openMovie(): void {
     onDismiss();
-    router.push(`/movies/${entry.movieId}`);
+    router.navigate(`/movies/${entry.movieId}`);
   }
 
   return (

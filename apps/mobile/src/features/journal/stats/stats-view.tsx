@@ -30,7 +30,7 @@ export function StatsView(): ReactNode {
     return (
       <ScrollContent onRefresh={statsQuery.refetch}>
         <EmptyState
-          action={{ label: t("log_film"), onPress: () => router.push("/log") }}
+          action={{ label: t("log_film"), onPress: () => router.navigate("/log") }}
           illustration="projector"
           message={t("stats_empty_message")}
           title={t("stats_empty_title")}
@@ -57,7 +57,7 @@ export function StatsView(): ReactNode {
             <Button
               icon="film"
               label={t("watched_films")}
-              onPress={() => router.push("/watched")}
+              onPress={() => router.navigate("/watched")}
               style={styles.watchedButton}
               variant="secondary"
             />

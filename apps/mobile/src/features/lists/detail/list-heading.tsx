@@ -21,7 +21,7 @@ function CollaboratorsLink({ list }: { list: LocalList }): ReactNode {
   const count = list.collaborators.length;
   return (
     <Touchable
-      onPress={() => router.push(`/lists/${list.id}/${count > 0 ? "collaborators" : "invite"}`)}
+      onPress={() => router.navigate(`/lists/${list.id}/${count > 0 ? "collaborators" : "invite"}`)}
       style={styles.link}
     >
       <Icon color="accent" name={count > 0 ? "group" : "personAdd"} size={18} />
@@ -49,7 +49,7 @@ export function ListHeading({ list }: { list: LocalList }): ReactNode {
       </Text>
       {description ? <Text color="textSecondary">{description}</Text> : null}
       <View style={styles.links}>
-        <Touchable onPress={() => router.push(`/users/${owner.id}`)} style={styles.link}>
+        <Touchable onPress={() => router.navigate(`/users/${owner.id}`)} style={styles.link}>
           <Avatar size={26} user={owner} />
           <Text style={styles.linkText} variant="captionStrong">
             {owner.displayName}

@@ -29,7 +29,11 @@ function OwnerMenu({ list }: Props): ReactNode {
   }
 
   const actions: MenuAction[] = [
-    { label: t("edit_list"), icon: "edit", onPress: () => router.push(`/lists/${list.id}/edit`) },
+    {
+      label: t("edit_list"),
+      icon: "edit",
+      onPress: () => router.navigate(`/lists/${list.id}/edit`),
+    },
     { label: t("delete_list"), icon: "delete", isDestructive: true, onPress: confirmDeletion },
   ];
   return <MenuButton actions={actions} title={t("list_options")} />;
@@ -54,7 +58,7 @@ function MemberMenu({ list }: Props): ReactNode {
   const reportAction: MenuAction = {
     label: t("report_list"),
     icon: "flag",
-    onPress: () => router.push(`/report?targetType=list&targetId=${list.id}`),
+    onPress: () => router.navigate(`/report?targetType=list&targetId=${list.id}`),
   };
   const leaveAction: MenuAction = {
     label: t("leave_list"),

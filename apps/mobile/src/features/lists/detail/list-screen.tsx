@@ -32,7 +32,7 @@ function ListDetail({ idOrSlug }: { idOrSlug: string }): ReactNode {
               <Footer>
                 <Button
                   label={t("add_films")}
-                  onPress={() => router.push(`/lists/${list.id}/add`)}
+                  onPress={() => router.navigate(`/lists/${list.id}/add`)}
                 />
               </Footer>
             )}

@@ -69,7 +69,7 @@ export function CollaboratorsScreen(): ReactNode {
         <Footer>
           <Button
             label={t("invite_collaborators")}
-            onPress={() => router.push(`/lists/${listId}/invite`)}
+            onPress={() => router.navigate(`/lists/${listId}/invite`)}
           />
         </Footer>
       )}

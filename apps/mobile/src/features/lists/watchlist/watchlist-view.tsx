@@ -56,7 +56,7 @@ function WatchlistRow({ item: { movie, syncState } }: { item: LocalWatchlistItem
 export function WatchlistView(): ReactNode {
   const [sort, setSort] = useState<WatchlistSort>("added");
   const { query, totalCount } = useWatchlist(sort);
-  const addAction = { label: t("add_films"), onPress: () => router.push("/watchlist/add") };
+  const addAction = { label: t("add_films"), onPress: () => router.navigate("/watchlist/add") };
   return (
     <>
       {totalCount > 0 && (

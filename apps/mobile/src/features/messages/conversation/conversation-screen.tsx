@@ -22,7 +22,7 @@ export function ConversationScreen(): ReactNode {
           <IconButton
             icon="info"
             label={t("details")}
-            onPress={() => router.push(`/conversations/${id}/details`)}
+            onPress={() => router.navigate(`/conversations/${id}/details`)}
           />
         )
       }

@@ -60,7 +60,7 @@ export function MessageMenu({ row, onDismiss }: Props): ReactNode {
   const reportAction: MenuAction = {
     label: t("report"),
     icon: "flag",
-    onPress: () => router.push(`/report?targetType=message&targetId=${id}`),
+    onPress: () => router.navigate(`/report?targetType=message&targetId=${id}`),
   };
   return (
     <ActionMenu

@@ -64,13 +64,13 @@ export function GroupDetails({ group }: { group: Conversation }): ReactNode {
         <LinkRow
           icon="edit"
           onPress={() =>
-            router.push({ pathname: `/conversations/${id}/rename`, params: { title } })
+            router.navigate({ pathname: `/conversations/${id}/rename`, params: { title } })
           }
           title={t("rename_group")}
         />
         <LinkRow
           icon="personAdd"
-          onPress={() => router.push(`/conversations/${id}/add`)}
+          onPress={() => router.navigate(`/conversations/${id}/add`)}
           title={t("add_people")}
         />
       </View>
@@ -82,7 +82,7 @@ export function GroupDetails({ group }: { group: Conversation }): ReactNode {
       <Button label={t("leave_group")} onPress={leaveGroup} variant="destructive" />
       <Button
         label={t("report_group")}
-        onPress={() => router.push(`/report?targetType=group&targetId=${id}`)}
+        onPress={() => router.navigate(`/report?targetType=group&targetId=${id}`)}
         variant="text"
       />
     </>

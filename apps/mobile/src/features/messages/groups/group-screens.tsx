@@ -32,7 +32,7 @@ export function NewGroupScreen(): ReactNode {
       <MemberPicker
         memberIds={[viewerId]}
         onSubmit={(userIds) =>
-          router.push(`/conversations/name-group?userIds=${userIds.join(",")}`)
+          router.navigate(`/conversations/name-group?userIds=${userIds.join(",")}`)
         }
         submitLabel={t("continue")}
       />
@@ -54,7 +54,7 @@ export function NameGroupScreen(): ReactNode {
 
   function openGroup(): void {
     router.dismissTo("/messages");
-    router.push(`/conversations/${id}`);
+    router.navigate(`/conversations/${id}`);
   }
 
   return (

@@ -47,7 +47,7 @@ export function ConversationRow({ conversation }: Props): ReactNode {
   return (
     <ListRow
       leading={<ConversationAvatar conversation={conversation} size={48} />}
-      onPress={() => router.push(`/conversations/${id}`)}
+      onPress={() => router.navigate(`/conversations/${id}`)}
       subtitle={<ConversationPreview conversation={conversation} />}
       title={getConversationTitle(conversation)}
       trailing={

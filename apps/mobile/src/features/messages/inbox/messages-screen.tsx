@@ -12,7 +12,7 @@ import { t } from "../translator";
 import { ConversationRow } from "./conversation-row";
 
 function openNewMessage(): void {
-  router.push("/conversations/new");
+  router.navigate("/conversations/new");
 }
 
 export function MessagesScreen(): ReactNode {

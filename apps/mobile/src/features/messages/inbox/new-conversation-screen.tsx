@@ -30,7 +30,7 @@ export function NewConversationScreen(): ReactNode {
         {query === "" && (
           <ListRow
             leading={<IconAvatar icon="group" />}
-            onPress={() => router.push("/conversations/new-group")}
+            onPress={() => router.navigate("/conversations/new-group")}
             subtitle={t("new_group_hint", { count: GROUP_MEMBER_COUNT.max })}
             title={t("new_group")}
             titleColor="accent"

@@ -23,7 +23,7 @@ export function PlayerSheet({ pool, standing, onDismiss }: Props): ReactNode {
 
   function openProfile(): void {
     onDismiss();
-    router.push(`/users/${user.id}`);
+    router.navigate(`/users/${user.id}`);
   }
 
   return (

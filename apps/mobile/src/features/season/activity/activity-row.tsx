@@ -17,13 +17,13 @@ function getSubjectProps(event: LeagueEvent): Pick<ListRowProps, "leading" | "on
   if ("movie" in event) {
     return {
       leading: <MoviePoster movie={event.movie} width={POSTER_WIDTH} />,
-      onPress: () => router.push(`/movies/${event.movie.id}`),
+      onPress: () => router.navigate(`/movies/${event.movie.id}`),
     };
   }
   if ("tradeId" in event) {
     return {
       leading: <IconAvatar icon={event.kind === "veto" ? "undo" : "swap"} size={POSTER_WIDTH} />,
-      onPress: () => router.push(`/trades/${event.tradeId}`),
+      onPress: () => router.navigate(`/trades/${event.tradeId}`),
     };
   }
   return { leading: <IconAvatar icon="trophy" size={POSTER_WIDTH} /> };

@@ -15,7 +15,7 @@ type Props = { home: LeagueHome; tab: HomeTab; managerId: string };
 type MainAction = { label: string; onPress: () => unknown };
 
 function createLinkAction(label: string, href: Href): MainAction {
-  return { label, onPress: () => router.push(href) };
+  return { label, onPress: () => router.navigate(href) };
 }
 
 function useMainAction({ home, tab, managerId }: Props): MainAction | undefined {
@@ -27,7 +27,7 @@ function useMainAction({ home, tab, managerId }: Props): MainAction | undefined 
 
   async function joinLeague(id: string): Promise<void> {
     await acceptInvite({ id }).unwrap();
-    router.push(`/leagues/${id}`);
+    router.navigate(`/leagues/${id}`);
   }
 
   switch (league.state) {

@@ -20,7 +20,7 @@ export function LeagueHomeScreen(): ReactNode {
           <IconButton
             icon="settings"
             label={t("settings")}
-            onPress={() => router.push(`/leagues/${leagueId}/settings`)}
+            onPress={() => router.navigate(`/leagues/${leagueId}/settings`)}
           />
         )
       }

@@ -40,7 +40,7 @@ function RosterRow({ entry, leagueId }: { entry: RosterEntry; leagueId: string }
             accessibilityLabel={t("replace_label", { title: movie.title })}
             isCompact
             label={t("replace")}
-            onPress={() => router.push(`/leagues/${leagueId}/replace?movieId=${movie.id}`)}
+            onPress={() => router.navigate(`/leagues/${leagueId}/replace?movieId=${movie.id}`)}
             style={styles.action}
           />
         )
@@ -83,7 +83,7 @@ export function RostersTab({
         ))}
       <Button
         label={t("view_board")}
-        onPress={() => router.push(`/leagues/${league.id}/draft`)}
+        onPress={() => router.navigate(`/leagues/${league.id}/draft`)}
         variant="text"
       />
     </>

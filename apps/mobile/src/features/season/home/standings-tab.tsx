@@ -54,7 +54,7 @@ export function StandingsTab({ home, onOpenRoster }: Props): ReactNode {
       {activity.nextCursor !== null && (
         <Button
           label={t("see_all_activity")}
-          onPress={() => router.push(`/leagues/${league.id}/activity`)}
+          onPress={() => router.navigate(`/leagues/${league.id}/activity`)}
           variant="text"
         />
       )}

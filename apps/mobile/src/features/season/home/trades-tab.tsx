@@ -45,7 +45,7 @@ export function TradesTab({
       {tradeHistory.nextCursor !== null && (
         <Button
           label={t("see_all_trades")}
-          onPress={() => router.push(`/leagues/${league.id}/trade-history`)}
+          onPress={() => router.navigate(`/leagues/${league.id}/trade-history`)}
           variant="text"
         />
       )}

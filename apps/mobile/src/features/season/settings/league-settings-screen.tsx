@@ -42,7 +42,7 @@ function LeagueSettings({ home: { league, daysLeft } }: { home: LeagueHome }): R
       {!isCommissioner && (
         <Button
           label={t("report")}
-          onPress={() => router.push(`/report?targetType=league&targetId=${league.id}`)}
+          onPress={() => router.navigate(`/report?targetType=league&targetId=${league.id}`)}
           variant="text"
         />
       )}

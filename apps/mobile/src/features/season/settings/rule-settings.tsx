@@ -53,7 +53,7 @@ function SetupRow({ league, isCommissioner }: Props): ReactNode {
   }
   return (
     <ListRow
-      onPress={() => router.push(`/leagues/${league.id}/setup`)}
+      onPress={() => router.navigate(`/leagues/${league.id}/setup`)}
       subtitle={summary}
       title={t("edit_setup")}
       trailing={<Icon color="textSecondary" name="forward" size={18} />}
