@@ -2,8 +2,10 @@ import type { ActivityKey } from "@draftinee/contract/activity";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { useSelector } from "react-redux";
 
-type PostState = { isLiked?: boolean; isSpoilerRevealed?: boolean };
+type PostState = { isLiked?: boolean; isSavingLike?: boolean; isSpoilerRevealed?: boolean };
 type ActivityState = { posts: Record<string, PostState> };
+
+export type ActivityRootState = { activity: ActivityState };
 
 const initialState: ActivityState = { posts: {} };
 
@@ -25,8 +27,13 @@ export const activitySlice = createSlice({
 
 export const { postChanged } = activitySlice.actions;
 
-export function usePostState(key: ActivityKey): PostState | undefined {
-  return useSelector(
-    ({ activity }: { activity: ActivityState }) => activity.posts[serializeKey(key)],
-  );
+export function selectPostState(
+  { activity }: ActivityRootState,
+  key: ActivityKey,
+): PostState | undefined {
+  return activity.posts[serializeKey(key)];
+}
+
+export function usePostFlag(key: ActivityKey, flag: keyof PostState): boolean | undefined {
+  return useSelector((state: ActivityRootState) => selectPostState(state, key)?.[flag]);
 }

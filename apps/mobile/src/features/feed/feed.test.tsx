@@ -44,6 +44,37 @@ test("shows a like before the server answers", async () => {
   expect(screen.getByRole("button", { name: "Unlike, 15 likes" })).toBeOnTheScreen();
 });
 
+describe("a second tap on Like during its request", () => {
+  async function tapLikeTwice() {
+    const app = await openFeed(buildFeedPage([buildReview()]));
+    app.api.respond("likeActivity", () => new Promise((resolve) => setTimeout(resolve, 1000)));
+    app.api.respond("unlikeActivity");
+    await pressControl("Like, 14 likes");
+    await pressControl("Unlike, 15 likes");
+    return app;
+  }
+
+  test("shows at once", async () => {
+    await tapLikeTwice();
+
+    expect(screen.getByRole("button", { name: "Like, 14 likes" })).toBeOnTheScreen();
+  });
+
+  test("does not overtake the first request", async () => {
+    const app = await tapLikeTwice();
+
+    expect(app.api.listRequests("unlikeActivity")).toHaveLength(0);
+  });
+
+  test("is sent when the first request ends", async () => {
+    const app = await tapLikeTwice();
+
+    await advanceTime(1000);
+
+    expect(app.api.listRequests("unlikeActivity")).toHaveLength(1);
+  });
+});
+
 test("reverts a refused like and shows the refusal", async () => {
   const app = await openFeed(buildFeedPage([buildReview()]));
   app.api.refuse("likeActivity", 404, "That post is no longer available");

@@ -1,11 +1,12 @@
 import type { League } from "@draftinee/contract/leagues";
 import { space } from "@draftinee/design-tokens";
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
-import { useUpdateLeagueMutation } from "@/shared/api/generated-api";
-import { useAction } from "@/shared/hooks/use-action";
+import { api, useUpdateLeagueMutation } from "@/shared/api/generated-api";
+import { undoOnFailure } from "@/shared/api/undo-on-failure";
 import { formatDate, joinDetails } from "@/shared/i18n/format";
+import { useAppDispatch } from "@/shared/runtime/runtime";
 import { FieldRow } from "@/shared/ui/field-row";
 import { Icon } from "@/shared/ui/icon";
 import { ListRow } from "@/shared/ui/list-row";
@@ -18,23 +19,24 @@ import { t } from "../translator";
 type Props = { league: League; isCommissioner: boolean };
 
 function EvenTradesSwitch({ league }: { league: League }): ReactNode {
+  const { id } = league;
+  const dispatch = useAppDispatch();
   const [updateLeague] = useUpdateLeagueMutation();
-  const [isOn, setIsOn] = useState(league.evenTradesOnly);
-  const [saveSetting] = useAction(async (evenTradesOnly: boolean) => {
-    setIsOn(evenTradesOnly);
-    try {
-      await updateLeague({ id: league.id, body: { evenTradesOnly } }).unwrap();
-    } catch (error) {
-      setIsOn(!evenTradesOnly);
-      throw error;
-    }
-  });
+
+  function saveSetting(evenTradesOnly: boolean): void {
+    const patch = dispatch(
+      api.util.updateQueryData("getLeagueHome", { id }, (home) => {
+        home.league.evenTradesOnly = evenTradesOnly;
+      }),
+    );
+    undoOnFailure(patch, updateLeague({ id, body: { evenTradesOnly } }));
+  }
   return (
     <SwitchField
       hint={t("even_trades_hint")}
       label={t("even_trades")}
       onChange={saveSetting}
-      value={isOn}
+      value={league.evenTradesOnly}
     />
   );
 }
