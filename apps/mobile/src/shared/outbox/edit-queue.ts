@@ -1,7 +1,7 @@
 import { isUnsent, type Edit } from "./edit";
 import { countCharacters, MAX_SLICE_CHARACTERS, takeWithinSize } from "./stored-size";
 
-const MAX_SENT_CHARACTERS = 60_000;
+export const MAX_SENT_CHARACTERS = 60_000;
 const MAX_UNSENT_CHARACTERS = MAX_SLICE_CHARACTERS - MAX_SENT_CHARACTERS;
 
 /** Omits the unsent edits of the record `key` and of its children. */

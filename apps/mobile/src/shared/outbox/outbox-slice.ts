@@ -18,6 +18,8 @@ type OutboxState = {
   failureCount: number;
 };
 
+export type OutboxRootState = { outbox: OutboxState };
+
 const initialState: OutboxState = {
   edits: [],
   clockOffsetMs: 0,

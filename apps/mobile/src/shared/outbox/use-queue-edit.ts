@@ -5,10 +5,8 @@ import { showToast } from "@/shared/ui/toast";
 
 import { isUnsent, type NewEdit } from "./edit";
 import { addEdit, isOverCapacity } from "./edit-queue";
-import { editQueued, selectClockOffset, selectEdits } from "./outbox-slice";
+import { editQueued, selectClockOffset, selectEdits, type OutboxRootState } from "./outbox-slice";
 import { t } from "./translator";
-
-type OutboxRootState = Parameters<typeof selectEdits>[0];
 
 /** Returns the server's time, or the first millisecond after every unsent edit if that is later. */
 function getNextEditTime(state: OutboxRootState): string {

@@ -61,6 +61,21 @@ describe("pending edits", () => {
     ]);
   });
 
+  test("refetches the diary once after several edits", async () => {
+    const app = createJournalApp();
+    app.api.respond("saveJournalEntry", () => new Promise((resolve) => setTimeout(resolve, 1000)));
+    await app.open("/journal");
+    app.api.requests.length = 0;
+
+    await logAnora();
+    await logAnora();
+    await logAnora();
+    for (let second = 0; second < 4; second++) await advanceTime(1000);
+
+    expect(app.api.listRequests("saveJournalEntry")).toHaveLength(3);
+    expect(app.api.listRequests("listJournal")).toHaveLength(1);
+  });
+
   test.each([429, 503])("repeats the same request after status %i", async (status) => {
     const app = createJournalApp();
     app.api.refuse("saveJournalEntry", status, "Try again");
