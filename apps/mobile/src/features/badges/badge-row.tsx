@@ -18,7 +18,7 @@ const ICONS_BY_KIND: Record<Badge["kind"], IconName> = {
 export function BadgeRow({ badge }: { badge: Badge }): ReactNode {
   return (
     <ListRow
-      leading={<IconAvatar icon={ICONS_BY_KIND[badge.kind]} />}
+      leading={<IconAvatar color="rating" icon={ICONS_BY_KIND[badge.kind]} />}
       subtitle={joinDetails(badge.detail, formatDate(badge.earnedAt))}
       title={t(badge.kind)}
     />

@@ -1,12 +1,9 @@
 import type { Pool, PoolMovie, PoolNominee } from "@draftinee/contract/pools";
-import { radius, space } from "@draftinee/design-tokens";
 import { splitNomineeName } from "@draftinee/domain/pool-text";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { joinDetails } from "@/shared/i18n/format";
-import { useColors } from "@/shared/theme/theme";
-import { Icon } from "@/shared/ui/icon";
+import { CheckMark } from "@/shared/ui/check-mark";
 import { ListRow } from "@/shared/ui/list-row";
 import { Text } from "@/shared/ui/text";
 import { Touchable } from "@/shared/ui/touchable";
@@ -39,12 +36,8 @@ export function NomineeOption({
   isChecked,
   onPress,
 }: Props): ReactNode {
-  const colors = useColors();
   const [headline, detail] = splitNomineeName(nominee.name);
   const subtitle = joinDetails(detail, movie && describeViewing(movie));
-  const markColors = isChecked
-    ? { backgroundColor: colors.action, borderColor: colors.action }
-    : { borderColor: colors.outline };
   return (
     <Touchable aria-checked={isChecked} onPress={onPress} role={role}>
       <ListRow
@@ -60,23 +53,8 @@ export function NomineeOption({
         }
         title={headline}
         titleColor={isChecked ? "accent" : "textPrimary"}
-        trailing={
-          <View style={[styles.mark, markColors]}>
-            {isChecked && <Icon color="onAction" name="check" size={16} />}
-          </View>
-        }
+        trailing={<CheckMark isChecked={isChecked} />}
       />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  mark: {
-    alignItems: "center",
-    borderRadius: radius.pill,
-    borderWidth: 1.5,
-    height: space[6],
-    justifyContent: "center",
-    width: space[6],
-  },
-});

@@ -1,4 +1,4 @@
-import { radius } from "@draftinee/design-tokens";
+import { radius, type ColorName } from "@draftinee/design-tokens";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -7,12 +7,14 @@ import { useColors } from "@/shared/theme/theme";
 import { Icon } from "./icon";
 import type { IconName } from "./icon-symbols";
 
+type Props = { icon: IconName; color?: ColorName; size?: number };
+
 /** Takes the position of a user's avatar in a row that is not about one person. */
-export function IconAvatar({ icon, size = 40 }: { icon: IconName; size?: number }): ReactNode {
+export function IconAvatar({ icon, color = "accent", size = 40 }: Props): ReactNode {
   const backgroundColor = useColors().surfaceRaised;
   return (
     <View style={[styles.circle, { backgroundColor, height: size, width: size }]}>
-      <Icon color="accent" name={icon} size={size / 2} />
+      <Icon color={color} name={icon} size={size / 2} />
     </View>
   );
 }
