@@ -1,8 +1,8 @@
 import type { UserSummary } from "@draftinee/contract/users";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useBlockAction } from "@/features/relationships/use-block-action";
+import { openReport } from "@/shared/navigation/open-report";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { MenuButton, type MenuAction } from "@/shared/ui/action-menu";
 
@@ -23,7 +23,7 @@ export function PostMenu({ author, targetType, targetId, actions = [] }: Props):
   const reportAction: MenuAction = {
     label: t(`report_${targetType}`, { name: author.displayName }),
     icon: "flag",
-    onPress: () => router.navigate({ pathname: "/report", params: { targetType, targetId } }),
+    onPress: () => openReport(targetType, targetId),
   };
 
   return (

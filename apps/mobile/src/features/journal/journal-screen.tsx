@@ -1,8 +1,8 @@
-import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ListsView } from "@/features/lists/lists-view";
 import { WatchlistView } from "@/features/lists/watchlist/watchlist-view";
+import { useRouteOption } from "@/shared/hooks/use-route-option";
 import { OutboxStatus } from "@/shared/outbox/outbox-status";
 import { SegmentedControl } from "@/shared/ui/segmented-control";
 import { TabScreen } from "@/shared/ui/tab-screen";
@@ -12,17 +12,16 @@ import { DiaryView } from "./diary/diary-view";
 import { StatsView } from "./stats/stats-view";
 import { t } from "./translator";
 
-const VIEW_NAMES = ["diary", "watchlist", "lists", "stats"] as const;
+const VIEWS = ["diary", "watchlist", "lists", "stats"] as const;
 
 export function JournalScreen(): ReactNode {
-  const params = useLocalSearchParams();
-  const view = VIEW_NAMES.find((name) => name === params.view) ?? "diary";
+  const [view, selectView] = useRouteOption("view", VIEWS);
   return (
     <TabScreen title={t("title")}>
       <Toolbar>
         <SegmentedControl
-          onChange={(name) => router.setParams({ view: name })}
-          segments={VIEW_NAMES.map((name) => ({ value: name, label: t(`view_${name}`) }))}
+          onChange={selectView}
+          segments={VIEWS.map((value) => ({ value, label: t(`view_${value}`) }))}
           value={view}
         />
         <OutboxStatus />

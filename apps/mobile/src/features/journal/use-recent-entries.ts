@@ -2,6 +2,7 @@ import { MAX_PAGE_SIZE } from "@draftinee/contract/common";
 import type { JournalEntry } from "@draftinee/contract/journal";
 
 import { useListJournalPagesInfiniteQuery } from "@/shared/api/generated-api";
+import { listPageItems } from "@/shared/api/list-page-items";
 import { useOfflinePages, type WithEdits } from "@/shared/outbox/use-offline-query";
 import type { PagedQuery } from "@/shared/ui/paged-list";
 
@@ -20,5 +21,5 @@ export function useRecentEntries(): EntriesQuery {
 
 /** Returns the loaded entries with the outbox's edits applied, newest first. */
 export function listEntries({ currentData, edits }: EntriesQuery): LocalEntry[] {
-  return applyEntryEdits(currentData?.pages.flatMap((page) => page.items) ?? [], edits);
+  return applyEntryEdits(listPageItems(currentData), edits);
 }

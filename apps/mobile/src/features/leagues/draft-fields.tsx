@@ -3,7 +3,7 @@ import { PICK_TIMER_SEC, ROUNDS, TEAM_COUNT } from "@draftinee/domain/leagues";
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 
-import { DateField } from "@/shared/ui/date-field";
+import { FormDateTimeField } from "@/shared/forms/form-date-time-field";
 import { FieldRow } from "@/shared/ui/field-row";
 import { Section } from "@/shared/ui/section";
 import { Stepper } from "@/shared/ui/stepper";
@@ -31,11 +31,6 @@ function StepperField({ control, name, hint, ...stepper }: StepperFieldProps): R
 }
 
 export function DraftFields({ control }: SetupFieldsProps): ReactNode {
-  const { field, fieldState } = useController({ control, name: "draftAt" });
-  const picker = {
-    value: new Date(field.value),
-    onChange: (date: Date) => field.onChange(date.toISOString()),
-  };
   return (
     <Section gap={space[2]} title={t("draft")}>
       <StepperField control={control} label={t("teams")} name="teamCount" range={TEAM_COUNT} />
@@ -54,12 +49,11 @@ export function DraftFields({ control }: SetupFieldsProps): ReactNode {
         range={PICK_TIMER_SEC}
         step={PICK_TIMER_STEP_SEC}
       />
-      <DateField {...picker} label={t("draft_date")} mode="date" />
-      <DateField
-        {...picker}
-        error={fieldState.error?.message}
-        label={t("draft_time")}
-        mode="time"
+      <FormDateTimeField
+        control={control}
+        dateLabel={t("draft_date")}
+        name="draftAt"
+        timeLabel={t("draft_time")}
       />
     </Section>
   );

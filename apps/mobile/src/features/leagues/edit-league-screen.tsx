@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { useGetLeagueQuery, useUpdateLeagueMutation } from "@/shared/api/generated-api";
 import { useRouteId } from "@/shared/hooks/use-route-id";
 import { navigateBack } from "@/shared/navigation/navigate-back";
-import { QueryView } from "@/shared/ui/query-view";
-import { Screen } from "@/shared/ui/screen";
+import { QueryStatusScreen } from "@/shared/ui/query-status-screen";
 
 import { LeagueSetupForm } from "./league-setup-form";
 import { t } from "./translator";
@@ -14,13 +13,7 @@ export function EditLeagueScreen(): ReactNode {
   const leagueQuery = useGetLeagueQuery({ id: leagueId });
   const [updateLeague] = useUpdateLeagueMutation();
 
-  if (!leagueQuery.data) {
-    return (
-      <Screen title={t("edit_title")}>
-        <QueryView query={leagueQuery} />
-      </Screen>
-    );
-  }
+  if (!leagueQuery.data) return <QueryStatusScreen query={leagueQuery} title={t("edit_title")} />;
   return (
     <LeagueSetupForm
       initialSetup={leagueQuery.data}

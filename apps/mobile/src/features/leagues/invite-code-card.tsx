@@ -9,6 +9,7 @@ import { Button } from "@/shared/ui/button";
 import { ButtonRow } from "@/shared/ui/button-row";
 import { Card } from "@/shared/ui/card";
 import { IconButton } from "@/shared/ui/icon-button";
+import { InviteCode } from "@/shared/ui/invite-code";
 import { Text } from "@/shared/ui/text";
 import { showToast } from "@/shared/ui/toast";
 
@@ -31,15 +32,7 @@ export function InviteCodeCard({ league }: { league: League }): ReactNode {
           <Text color="accent" variant="label">
             {t("invite_code")}
           </Text>
-          <Text
-            maxFontSizeMultiplier={1.2}
-            selectable
-            style={styles.code}
-            testID="invite-code"
-            variant="figureHero"
-          >
-            {inviteCode}
-          </Text>
+          <InviteCode code={inviteCode} />
         </View>
         <IconButton icon="copy" label={t("copy_code")} onPress={copyCode} />
       </View>
@@ -64,5 +57,4 @@ export function InviteCodeCard({ league }: { league: League }): ReactNode {
 const styles = StyleSheet.create({
   row: { alignItems: "center", flexDirection: "row" },
   text: { flex: 1 },
-  code: { letterSpacing: 4 },
 });

@@ -5,11 +5,10 @@ import { StyleSheet, View } from "react-native";
 
 import { useListLeaguesPagesInfiniteQuery } from "@/shared/api/generated-api";
 import { Button } from "@/shared/ui/button";
-import { ButtonRow } from "@/shared/ui/button-row";
 import { EmptyState } from "@/shared/ui/empty-state";
 import { PagedList } from "@/shared/ui/paged-list";
 import { Section } from "@/shared/ui/section";
-import { Toolbar } from "@/shared/ui/toolbar";
+import { TabFooter } from "@/shared/ui/tab-footer";
 
 import { InviteRow } from "./invite-row";
 import { LeagueRow } from "./league-row";
@@ -40,23 +39,18 @@ export function LeagueList(): ReactNode {
         query={leaguesQuery}
         renderItem={({ item }) => <LeagueRow league={item} />}
       />
-      <View style={styles.actions}>
-        <Toolbar>
-          <ButtonRow>
-            <Button
-              label={t("join_by_code")}
-              onPress={() => router.navigate("/leagues/join")}
-              variant="secondary"
-            />
-            <Button label={t("create")} onPress={() => router.navigate("/leagues/new")} />
-          </ButtonRow>
-        </Toolbar>
-      </View>
+      <TabFooter>
+        <Button
+          label={t("join_by_code")}
+          onPress={() => router.navigate("/leagues/join")}
+          variant="secondary"
+        />
+        <Button label={t("create")} onPress={() => router.navigate("/leagues/new")} />
+      </TabFooter>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: space[3] },
-  actions: { marginTop: "auto", paddingBottom: space[1], paddingTop: space[2] },
 });

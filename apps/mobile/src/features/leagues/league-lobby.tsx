@@ -4,11 +4,10 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Avatar } from "@/features/users/avatar";
+import { UserRow } from "@/features/users/user-row";
 import { formatDate, formatDateTime, joinDetails } from "@/shared/i18n/format";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { Button } from "@/shared/ui/button";
-import { ListRow } from "@/shared/ui/list-row";
 import { Section } from "@/shared/ui/section";
 import { Text } from "@/shared/ui/text";
 
@@ -19,11 +18,12 @@ import { t } from "./translator";
 function LobbyRow({ user, status }: { user: UserSummary; status?: string }): ReactNode {
   const isCurrentUser = useCurrentUser().id === user.id;
   return (
-    <ListRow
-      leading={<Avatar user={user} />}
+    <UserRow
+      onPress={undefined}
       subtitle={joinDetails(`@${user.handle}`, status)}
       title={isCurrentUser ? t("you") : user.displayName}
       titleColor={isCurrentUser ? "accent" : undefined}
+      user={user}
     />
   );
 }

@@ -9,8 +9,8 @@ import { joinDetails } from "@/shared/i18n/format";
 import { useRowDetails } from "@/shared/outbox/use-row-details";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { useColors } from "@/shared/theme/theme";
-import { Icon } from "@/shared/ui/icon";
-import { ListRow, type ListRowProps } from "@/shared/ui/list-row";
+import { LinkRow } from "@/shared/ui/link-row";
+import type { ListRowProps } from "@/shared/ui/list-row";
 import { POSTER_HEIGHT_RATIO } from "@/shared/ui/poster";
 
 import type { LocalListSummary } from "./edits/apply-summary-edits";
@@ -48,12 +48,11 @@ export function ListSummaryRow({
     isOwner ? t(`visibility_${list.visibility}`) : t("by_owner", { name: list.owner.displayName }),
   );
   return (
-    <ListRow
+    <LinkRow
       leading={<PosterStack movies={list.previewMovies} />}
       onPress={() => router.navigate(`/lists/${list.id}`)}
       subtitle={useRowDetails(details, list.syncState)}
       title={list.title}
-      trailing={<Icon color="textSecondary" name="forward" size={18} />}
       {...overrides}
     />
   );

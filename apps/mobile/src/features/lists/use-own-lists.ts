@@ -1,4 +1,5 @@
 import { useListOwnListsPagesInfiniteQuery } from "@/shared/api/generated-api";
+import { listPageItems } from "@/shared/api/list-page-items";
 import { useOfflinePages } from "@/shared/outbox/use-offline-query";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import type { PagedQuery } from "@/shared/ui/paged-list";
@@ -10,6 +11,6 @@ import { replaceQueryItems } from "./replace-query-items";
 export function useOwnLists(): PagedQuery<LocalListSummary> {
   const user = useCurrentUser();
   const query = useOfflinePages("lists", useListOwnListsPagesInfiniteQuery({}), { isPinned: true });
-  const loadedLists = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const loadedLists = listPageItems(query.data);
   return replaceQueryItems(query, applySummaryEdits(loadedLists, query.edits, user));
 }

@@ -2,6 +2,7 @@ import type { MovieSummary } from "@draftinee/contract/movies";
 import { createSelector, createSlice } from "@reduxjs/toolkit";
 
 import { api } from "@/shared/api/generated-api";
+import { listPageItems } from "@/shared/api/list-page-items";
 
 import { pickMovieSummary } from "./pick-movie-summary";
 
@@ -30,10 +31,6 @@ function saveMovies(state: SavedMoviesState, source: Source, movies: MovieSummar
   state[source] = removeDuplicates([...movies, ...state[source]]).slice(0, MAX_MOVIES_PER_SOURCE);
 }
 
-function listItems<Item>({ pages }: { pages: { items: Item[] }[] }): Item[] {
-  return pages.flatMap((page) => page.items);
-}
-
 /** The movies that can be searched and logged offline, newest first within each source. */
 export const savedMoviesSlice = createSlice({
   name: "savedMovies",
@@ -46,18 +43,18 @@ export const savedMoviesSlice = createSlice({
         saveMovies(state, "opened", [pickMovieSummary(payload)]);
       })
       .addMatcher(endpoints.listWatchlistPages.matchFulfilled, (state, { payload }) => {
-        const movies = listItems(payload).map((item) => item.movie);
+        const movies = listPageItems(payload).map((item) => item.movie);
         saveMovies(state, "watchlist", movies);
       })
       .addMatcher(endpoints.searchMovies.matchFulfilled, (state, { payload }) => {
         saveMovies(state, "popular", payload.items);
       })
       .addMatcher(endpoints.listJournalPages.matchFulfilled, (state, { payload }) => {
-        const movies = listItems(payload).map((entry) => entry.movie);
+        const movies = listPageItems(payload).map((entry) => entry.movie);
         saveMovies(state, "journal", movies);
       })
       .addMatcher(endpoints.searchMoviesPages.matchFulfilled, (state, { payload }) => {
-        saveMovies(state, "browsed", listItems(payload));
+        saveMovies(state, "browsed", listPageItems(payload));
       });
   },
   selectors: {

@@ -8,6 +8,7 @@ import QRCode from "react-native-qrcode-svg";
 import { useServices } from "@/shared/runtime/runtime";
 import { Button } from "@/shared/ui/button";
 import { ButtonRow } from "@/shared/ui/button-row";
+import { InviteCode } from "@/shared/ui/invite-code";
 import { Sheet } from "@/shared/ui/sheet";
 import { Text } from "@/shared/ui/text";
 import { showToast } from "@/shared/ui/toast";
@@ -43,16 +44,7 @@ export function InviteSheet({ pool, onDismiss }: { pool: Pool; onDismiss: () => 
           value={url}
         />
       </View>
-      <Text
-        align="center"
-        maxFontSizeMultiplier={1.2}
-        selectable
-        style={styles.code}
-        testID="invite-code"
-        variant="figureHero"
-      >
-        {inviteCode}
-      </Text>
+      <InviteCode align="center" code={inviteCode} />
       <Text align="center" color="textSecondary" variant="caption">
         {t("qr_hint")}
       </Text>
@@ -68,5 +60,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     padding: space[6],
   },
-  code: { letterSpacing: 6 },
 });

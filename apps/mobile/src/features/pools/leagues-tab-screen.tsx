@@ -1,7 +1,7 @@
-import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { LeagueList } from "@/features/leagues/league-list";
+import { useRouteOption } from "@/shared/hooks/use-route-option";
 import { SegmentedControl } from "@/shared/ui/segmented-control";
 import { TabScreen } from "@/shared/ui/tab-screen";
 import { Toolbar } from "@/shared/ui/toolbar";
@@ -9,17 +9,16 @@ import { Toolbar } from "@/shared/ui/toolbar";
 import { PoolList } from "./pool-list";
 import { t } from "./translator";
 
+const VIEWS = ["leagues", "pools"] as const;
+
 export function LeaguesTabScreen(): ReactNode {
-  const view = useLocalSearchParams().view === "pools" ? "pools" : "leagues";
+  const [view, selectView] = useRouteOption("view", VIEWS);
   return (
     <TabScreen title={t("title")}>
       <Toolbar>
         <SegmentedControl
-          onChange={(nextView) => router.setParams({ view: nextView })}
-          segments={[
-            { value: "leagues", label: t("tab_leagues") },
-            { value: "pools", label: t("tab_pools") },
-          ]}
+          onChange={selectView}
+          segments={VIEWS.map((value) => ({ value, label: t(`tab_${value}`) }))}
           value={view}
         />
       </Toolbar>

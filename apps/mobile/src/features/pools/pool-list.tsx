@@ -1,19 +1,16 @@
 import type { PoolSummary } from "@draftinee/contract/pools";
-import { space } from "@draftinee/design-tokens";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { useListPoolsPagesInfiniteQuery } from "@/shared/api/generated-api";
 import { formatDateTime, formatOrdinal, joinDetails } from "@/shared/i18n/format";
 import { Button } from "@/shared/ui/button";
-import { ButtonRow } from "@/shared/ui/button-row";
 import { EmptyState } from "@/shared/ui/empty-state";
 import { ListRow } from "@/shared/ui/list-row";
 import { PagedList } from "@/shared/ui/paged-list";
 import { Poster } from "@/shared/ui/poster";
+import { TabFooter } from "@/shared/ui/tab-footer";
 import { Text } from "@/shared/ui/text";
-import { Toolbar } from "@/shared/ui/toolbar";
 
 import { t } from "./translator";
 
@@ -55,22 +52,14 @@ export function PoolList(): ReactNode {
         query={poolsQuery}
         renderItem={({ item }) => <PoolRow pool={item} />}
       />
-      <View style={styles.actions}>
-        <Toolbar>
-          <ButtonRow>
-            <Button
-              label={t("join_by_code")}
-              onPress={() => router.navigate("/pools/join")}
-              variant="secondary"
-            />
-            <Button label={t("create")} onPress={() => router.navigate("/pools/new")} />
-          </ButtonRow>
-        </Toolbar>
-      </View>
+      <TabFooter>
+        <Button
+          label={t("join_by_code")}
+          onPress={() => router.navigate("/pools/join")}
+          variant="secondary"
+        />
+        <Button label={t("create")} onPress={() => router.navigate("/pools/new")} />
+      </TabFooter>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { marginTop: "auto", paddingBottom: space[1], paddingTop: space[2] },
-});

@@ -2,6 +2,7 @@ import type { Pool } from "@draftinee/contract/pools";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { openReport } from "@/shared/navigation/open-report";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { MenuButton, type MenuAction } from "@/shared/ui/action-menu";
 
@@ -24,8 +25,7 @@ export function PoolMenu({ pool }: { pool: Pool }): ReactNode {
     actions.push({ label: t("finalize"), icon: "trophy", onPress: finalizePool });
   }
   if (!isHost) {
-    const onPress = (): void => router.navigate(`/report?targetType=pool&targetId=${id}`);
-    actions.push({ label: t("report"), icon: "flag", onPress });
+    actions.push({ label: t("report"), icon: "flag", onPress: () => openReport("pool", id) });
   }
   if (state !== "final") {
     actions.push(

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useSharedValue } from "react-native-reanimated";
 
@@ -6,6 +5,7 @@ import { useBlockAction } from "@/features/relationships/use-block-action";
 import { isRefusal, type ApiError } from "@/shared/api/api-error";
 import { useGetProfileQuery, useUnblockUserMutation } from "@/shared/api/generated-api";
 import { useRouteId } from "@/shared/hooks/use-route-id";
+import { openReport } from "@/shared/navigation/open-report";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { MenuButton, type MenuAction } from "@/shared/ui/action-menu";
 import { EmptyState } from "@/shared/ui/empty-state";
@@ -28,7 +28,7 @@ function SafetyMenu({ userId, displayName = t("this_member"), isBlocked }: MenuP
   const reportAction: MenuAction = {
     label: t("report"),
     icon: "flag",
-    onPress: () => router.navigate(`/report?targetType=user&targetId=${userId}`),
+    onPress: () => openReport("user", userId),
   };
   return (
     <MenuButton

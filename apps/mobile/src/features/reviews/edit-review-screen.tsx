@@ -4,8 +4,7 @@ import type { ReactNode } from "react";
 import { useGetReviewQuery, useUpdateReviewMutation } from "@/shared/api/generated-api";
 import { useRouteId } from "@/shared/hooks/use-route-id";
 import { navigateBack } from "@/shared/navigation/navigate-back";
-import { QueryView } from "@/shared/ui/query-view";
-import { Screen } from "@/shared/ui/screen";
+import { QueryStatusScreen } from "@/shared/ui/query-status-screen";
 
 import { ReviewForm } from "./review-form";
 import { t } from "./translator";
@@ -14,13 +13,7 @@ export function EditReviewScreen(): ReactNode {
   const id = useRouteId();
   const reviewQuery = useGetReviewQuery({ id });
   const [updateReview] = useUpdateReviewMutation();
-  if (!reviewQuery.data) {
-    return (
-      <Screen title={t("edit")}>
-        <QueryView query={reviewQuery} />
-      </Screen>
-    );
-  }
+  if (!reviewQuery.data) return <QueryStatusScreen query={reviewQuery} title={t("edit")} />;
 
   const { movie, body, spoiler, replyPolicy } = reviewQuery.data;
 

@@ -1,9 +1,9 @@
-import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { MovieSearchResults } from "@/features/movies/movie-search-results";
 import { FollowableUserRow } from "@/features/relationships/followable-user-row";
 import { UserSearchResults } from "@/features/users/user-search-results";
+import { useRouteOption } from "@/shared/hooks/use-route-option";
 import { Screen } from "@/shared/ui/screen";
 import { SearchField } from "@/shared/ui/search-field";
 import { Section } from "@/shared/ui/section";
@@ -16,15 +16,14 @@ import { t } from "./translator";
 const VIEWS = ["movies", "members", "filmmakers"] as const;
 
 export function SearchScreen(): ReactNode {
-  const params = useLocalSearchParams<{ view?: string }>();
-  const view = VIEWS.find((candidate) => candidate === params.view) ?? "movies";
+  const [view, selectView] = useRouteOption("view", VIEWS);
   const [query, setQuery] = useState("");
   return (
     <Screen title={t("title")}>
       <Toolbar>
         <SearchField autoFocus label={t(`${view}_label`)} onSearch={setQuery} />
         <SegmentedControl
-          onChange={(selectedView) => router.setParams({ view: selectedView })}
+          onChange={selectView}
           segments={VIEWS.map((value) => ({ value, label: t(value) }))}
           value={view}
         />

@@ -8,8 +8,7 @@ import { LeagueSetupForm } from "@/features/leagues/league-setup-form";
 import { useGetLeagueHomeQuery, useStartNextSeasonMutation } from "@/shared/api/generated-api";
 import { useClientId } from "@/shared/hooks/use-client-id";
 import { useRouteId } from "@/shared/hooks/use-route-id";
-import { QueryView } from "@/shared/ui/query-view";
-import { Screen } from "@/shared/ui/screen";
+import { QueryStatusScreen } from "@/shared/ui/query-status-screen";
 
 import { t } from "./translator";
 
@@ -37,9 +36,5 @@ function NextSeasonForm({ league }: { league: League }): ReactNode {
 export function NextSeasonScreen(): ReactNode {
   const homeQuery = useGetLeagueHomeQuery({ id: useRouteId() });
   if (homeQuery.data) return <NextSeasonForm league={homeQuery.data.league} />;
-  return (
-    <Screen title={t("next_season_title")}>
-      <QueryView query={homeQuery} />
-    </Screen>
-  );
+  return <QueryStatusScreen query={homeQuery} title={t("next_season_title")} />;
 }

@@ -42,6 +42,7 @@ export function ReplaceMovieScreen(): ReactNode {
         <SearchField label={t("replace_search")} onSearch={setQuery} />
       </Toolbar>
       <PagedList
+        key={query}
         keyExtractor={(movie) => movie.id}
         ListEmptyComponent={
           <EmptyState

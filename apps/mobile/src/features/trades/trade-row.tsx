@@ -8,8 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { MoviePoster } from "@/features/movies/movie-poster";
 import { formatMonthDay, joinDetails } from "@/shared/i18n/format";
 import { useCurrentUser } from "@/shared/session/use-current-user";
-import { Icon } from "@/shared/ui/icon";
-import { ListRow } from "@/shared/ui/list-row";
+import { LinkRow } from "@/shared/ui/link-row";
 
 import { formatParties, formatTerms, formatTradeState, isAwaitingAnswer } from "./format-trade";
 import { useVetoTimeLeft } from "./use-veto-time-left";
@@ -19,7 +18,7 @@ export function TradeRow({ trade, league }: { trade: Trade; league: League }): R
   const vetoTimeLeft = useVetoTimeLeft(trade);
   const { giveMovies, getMovies } = trade;
   return (
-    <ListRow
+    <LinkRow
       leading={
         <View style={styles.posters}>
           {[...giveMovies.slice(0, 1), ...getMovies.slice(0, 1)].map((movie) => (
@@ -38,7 +37,6 @@ export function TradeRow({ trade, league }: { trade: Trade; league: League }): R
         getMovies.map((movie) => movie.title),
       )}
       titleColor={isAwaitingAnswer(trade, userId) ? "accent" : undefined}
-      trailing={<Icon color="textSecondary" name="forward" size={18} />}
     />
   );
 }

@@ -5,10 +5,10 @@ import type { IconName } from "./icon-symbols";
 import { ListRow, type ListRowProps } from "./list-row";
 
 /** A row that opens another screen or a web page. */
-export function LinkRow({ icon, ...props }: ListRowProps & { icon: IconName }): ReactNode {
+export function LinkRow({ icon, ...props }: ListRowProps & { icon?: IconName }): ReactNode {
   return (
     <ListRow
-      leading={<Icon color={props.titleColor} name={icon} />}
+      leading={icon && <Icon color={props.titleColor} name={icon} />}
       trailing={<Icon color="textSecondary" name="forward" size={18} />}
       {...props}
     />

@@ -3,6 +3,7 @@ import type { MovieSummary } from "@draftinee/contract/movies";
 import { useEffect, useState } from "react";
 
 import { useSearchAvailableMoviesPagesInfiniteQuery } from "@/shared/api/generated-api";
+import { listPageItems } from "@/shared/api/list-page-items";
 import type { PagedQuery } from "@/shared/ui/paged-list";
 
 import { omitDraftedMovies } from "../draft-selectors";
@@ -24,10 +25,7 @@ export function useAvailableMovies(draft: Draft, query: string): PagedQuery<Movi
   const { currentData, hasNextPage, isError, isFetching, fetchNextPage } = pagedQuery;
 
   const loadedData = query ? pagedQuery.data : (currentData ?? { pages: [draft.available] });
-  const items = omitDraftedMovies(
-    loadedData?.pages.flatMap((page) => page.items) ?? [],
-    draft.picks,
-  );
+  const items = omitDraftedMovies(listPageItems(loadedData), draft.picks);
   const data = loadedData && { pages: [{ items, nextCursor: null }] };
 
   // Picks shorten the list without a scroll event.

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useListMemberJournalPagesInfiniteQuery } from "@/shared/api/generated-api";
+import { listPageItems } from "@/shared/api/list-page-items";
 import { joinDetails } from "@/shared/i18n/format";
 import { EmptyState } from "@/shared/ui/empty-state";
 import { PagedList } from "@/shared/ui/paged-list";
@@ -13,7 +14,7 @@ import { EntryRow } from "./entry-row";
 
 export function MemberDiary({ userId }: { userId: string }): ReactNode {
   const entriesQuery = useListMemberJournalPagesInfiniteQuery({ id: userId });
-  const entries = entriesQuery.data?.pages.flatMap((page) => page.items) ?? [];
+  const entries = listPageItems(entriesQuery.data);
   return (
     <PagedList
       keyExtractor={(entry) => entry.id}

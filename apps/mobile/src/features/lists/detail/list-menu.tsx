@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { useRemoveListCollaboratorMutation } from "@/shared/api/generated-api";
 import { navigateBack } from "@/shared/navigation/navigate-back";
+import { openReport } from "@/shared/navigation/open-report";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { MenuButton, type MenuAction } from "@/shared/ui/action-menu";
 import { useConfirmation } from "@/shared/ui/confirmation";
@@ -58,7 +59,7 @@ function MemberMenu({ list }: Props): ReactNode {
   const reportAction: MenuAction = {
     label: t("report_list"),
     icon: "flag",
-    onPress: () => router.navigate(`/report?targetType=list&targetId=${list.id}`),
+    onPress: () => openReport("list", list.id),
   };
   const leaveAction: MenuAction = {
     label: t("leave_list"),

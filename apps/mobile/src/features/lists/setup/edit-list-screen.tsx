@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 
 import { useRouteId } from "@/shared/hooks/use-route-id";
 import { navigateBack } from "@/shared/navigation/navigate-back";
-import { QueryView } from "@/shared/ui/query-view";
-import { Screen } from "@/shared/ui/screen";
+import { QueryStatusScreen } from "@/shared/ui/query-status-screen";
 
 import { useListEdits } from "../edits/use-list-edits";
 import { getListSettings } from "../list-settings";
@@ -16,13 +15,7 @@ export function EditListScreen(): ReactNode {
   const { listQuery } = useList(listId);
   const { saveList } = useListEdits();
 
-  if (!listQuery.data) {
-    return (
-      <Screen title={t("edit_list")}>
-        <QueryView query={listQuery} />
-      </Screen>
-    );
-  }
+  if (!listQuery.data) return <QueryStatusScreen query={listQuery} title={t("edit_list")} />;
   return (
     <ListForm
       initialSettings={getListSettings(listQuery.data)}

@@ -1,9 +1,9 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useSelector } from "react-redux";
 
 import { api } from "@/shared/api/generated-api";
 import { formatTime, joinDetails } from "@/shared/i18n/format";
+import { openReport } from "@/shared/navigation/open-report";
 import { useRuntime } from "@/shared/runtime/runtime";
 import { ActionMenu, type MenuAction } from "@/shared/ui/action-menu";
 import { useConfirmation } from "@/shared/ui/confirmation";
@@ -60,7 +60,7 @@ export function MessageMenu({ row, onDismiss }: Props): ReactNode {
   const reportAction: MenuAction = {
     label: t("report"),
     icon: "flag",
-    onPress: () => router.navigate(`/report?targetType=message&targetId=${id}`),
+    onPress: () => id && openReport("message", id),
   };
   return (
     <ActionMenu

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useSelector } from "react-redux";
 
 import { useListMessagesPagesInfiniteQuery } from "@/shared/api/generated-api";
+import { listPageItems } from "@/shared/api/list-page-items";
 import { useRuntime } from "@/shared/runtime/runtime";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import type { PagedQuery } from "@/shared/ui/paged-list";
@@ -25,7 +26,7 @@ export function useHistory(conversationId: string): History {
   const { store } = useRuntime();
   const viewer = useCurrentUser();
   const query = useListMessagesPagesInfiniteQuery({ id: conversationId });
-  const messages = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const messages = listPageItems(query.data);
   const unsentMessages = useSelector(selectUnsentMessages).filter(
     (message) => message.conversationId === conversationId,
   );

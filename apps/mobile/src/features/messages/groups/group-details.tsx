@@ -6,6 +6,7 @@ import { View } from "react-native";
 
 import { UserRow } from "@/features/users/user-row";
 import { useRemoveGroupMemberMutation } from "@/shared/api/generated-api";
+import { openReport } from "@/shared/navigation/open-report";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { Button } from "@/shared/ui/button";
 import { useConfirmation } from "@/shared/ui/confirmation";
@@ -80,11 +81,7 @@ export function GroupDetails({ group }: { group: Conversation }): ReactNode {
         ))}
       </Section>
       <Button label={t("leave_group")} onPress={leaveGroup} variant="destructive" />
-      <Button
-        label={t("report_group")}
-        onPress={() => router.navigate(`/report?targetType=group&targetId=${id}`)}
-        variant="text"
-      />
+      <Button label={t("report_group")} onPress={() => openReport("group", id)} variant="text" />
     </>
   );
 }

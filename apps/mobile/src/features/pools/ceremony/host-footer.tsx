@@ -4,8 +4,7 @@ import { useState, type ReactNode } from "react";
 import { Button } from "@/shared/ui/button";
 import { ButtonRow } from "@/shared/ui/button-row";
 import { Footer } from "@/shared/ui/footer";
-import { Icon } from "@/shared/ui/icon";
-import { ListRow } from "@/shared/ui/list-row";
+import { LinkRow } from "@/shared/ui/link-row";
 import { Section } from "@/shared/ui/section";
 import { Sheet } from "@/shared/ui/sheet";
 
@@ -26,12 +25,11 @@ function CategorySection({ title, categories, onSelect }: SectionProps): ReactNo
   return (
     <Section title={title}>
       {categories.map((category) => (
-        <ListRow
+        <LinkRow
           key={category.id}
           onPress={() => onSelect(category)}
           subtitle={formatWinners(category)}
           title={category.name}
-          trailing={<Icon color="textSecondary" name="forward" size={18} />}
         />
       ))}
     </Section>

@@ -7,8 +7,7 @@ import type { ReactNode } from "react";
 
 import { useCreatePoolMutation, useListCeremonyTemplatesQuery } from "@/shared/api/generated-api";
 import { useClientId } from "@/shared/hooks/use-client-id";
-import { QueryView } from "@/shared/ui/query-view";
-import { Screen } from "@/shared/ui/screen";
+import { QueryStatusScreen } from "@/shared/ui/query-status-screen";
 
 import { t } from "../translator";
 import { PoolSetupForm } from "./pool-setup-form";
@@ -28,13 +27,7 @@ export function CreatePoolScreen(): ReactNode {
   const [createPool] = useCreatePoolMutation();
   const templates = templatesQuery.data?.items;
 
-  if (!templates) {
-    return (
-      <Screen title={t("create")}>
-        <QueryView query={templatesQuery} />
-      </Screen>
-    );
-  }
+  if (!templates) return <QueryStatusScreen query={templatesQuery} title={t("create")} />;
   return (
     <PoolSetupForm
       initialSetup={buildDefaultSetup(templates[0])}

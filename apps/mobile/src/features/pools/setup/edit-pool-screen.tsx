@@ -4,8 +4,7 @@ import type { ReactNode } from "react";
 import { useGetPoolQuery, useUpdatePoolMutation } from "@/shared/api/generated-api";
 import { useRouteId } from "@/shared/hooks/use-route-id";
 import { navigateBack } from "@/shared/navigation/navigate-back";
-import { QueryView } from "@/shared/ui/query-view";
-import { Screen } from "@/shared/ui/screen";
+import { QueryStatusScreen } from "@/shared/ui/query-status-screen";
 
 import { t } from "../translator";
 import { PoolSetupForm } from "./pool-setup-form";
@@ -15,13 +14,7 @@ export function EditPoolScreen(): ReactNode {
   const poolQuery = useGetPoolQuery({ id });
   const [updatePool] = useUpdatePoolMutation();
 
-  if (!poolQuery.data) {
-    return (
-      <Screen title={t("edit")}>
-        <QueryView query={poolQuery} />
-      </Screen>
-    );
-  }
+  if (!poolQuery.data) return <QueryStatusScreen query={poolQuery} title={t("edit")} />;
   return (
     <PoolSetupForm
       initialSetup={poolSetupSchema.parse(poolQuery.data)}

@@ -7,14 +7,14 @@ import {
 import { space } from "@draftinee/design-tokens";
 import { isFuture } from "date-fns/isFuture";
 import type { ReactNode } from "react";
-import { useController, useFormState, type Control } from "react-hook-form";
+import { useFormState } from "react-hook-form";
 
+import { FormDateTimeField } from "@/shared/forms/form-date-time-field";
 import { FormScreen } from "@/shared/forms/form-screen";
 import { FormTextField } from "@/shared/forms/form-text-field";
 import { useDiscardGuard } from "@/shared/forms/use-discard-guard";
 import { useSchemaForm } from "@/shared/forms/use-schema-form";
 import { Button } from "@/shared/ui/button";
-import { DateField } from "@/shared/ui/date-field";
 import { FieldMessage } from "@/shared/ui/field-message";
 import { Section } from "@/shared/ui/section";
 
@@ -37,20 +37,6 @@ type Props = {
   saveSetup: (setup: PoolSetup) => Promise<unknown>;
   onSaved: () => void;
 };
-
-function LockFields({ control }: { control: Control<PoolSetup> }): ReactNode {
-  const { field, fieldState } = useController({ control, name: "lockAt" });
-  const picker = {
-    value: new Date(field.value),
-    onChange: (date: Date) => field.onChange(date.toISOString()),
-  };
-  return (
-    <Section gap={space[2]} title={t("ballots_lock")}>
-      <DateField {...picker} label={t("lock_date")} mode="date" />
-      <DateField {...picker} error={fieldState.error?.message} label={t("lock_time")} mode="time" />
-    </Section>
-  );
-}
 
 export function PoolSetupForm(props: Props): ReactNode {
   const { title, submitLabel, initialSetup, templates = [], saveSetup, onSaved } = props;
@@ -80,7 +66,14 @@ export function PoolSetupForm(props: Props): ReactNode {
     <FormScreen footer={footer} title={title}>
       <FormTextField autoCapitalize="words" control={control} label={t("name_label")} name="name" />
       {templates.length > 0 && <TemplateField form={form} templates={templates} />}
-      <LockFields control={control} />
+      <Section gap={space[2]} title={t("ballots_lock")}>
+        <FormDateTimeField
+          control={control}
+          dateLabel={t("lock_date")}
+          name="lockAt"
+          timeLabel={t("lock_time")}
+        />
+      </Section>
       <CategoryFields categoryList={categoryList} control={control} />
     </FormScreen>
   );

@@ -1,11 +1,11 @@
 import type { LeagueHome } from "@draftinee/contract/season";
-import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { LeagueLobby } from "@/features/leagues/league-lobby";
 import { ConversationView } from "@/features/messages/conversation/conversation-view";
 import { useUnreadMessageCount } from "@/features/messages/inbox/use-unread-message-count";
 import { isAwaitingAnswer } from "@/features/trades/format-trade";
+import { useRouteOption } from "@/shared/hooks/use-route-option";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { ScrollContent } from "@/shared/ui/scroll-content";
 import { SegmentedControl } from "@/shared/ui/segmented-control";
@@ -20,10 +20,6 @@ import { RostersTab } from "./rosters-tab";
 import { SeasonCard } from "./season-card";
 import { StandingsTab } from "./standings-tab";
 import { TradesTab } from "./trades-tab";
-
-function selectTab(tab: HomeTab): void {
-  router.setParams({ tab });
-}
 
 function formatTabLabel(tab: HomeTab, count = 0): string {
   const label = t(`tab_${tab}`);
@@ -40,10 +36,8 @@ export function LeagueHomeView({
   const { league } = home;
   const userId = useCurrentUser().id;
   const [managerId, setManagerId] = useState(userId);
-  // The tab is a route parameter, so that a notification can open it.
-  const requestedTab = useLocalSearchParams<{ tab?: string }>().tab;
   const tabs = listHomeTabs(league.state);
-  const tab = tabs.find((candidate) => candidate === requestedTab) ?? tabs[0];
+  const [tab, selectTab] = useRouteOption("tab", tabs);
 
   const counts: Partial<Record<HomeTab, number>> = {
     trades: home.openOffers.filter((offer) => isAwaitingAnswer(offer, userId)).length,

@@ -1,11 +1,11 @@
 import type { LeagueHome } from "@draftinee/contract/season";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useGetLeagueHomeQuery } from "@/shared/api/generated-api";
 import { useRouteId } from "@/shared/hooks/use-route-id";
 import { formatDate } from "@/shared/i18n/format";
 import { navigateBack } from "@/shared/navigation/navigate-back";
+import { openReport } from "@/shared/navigation/open-report";
 import { useCurrentUser } from "@/shared/session/use-current-user";
 import { Button } from "@/shared/ui/button";
 import { QueryView } from "@/shared/ui/query-view";
@@ -42,7 +42,7 @@ function LeagueSettings({ home: { league, daysLeft } }: { home: LeagueHome }): R
       {!isCommissioner && (
         <Button
           label={t("report")}
-          onPress={() => router.navigate(`/report?targetType=league&targetId=${league.id}`)}
+          onPress={() => openReport("league", league.id)}
           variant="text"
         />
       )}

@@ -8,7 +8,7 @@ import { undoOnFailure } from "@/shared/api/undo-on-failure";
 import { formatDate, joinDetails } from "@/shared/i18n/format";
 import { useAppDispatch } from "@/shared/runtime/runtime";
 import { FieldRow } from "@/shared/ui/field-row";
-import { Icon } from "@/shared/ui/icon";
+import { LinkRow } from "@/shared/ui/link-row";
 import { ListRow } from "@/shared/ui/list-row";
 import { Section } from "@/shared/ui/section";
 import { SwitchField } from "@/shared/ui/switch";
@@ -54,11 +54,10 @@ function SetupRow({ league, isCommissioner }: Props): ReactNode {
     );
   }
   return (
-    <ListRow
+    <LinkRow
       onPress={() => router.navigate(`/leagues/${league.id}/setup`)}
       subtitle={summary}
       title={t("edit_setup")}
-      trailing={<Icon color="textSecondary" name="forward" size={18} />}
     />
   );
 }
