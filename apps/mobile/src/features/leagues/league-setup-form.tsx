@@ -4,7 +4,6 @@ import {
   type LeagueSetup,
 } from "@draftinee/contract/leagues";
 import type { ReactNode } from "react";
-import { useFormState } from "react-hook-form";
 
 import { FormScreen } from "@/shared/forms/form-screen";
 import { FormTextField } from "@/shared/forms/form-text-field";
@@ -39,13 +38,12 @@ export function LeagueSetupForm({
   saveSetup,
   onSaved,
 }: Props): ReactNode {
-  const { control, submitForm, isSubmitting } = useSchemaForm({
+  const { control, submitForm, isSubmitting, isDirty, isSaved } = useSchemaForm({
     schema: createFormSchema(initialSetup.draftAt),
     defaultValues: initialSetup,
     onSubmit: saveSetup,
   });
-  const { isDirty, isSubmitSuccessful } = useFormState({ control });
-  useDiscardGuard({ hasUnsavedInput: isDirty, isSaved: isSubmitSuccessful, onSaved });
+  useDiscardGuard({ hasUnsavedInput: isDirty, isSaved, onSaved });
 
   return (
     <FormScreen

@@ -28,8 +28,8 @@ function closeScreen(): void {
 export function ReportScreen(): ReactNode {
   const { targetType, targetId } = useLocalSearchParams<{ targetType: string; targetId: string }>();
   const id = useClientId();
-  const [createReport, { isSuccess: isSaved }] = useCreateReportMutation();
-  const { control, submitForm, isSubmitting } = useSchemaForm({
+  const [createReport] = useCreateReportMutation();
+  const { control, submitForm, isSubmitting, isSaved } = useSchemaForm({
     schema: reportContentSchema,
     defaultValues: { details: "" },
     onSubmit: (content) =>

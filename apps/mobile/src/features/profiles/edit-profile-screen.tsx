@@ -2,7 +2,6 @@ import { profileTextSchema } from "@draftinee/contract/users";
 import { MAX_BIO_LENGTH, MAX_LOGLINE_LENGTH } from "@draftinee/domain/users";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useFormState } from "react-hook-form";
 
 import { useUpdateCurrentUserMutation } from "@/shared/api/generated-api";
 import { FormScreen } from "@/shared/forms/form-screen";
@@ -19,14 +18,13 @@ import { t } from "./translator";
 
 export function EditProfileScreen(): ReactNode {
   const { displayName, handle, logline, bio } = useCurrentUser();
-  const [updateCurrentUser, { isSuccess: isSaved }] = useUpdateCurrentUserMutation();
-  const { control, submitForm, isSubmitting } = useSchemaForm({
+  const [updateCurrentUser] = useUpdateCurrentUserMutation();
+  const { control, submitForm, isSubmitting, isDirty, isSaved } = useSchemaForm({
     schema: profileTextSchema,
     defaultValues: { displayName, handle: handle ?? "", logline, bio },
     refusalField: "handle",
     onSubmit: (body) => updateCurrentUser({ body }).unwrap(),
   });
-  const { isDirty } = useFormState({ control });
   useDiscardGuard({ hasUnsavedInput: isDirty, isSaved, onSaved: navigateBack });
 
   return (

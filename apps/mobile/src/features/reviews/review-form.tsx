@@ -1,7 +1,7 @@
 import type { MovieSummary } from "@draftinee/contract/movies";
 import { reviewContentSchema, type ReviewContent } from "@draftinee/contract/reviews";
 import { MAX_REVIEW_LENGTH } from "@draftinee/domain/social";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 
@@ -39,14 +39,13 @@ function createSchema(savedContent: ReviewContent | undefined): ContentSchema {
 export function ReviewForm(props: Props): ReactNode {
   const { title, submitLabel, movie, savedContent, saveContent, onSaved } = props;
   const initialContent = savedContent ?? EMPTY_CONTENT;
-  const [isSaved, setIsSaved] = useState(false);
-  const { control, formState, setValue, submitForm, isSubmitting } = useSchemaForm({
+  const { control, setValue, submitForm, isSubmitting, isDirty, isSaved } = useSchemaForm({
     schema: createSchema(savedContent),
     defaultValues: initialContent,
-    onSubmit: (content) => saveContent(content).then(() => setIsSaved(true)),
+    onSubmit: saveContent,
   });
   const content = { ...initialContent, ...useWatch({ control }) };
-  useDiscardGuard({ hasUnsavedInput: formState.isDirty, isSaved, onSaved });
+  useDiscardGuard({ hasUnsavedInput: isDirty, isSaved, onSaved });
 
   return (
     <FormScreen

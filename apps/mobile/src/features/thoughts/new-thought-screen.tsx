@@ -28,14 +28,14 @@ export function NewThoughtScreen(): ReactNode {
   const { subjectType, subjectId } = useLocalSearchParams<SubjectKey>();
   const id = useClientId();
   const { data: subject } = useGetThoughtSubjectQuery({ subjectType, subjectId });
-  const [createThought, { isSuccess }] = useCreateThoughtMutation();
-  const { control, submitForm, isSubmitting } = useSchemaForm({
+  const [createThought] = useCreateThoughtMutation();
+  const { control, submitForm, isSubmitting, isSaved } = useSchemaForm({
     schema: newThoughtSchema.pick({ body: true }),
     defaultValues: { body: "" },
     onSubmit: ({ body }) => createThought({ body: { id, subjectType, subjectId, body } }).unwrap(),
   });
   const { length } = useWatch({ control, name: "body" });
-  useDiscardGuard({ hasUnsavedInput: length > 0, isSaved: isSuccess, onSaved: closeScreen });
+  useDiscardGuard({ hasUnsavedInput: length > 0, isSaved, onSaved: closeScreen });
 
   return (
     <FormScreen

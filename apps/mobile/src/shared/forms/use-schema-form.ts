@@ -24,6 +24,9 @@ type Options<Input extends FieldValues, Output> = {
 type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
   submitForm: () => void;
   isSubmitting: boolean;
+  isDirty: boolean;
+  /** Whether the last submission passed validation and `onSubmit` resolved. */
+  isSaved: boolean;
 };
 
 /** A form that validates on blur and on submit, and keeps its values after any failure. */
@@ -35,7 +38,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
 }: Options<Input, Output>): SchemaForm<Input, Output> {
   const form = useForm({ resolver: zodResolver(schema), defaultValues, mode: "onTouched" });
   // `form` keeps its identity when `form.formState` changes, so React Compiler would miss the change.
-  const formState = useFormState({ control: form.control });
+  const { isDirty, isSubmitSuccessful } = useFormState({ control: form.control });
 
   function showRefusal(error: unknown): void {
     if (!refusalField || !isRefusal(error)) throw error;
@@ -45,5 +48,5 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   const [submitForm, isSubmitting] = useAction(() =>
     form.handleSubmit((values) => onSubmit(values).catch(showRefusal))(),
   );
-  return { ...form, formState, submitForm, isSubmitting };
+  return { ...form, submitForm, isSubmitting, isDirty, isSaved: isSubmitSuccessful };
 }

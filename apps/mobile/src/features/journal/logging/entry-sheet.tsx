@@ -1,7 +1,6 @@
 import type { MovieSummary } from "@draftinee/contract/movies";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useFormState } from "react-hook-form";
 
 import { useSchemaForm } from "@/shared/forms/use-schema-form";
 import { useClientId } from "@/shared/hooks/use-client-id";
@@ -46,12 +45,11 @@ export function EntrySheet(props: Props): ReactNode {
     onSaved();
   }
 
-  const { control, getValues, submitForm } = useSchemaForm({
+  const { control, getValues, submitForm, isDirty } = useSchemaForm({
     schema: createEntryFormSchema(entry, viewerState),
     defaultValues: getDefaultValues(entry, date ?? today),
     onSubmit: submitEntry,
   });
-  const { isDirty } = useFormState({ control });
 
   return (
     <Sheet

@@ -2,7 +2,6 @@ import { listSettingsSchema, type ListSettings } from "@draftinee/contract/lists
 import type { MovieSummary } from "@draftinee/contract/movies";
 import { randomUUID } from "expo-crypto";
 import type { ReactNode } from "react";
-import { useFormState } from "react-hook-form";
 import { View } from "react-native";
 
 import { FormTextField } from "@/shared/forms/form-text-field";
@@ -69,12 +68,11 @@ export function AddToListSheet({ movie, onDismiss }: Props): ReactNode {
     onDismiss();
   }
 
-  const { control, submitForm } = useSchemaForm({
+  const { control, submitForm, isDirty } = useSchemaForm({
     schema: listSettingsSchema,
     defaultValues: NEW_LIST_SETTINGS,
     onSubmit: createList,
   });
-  const { isDirty } = useFormState({ control });
   const footer = isDirty ? (
     <Button label={t("create_and_add")} onPress={submitForm} />
   ) : (

@@ -1,6 +1,6 @@
 import { listSettingsSchema, type ListSettings } from "@draftinee/contract/lists";
 import { useState, type ReactNode } from "react";
-import { useController, useFormState, type Control } from "react-hook-form";
+import { useController, type Control } from "react-hook-form";
 import type { z } from "zod";
 
 import { FormScreen } from "@/shared/forms/form-screen";
@@ -58,12 +58,11 @@ export function ListForm({
   onSaved,
 }: Props): ReactNode {
   const [isSaved, setIsSaved] = useState(false);
-  const { control, submitForm, isSubmitting } = useSchemaForm({
+  const { control, submitForm, isSubmitting, isDirty } = useSchemaForm({
     schema: listSettingsSchema,
     defaultValues: initialSettings,
     onSubmit: async (settings) => setIsSaved(saveSettings(settings)),
   });
-  const { isDirty } = useFormState({ control });
   useDiscardGuard({ hasUnsavedInput: isDirty, isSaved, onSaved });
 
   return (

@@ -1,5 +1,5 @@
 import { groupTitleSchema } from "@draftinee/contract/messages";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { FormScreen } from "@/shared/forms/form-screen";
 import { FormTextField } from "@/shared/forms/form-text-field";
@@ -24,13 +24,12 @@ export function GroupTitleForm({
   saveTitle,
   onSaved,
 }: Props): ReactNode {
-  const [isSaved, setIsSaved] = useState(false);
-  const { control, formState, submitForm, isSubmitting } = useSchemaForm({
+  const { control, submitForm, isSubmitting, isDirty, isSaved } = useSchemaForm({
     schema: groupTitleSchema,
     defaultValues: { title: initialTitle },
-    onSubmit: ({ title }) => saveTitle(title).then(() => setIsSaved(true)),
+    onSubmit: ({ title }) => saveTitle(title),
   });
-  useDiscardGuard({ hasUnsavedInput: formState.isDirty, isSaved, onSaved });
+  useDiscardGuard({ hasUnsavedInput: isDirty, isSaved, onSaved });
 
   return (
     <FormScreen

@@ -7,7 +7,6 @@ import {
 import { space } from "@draftinee/design-tokens";
 import { isFuture } from "date-fns/isFuture";
 import type { ReactNode } from "react";
-import { useFormState } from "react-hook-form";
 
 import { FormDateTimeField } from "@/shared/forms/form-date-time-field";
 import { FormScreen } from "@/shared/forms/form-screen";
@@ -45,11 +44,10 @@ export function PoolSetupForm(props: Props): ReactNode {
     defaultValues: initialSetup,
     onSubmit: saveSetup,
   });
-  const { control } = form;
+  const { control, isDirty, isSaved } = form;
   const categoryList = useCategoryList(control);
-  const { isDirty, isSubmitSuccessful } = useFormState({ control });
   const hasUnsavedInput = isDirty || categoryList.pastedCount > 0;
-  useDiscardGuard({ hasUnsavedInput, isSaved: isSubmitSuccessful, onSaved });
+  useDiscardGuard({ hasUnsavedInput, isSaved, onSaved });
 
   function submitSetup(): void {
     categoryList.addPastedCategories();
