@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 
 import { signOut, signOutEverywhere } from "@/features/auth/sign-out";
 import { selectUnsentMessages } from "@/features/messages/composer-slice";
-import { selectPendingEditCount } from "@/shared/outbox/outbox-slice";
+import { selectUnsentEditCount } from "@/shared/outbox/outbox-slice";
 import { useRuntime } from "@/shared/runtime/runtime";
 import { useConfirmation } from "@/shared/ui/confirmation";
 import { Icon } from "@/shared/ui/icon";
@@ -20,8 +20,7 @@ export function SignOutRow({ scope }: { scope: keyof typeof ACTIONS_BY_SCOPE }):
   const { textKey, icon, endSession } = ACTIONS_BY_SCOPE[scope];
   const runtime = useRuntime();
   const confirmAction = useConfirmation();
-  const unsentCount =
-    useSelector(selectPendingEditCount) + useSelector(selectUnsentMessages).length;
+  const unsentCount = useSelector(selectUnsentEditCount) + useSelector(selectUnsentMessages).length;
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirmAction({

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useColors } from "@/shared/theme/theme";
 import { Poster } from "@/shared/ui/poster";
-import { Stars } from "@/shared/ui/star-rating";
+import { StarRating } from "@/shared/ui/star-rating";
 import { Text } from "@/shared/ui/text";
 import { Touchable } from "@/shared/ui/touchable";
 
@@ -63,7 +63,7 @@ export function PostRow(props: Props): ReactNode {
           <Byline {...byline} />
           <View style={styles.heading}>
             {subject && <SubjectTitle subject={subject} />}
-            {rating ? <Stars rating={rating} /> : null}
+            {rating ? <StarRating rating={rating} /> : null}
           </View>
           {!isFullWidth && body}
         </View>

@@ -16,7 +16,8 @@ import { omitDraftedMovies } from "./draft-selectors";
 import { AvailableMovies } from "./picking/available-movies";
 import { QueueList } from "./picking/queue-list";
 import { t } from "./translator";
-import { useAutoPick, useDraftQueue } from "./use-draft-settings";
+import { useAutoPick } from "./use-auto-pick";
+import { useDraftQueue } from "./use-draft-queue";
 
 /** Below this height, in points at the default text size, the clock leaves the list more room. */
 const MIN_FULL_LAYOUT_HEIGHT = 700;
@@ -27,7 +28,7 @@ export function DraftRoom({ draft, isLive }: { draft: Draft; isLive: boolean }):
   const [tab, setTab] = useState<Tab>(
     draft.picks.length > 0 && !draft.clock ? "board" : "available",
   );
-  const [tappedMovie, setTappedMovie] = useState<MovieSummary>();
+  const [pressedMovie, setPressedMovie] = useState<MovieSummary>();
   const queue = useDraftQueue(draft);
   const autoPick = useAutoPick(draft);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -36,7 +37,7 @@ export function DraftRoom({ draft, isLive }: { draft: Draft; isLive: boolean }):
   const isCompact =
     isKeyboardVisible || tab === "board" || height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
   const [selectedMovie] = omitDraftedMovies(
-    tappedMovie ? [tappedMovie, ...queue.movies] : queue.movies,
+    pressedMovie ? [pressedMovie, ...queue.movies] : queue.movies,
     draft.picks,
   );
   const [timeoutMovie] = omitDraftedMovies(
@@ -48,7 +49,7 @@ export function DraftRoom({ draft, isLive }: { draft: Draft; isLive: boolean }):
   const showAvailable = (): void => setTab("available");
 
   function selectMovie(movie: MovieSummary): void {
-    setTappedMovie(movie);
+    setPressedMovie(movie);
     // The tabs and the Pick button give their space to search results while the keyboard is open.
     Keyboard.dismiss();
   }

@@ -13,7 +13,7 @@ import { Text } from "@/shared/ui/text";
 
 import { t } from "./translator";
 
-function getPath({ kind, targetId }: PendingAction): string {
+function getActionPath({ kind, targetId }: PendingAction): string {
   switch (kind) {
     case "draft_live":
     case "draft":
@@ -58,7 +58,7 @@ export function PendingActionCard({ action }: { action: PendingAction }): ReactN
       <Button
         isCompact
         label={t(`button_${kind}`)}
-        onPress={() => router.navigate(getPath(action))}
+        onPress={() => router.navigate(getActionPath(action))}
       />
     </Card>
   );

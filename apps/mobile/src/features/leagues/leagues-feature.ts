@@ -1,5 +1,10 @@
 import type { Feature } from "@/shared/runtime/feature";
 
-import { DraftReminders } from "./draft-reminders";
+import { useDraftReminders } from "./use-draft-reminders";
 
-export const leaguesFeature: Feature = { name: "leagues", SessionEffect: DraftReminders };
+function LeaguesSync(): null {
+  useDraftReminders();
+  return null;
+}
+
+export const leaguesFeature: Feature = { name: "leagues", SessionEffect: LeaguesSync };

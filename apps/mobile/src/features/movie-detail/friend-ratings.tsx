@@ -5,7 +5,7 @@ import { Avatar } from "@/features/users/avatar";
 import { UserRow } from "@/features/users/user-row";
 import { Button } from "@/shared/ui/button";
 import { Section } from "@/shared/ui/section";
-import { Stars } from "@/shared/ui/star-rating";
+import { StarRating } from "@/shared/ui/star-rating";
 
 import { t } from "./translator";
 
@@ -23,7 +23,7 @@ export function FriendRatings({ ratings }: { ratings: FriendRating[] }): ReactNo
           key={user.id}
           leading={<Avatar size={32} user={user} />}
           subtitle={null}
-          trailing={<Stars rating={rating} />}
+          trailing={<StarRating rating={rating} />}
           user={user}
         />
       ))}

@@ -11,7 +11,7 @@ import { useColors } from "@/shared/theme/theme";
 import { Icon } from "@/shared/ui/icon";
 import { POSTER_HEIGHT_RATIO } from "@/shared/ui/poster";
 import { Section } from "@/shared/ui/section";
-import { Stars } from "@/shared/ui/star-rating";
+import { StarRating } from "@/shared/ui/star-rating";
 import { Touchable } from "@/shared/ui/touchable";
 
 import { t } from "./translator";
@@ -75,7 +75,7 @@ export function RecentViewings({ viewings }: { viewings: Profile["recentViewings
         {viewings.map(({ id, movie, rating }) => (
           <View key={id} style={styles.viewing}>
             <PosterLink movie={movie} />
-            {rating ? <Stars rating={rating} size={12} /> : null}
+            {rating ? <StarRating rating={rating} size={12} /> : null}
           </View>
         ))}
       </View>

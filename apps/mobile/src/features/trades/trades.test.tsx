@@ -111,10 +111,15 @@ describe("a received offer", () => {
 describe("the veto", () => {
   beforeEach(() => jest.useFakeTimers());
 
-  test("shows its remaining time to every member, and its button to none but the commissioner", async () => {
+  test("shows its remaining time to every member", async () => {
     await openTrade(buildAcceptedTrade(90 * 60_000), { commissionerId: maya.userId });
 
     expect(screen.getByText("1h 30m left to veto")).toBeOnTheScreen();
+  });
+
+  test("is offered only to the commissioner", async () => {
+    await openTrade(buildAcceptedTrade(90 * 60_000), { commissionerId: maya.userId });
+
     expect(screen.queryByRole("button", { name: "Veto trade" })).toBeNull();
   });
 

@@ -69,7 +69,7 @@ export const outboxSlice = createSlice({
     selectEdits: (state) => state.edits,
     selectNextEdit: (state) => (state.isSending ? undefined : findNextEdit(state.edits)),
     /** Counts every edit that the server does not have, refused ones included. */
-    selectPendingEditCount: (state) => state.edits.filter(isUnsent).length,
+    selectUnsentEditCount: (state) => state.edits.filter(isUnsent).length,
     selectFailureCount: (state) => state.failureCount,
     selectClockOffset: (state) => state.clockOffsetMs,
   },
@@ -88,7 +88,7 @@ export const {
 export const {
   selectEdits,
   selectNextEdit,
-  selectPendingEditCount,
+  selectUnsentEditCount,
   selectFailureCount,
   selectClockOffset,
 } = outboxSlice.selectors;

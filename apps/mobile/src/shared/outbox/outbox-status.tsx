@@ -20,7 +20,7 @@ import {
   editRetried,
   selectEdits,
   selectIsDelayed,
-  selectPendingEditCount,
+  selectUnsentEditCount,
 } from "./outbox-slice";
 import { t } from "./translator";
 
@@ -100,7 +100,7 @@ function RefusalsBanner({ edits }: { edits: Edit[] }): ReactNode {
 /** Shows the refused edits, or else the count of edits that wait for a connection. */
 export function OutboxStatus(): ReactNode {
   const refusedEdits = useSelector(selectEdits).filter((edit) => getSyncState(edit) === "refused");
-  const pendingCount = useSelector(selectPendingEditCount);
+  const pendingCount = useSelector(selectUnsentEditCount);
   const isDelayed = useSelector(selectIsDelayed);
 
   if (refusedEdits.length > 0) return <RefusalsBanner edits={refusedEdits} />;

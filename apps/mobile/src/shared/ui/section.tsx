@@ -7,7 +7,8 @@ import { Text } from "./text";
 type Props = {
   title: string;
   children?: ReactNode;
-  /** The space between children. */ gap?: number;
+  /** The space between children. */
+  gap?: number;
 };
 
 export function Section({ title, children, gap }: Props): ReactNode {

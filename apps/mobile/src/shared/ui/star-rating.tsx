@@ -12,7 +12,7 @@ const HALF_STAR_PATH = "M12 2.5v15l-5.9 3.3l1.3-6.7L2.5 9.5l6.6-.8z";
 const STAR_INDEXES = [0, 1, 2, 3, 4];
 
 /** Shows a rating of 0 to 5 in half stars. `size` is the width of one star. */
-export function Stars({ rating, size = 16 }: { rating: number; size?: number }): ReactNode {
+export function StarRating({ rating, size = 16 }: { rating: number; size?: number }): ReactNode {
   const color = useColors().rating;
   return (
     <View accessible aria-label={t("star_rating", { rating })} role="img" style={styles.stars}>

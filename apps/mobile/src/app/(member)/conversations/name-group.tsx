@@ -1,1 +1,1 @@
-export { NameGroupScreen as default } from "@/features/messages/groups/group-screens";
+export { NameGroupScreen as default } from "@/features/messages/groups/name-group-screen";

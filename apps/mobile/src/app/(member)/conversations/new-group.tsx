@@ -1,1 +1,1 @@
-export { NewGroupScreen as default } from "@/features/messages/groups/group-screens";
+export { NewGroupScreen as default } from "@/features/messages/groups/new-group-screen";

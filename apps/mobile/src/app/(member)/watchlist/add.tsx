@@ -1,1 +1,1 @@
-export { AddWatchlistMoviesScreen as default } from "@/features/lists/adding/add-movies-screens";
+export { AddWatchlistMoviesScreen as default } from "@/features/lists/adding/add-watchlist-movies-screen";

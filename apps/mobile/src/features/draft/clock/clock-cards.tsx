@@ -16,7 +16,7 @@ import { Text } from "@/shared/ui/text";
 
 import { findMemberOfPick } from "../draft-selectors";
 import { t } from "../translator";
-import type { AutoPickSetting } from "../use-draft-settings";
+import type { AutoPickSetting } from "../use-auto-pick";
 import { Countdown, CountdownBar } from "./countdown";
 
 type Props = { league: League; clock: DraftClock; isLive: boolean; autoPick: AutoPickSetting };

@@ -13,7 +13,7 @@ import { Text } from "@/shared/ui/text";
 
 import { useConnectedUserIds } from "../presence";
 import { t } from "../translator";
-import type { AutoPickSetting } from "../use-draft-settings";
+import type { AutoPickSetting } from "../use-auto-pick";
 import { CompactClockCard, OwnTurnCard } from "./clock-cards";
 
 type Props = {

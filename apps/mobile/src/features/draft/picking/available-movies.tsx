@@ -9,7 +9,7 @@ import { SearchField } from "@/shared/ui/search-field";
 import { Toolbar } from "@/shared/ui/toolbar";
 
 import { t } from "../translator";
-import type { DraftQueue } from "../use-draft-settings";
+import type { DraftQueue } from "../use-draft-queue";
 import { DraftMovieRow, type MovieSelection } from "./draft-movie-row";
 import { useAvailableMovies } from "./use-available-movies";
 

@@ -7,7 +7,8 @@ import { IconButton } from "@/shared/ui/icon-button";
 import { SwitchField } from "@/shared/ui/switch";
 
 import { t } from "../translator";
-import type { AutoPickSetting, DraftQueue } from "../use-draft-settings";
+import type { AutoPickSetting } from "../use-auto-pick";
+import type { DraftQueue } from "../use-draft-queue";
 import { DraftMovieRow, type MovieSelection } from "./draft-movie-row";
 import { QueueWatchlistButton } from "./queue-watchlist-button";
 

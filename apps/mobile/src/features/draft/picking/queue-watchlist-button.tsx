@@ -11,7 +11,7 @@ import { showToast } from "@/shared/ui/toast";
 
 import { omitDraftedMovies } from "../draft-selectors";
 import { t } from "../translator";
-import type { DraftQueue } from "../use-draft-settings";
+import type { DraftQueue } from "../use-draft-queue";
 
 export function QueueWatchlistButton({
   draft,

@@ -7,7 +7,7 @@ import { Skeleton } from "@/shared/ui/skeleton";
 
 import type { LocalEntry } from "../edits/apply-edits";
 import { formatEntryDetails } from "../format-journal";
-import { EditEntrySheet } from "../logging/entry-sheet";
+import { EditEntrySheet } from "../logging/edit-entry-sheet";
 import { getMonth, isFirstOfMonth } from "../months";
 import type { EntriesQuery } from "../use-recent-entries";
 import { EntryRow } from "./entry-row";

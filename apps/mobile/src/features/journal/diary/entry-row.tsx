@@ -7,7 +7,7 @@ import { MoviePoster } from "@/features/movies/movie-poster";
 import { useRowDetails } from "@/shared/outbox/use-row-details";
 import { ListRow } from "@/shared/ui/list-row";
 import { Section } from "@/shared/ui/section";
-import { Stars } from "@/shared/ui/star-rating";
+import { StarRating } from "@/shared/ui/star-rating";
 import { Text } from "@/shared/ui/text";
 
 import type { LocalEntry } from "../edits/apply-edits";
@@ -45,7 +45,7 @@ export function EntryRow({ entry, heading, details, onPress }: Props): ReactNode
         onPress={onPress}
         subtitle={subtitle}
         title={movie.title}
-        trailing={rating !== null && <Stars rating={rating} size={starSize} />}
+        trailing={rating !== null && <StarRating rating={rating} size={starSize} />}
       />
     </View>
   );

@@ -1,13 +1,10 @@
 import type { MovieSummary } from "@draftinee/contract/movies";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useSchemaForm } from "@/shared/forms/use-schema-form";
 import { useClientId } from "@/shared/hooks/use-client-id";
 import { useServices } from "@/shared/runtime/runtime";
 import { Button } from "@/shared/ui/button";
-import { ButtonRow } from "@/shared/ui/button-row";
-import { useConfirmation } from "@/shared/ui/confirmation";
 import { Sheet } from "@/shared/ui/sheet";
 
 import type { LocalEntry, ViewerState } from "../edits/apply-edits";
@@ -64,57 +61,5 @@ export function EntrySheet(props: Props): ReactNode {
       <ReviewFields control={control} />
       {props.renderActions?.(isDirty)}
     </Sheet>
-  );
-}
-
-type EditProps = { entry: LocalEntry; hasMovieLink?: boolean; onDismiss: () => void };
-
-export function EditEntrySheet({ entry, hasMovieLink, onDismiss }: EditProps): ReactNode {
-  const confirmAction = useConfirmation();
-  const { deleteEntry } = useJournalEdits();
-
-  async function confirmDeletion(): Promise<void> {
-    const { title } = entry.movie;
-    const isConfirmed = await confirmAction({
-      title: t("delete_title"),
-      message: t(entry.review ? "delete_with_review_message" : "delete_message", { title }),
-      confirmLabel: t("delete"),
-    });
-    if (!isConfirmed) return;
-    deleteEntry(entry);
-    onDismiss();
-  }
-
-  function openMovie(): void {
-    onDismiss();
-    router.navigate(`/movies/${entry.movieId}`);
-  }
-
-  return (
-    <EntrySheet
-      entry={entry}
-      movie={entry.movie}
-      onDismiss={onDismiss}
-      renderActions={(isDirty) => (
-        <ButtonRow>
-          {hasMovieLink && !isDirty && (
-            <Button
-              icon="film"
-              isCompact
-              label={t("open_film")}
-              onPress={openMovie}
-              variant="secondary"
-            />
-          )}
-          <Button
-            icon="delete"
-            isCompact
-            label={t("delete_entry")}
-            onPress={confirmDeletion}
-            variant="destructive"
-          />
-        </ButtonRow>
-      )}
-    />
   );
 }

@@ -5,12 +5,12 @@ import { useRowDetails } from "@/shared/outbox/use-row-details";
 import { Icon } from "@/shared/ui/icon";
 import { ListRow } from "@/shared/ui/list-row";
 import { Section } from "@/shared/ui/section";
-import { Stars } from "@/shared/ui/star-rating";
+import { StarRating } from "@/shared/ui/star-rating";
 
 import type { LocalEntry, ViewerState } from "../edits/apply-edits";
 import { formatEntryDetails } from "../format-journal";
 import { t } from "../translator";
-import { EditEntrySheet } from "./entry-sheet";
+import { EditEntrySheet } from "./edit-entry-sheet";
 
 function ViewingRow({ entry, onPress }: { entry: LocalEntry; onPress: () => void }): ReactNode {
   return (
@@ -19,7 +19,7 @@ function ViewingRow({ entry, onPress }: { entry: LocalEntry; onPress: () => void
       onPress={onPress}
       subtitle={useRowDetails(formatEntryDetails(entry), entry.syncState)}
       title={formatDate(entry.watchedOn)}
-      trailing={entry.rating !== null && <Stars rating={entry.rating} />}
+      trailing={entry.rating !== null && <StarRating rating={entry.rating} />}
     />
   );
 }

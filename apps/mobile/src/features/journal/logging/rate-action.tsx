@@ -23,7 +23,7 @@ function RateSheet({
 }: Props & { onDismiss: () => void }): ReactNode {
   const { rateMovie, markWatched } = useJournalEdits();
   const { rating, entries, isMarkedWatched } = viewerState;
-  const needsMark = rating === null && entries.length === 0;
+  const canMarkWatched = rating === null && entries.length === 0;
   return (
     <Sheet
       footer={<Button label={t("done")} onPress={onDismiss} />}
@@ -32,7 +32,7 @@ function RateSheet({
       title={movie.title}
     >
       <RatingInput onChange={(value) => rateMovie(movie, value || null)} value={rating ?? 0} />
-      {needsMark ? (
+      {canMarkWatched ? (
         <SwitchField
           hint={t("watched_hint")}
           label={t("watched")}

@@ -10,7 +10,7 @@ import {
 
 import { useServices } from "@/shared/runtime/runtime";
 import { IconButton } from "@/shared/ui/icon-button";
-import { Stars } from "@/shared/ui/star-rating";
+import { StarRating } from "@/shared/ui/star-rating";
 
 import { t } from "../translator";
 
@@ -72,7 +72,7 @@ export function RatingInput({ value, onChange }: Props): ReactNode {
           }
         >
           <View aria-hidden>
-            <Stars rating={rating} size={STAR_SIZE} />
+            <StarRating rating={rating} size={STAR_SIZE} />
           </View>
         </View>
       </GestureDetector>

@@ -5,7 +5,7 @@ import { useListWatchedMoviesPagesInfiniteQuery } from "@/shared/api/generated-a
 import { EmptyState } from "@/shared/ui/empty-state";
 import { PagedList } from "@/shared/ui/paged-list";
 import { Screen } from "@/shared/ui/screen";
-import { Stars } from "@/shared/ui/star-rating";
+import { StarRating } from "@/shared/ui/star-rating";
 
 import { t } from "../translator";
 
@@ -25,7 +25,7 @@ export function WatchedMoviesScreen(): ReactNode {
         }
         query={moviesQuery}
         renderItem={({ item: { movie, rating } }) => (
-          <MovieRow movie={movie} trailing={rating !== null && <Stars rating={rating} />} />
+          <MovieRow movie={movie} trailing={rating !== null && <StarRating rating={rating} />} />
         )}
       />
     </Screen>

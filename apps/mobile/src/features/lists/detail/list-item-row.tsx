@@ -14,7 +14,7 @@ import { Text } from "@/shared/ui/text";
 import type { LocalList, LocalListItem } from "../edits/apply-list-edits";
 import { useListEdits } from "../edits/use-list-edits";
 import { t } from "../translator";
-import { WatchedBadge } from "./watched-progress";
+import { WatchedBadge } from "./watched-badge";
 
 type Props = { list: LocalList; item: LocalListItem; index: number };
 

@@ -4,54 +4,15 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { formatRelease, formatRuntime } from "@/features/movies/format-movie";
-import { MovieRow } from "@/features/movies/movie-row";
-import { joinDetails } from "@/shared/i18n/format";
-import { useRowDetails } from "@/shared/outbox/use-row-details";
 import { ChipGroup } from "@/shared/ui/chip-group";
-import { useConfirmation } from "@/shared/ui/confirmation";
 import { EmptyState } from "@/shared/ui/empty-state";
 import { FloatingAddButton, floatingButtonListStyle } from "@/shared/ui/floating-add-button";
-import { IconButton } from "@/shared/ui/icon-button";
 import { PagedList } from "@/shared/ui/paged-list";
 import { Text } from "@/shared/ui/text";
 
-import type { LocalWatchlistItem } from "../edits/apply-watchlist-edits";
-import { useWatchlistEdits } from "../edits/use-watchlist-edits";
 import { t } from "../translator";
 import { useWatchlist } from "./use-watchlist";
-
-function WatchlistRow({ item: { movie, syncState } }: { item: LocalWatchlistItem }): ReactNode {
-  const { title, runtimeMin } = movie;
-  const { removeMovie } = useWatchlistEdits();
-  const confirmAction = useConfirmation();
-  const details = joinDetails(formatRelease(movie), runtimeMin && formatRuntime(runtimeMin));
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t("remove_movie_title", { title }),
-      message: t("remove_movie_message"),
-      confirmLabel: t("remove"),
-    });
-    if (isConfirmed) removeMovie(movie);
-  }
-
-  return (
-    <MovieRow
-      actions={
-        <IconButton
-          color="textSecondary"
-          icon="close"
-          isPlain
-          label={t("remove_movie", { title })}
-          onPress={confirmRemoval}
-        />
-      }
-      movie={movie}
-      subtitle={useRowDetails(details, syncState)}
-    />
-  );
-}
+import { WatchlistRow } from "./watchlist-row";
 
 export function WatchlistView(): ReactNode {
   const [sort, setSort] = useState<WatchlistSort>("added");

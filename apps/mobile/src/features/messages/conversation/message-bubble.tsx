@@ -53,7 +53,7 @@ export function MessageBubble({ row, isGroup, readMark, onOpenMenu }: Props): Re
   const { message, isOwn, isDayStart, isClusterStart, isClusterEnd } = row;
   const { sender, body } = message;
   const colors = useColors();
-  const showsSender = isGroup && !isOwn;
+  const isSenderShown = isGroup && !isOwn;
   const openMenu = (): void => onOpenMenu(row);
   return (
     <View>
@@ -62,10 +62,10 @@ export function MessageBubble({ row, isGroup, readMark, onOpenMenu }: Props): Re
         style={[
           isOwn ? styles.ownMessage : styles.otherMessage,
           isClusterStart && styles.clusterStart,
-          showsSender && styles.avatarInset,
+          isSenderShown && styles.avatarInset,
         ]}
       >
-        {showsSender && isClusterStart && (
+        {isSenderShown && isClusterStart && (
           <Text
             aria-hidden
             color="textSecondary"
@@ -93,7 +93,7 @@ export function MessageBubble({ row, isGroup, readMark, onOpenMenu }: Props): Re
             color={isOwn ? "onAction" : "textPrimary"}
             onLongPress={openMenu}
           />
-          {showsSender && isClusterEnd && (
+          {isSenderShown && isClusterEnd && (
             <View style={styles.avatar}>
               <Avatar size={AVATAR_SIZE} user={sender} />
             </View>

@@ -14,10 +14,10 @@ import { t } from "../translator";
 export function WatchlistPrompt({ pool }: { pool: Pool }): ReactNode {
   const { store } = useRuntime();
   const { addMovies } = useWatchlistEdits();
-  const seenCount = pool.movies.filter((movie) => movie.isWatched).length;
+  const watchedCount = pool.movies.filter((movie) => movie.isWatched).length;
   const addableMovies = pool.movies.filter((movie) => !movie.isWatched && !movie.isOnWatchlist);
 
-  function addUnseenMovies(): void {
+  function addUnwatchedMovies(): void {
     addMovies(addableMovies);
     // The outbox may send the edits much later, so the ballot shows them now.
     updateCachedPool(store, pool.id, ({ movies }) => {
@@ -29,13 +29,13 @@ export function WatchlistPrompt({ pool }: { pool: Pool }): ReactNode {
   return (
     <View style={styles.row}>
       <Text color="textSecondary" style={styles.text} variant="caption">
-        {t("seen_count", { seenCount, movieCount: pool.movies.length })}
+        {t("seen_count", { watchedCount, movieCount: pool.movies.length })}
       </Text>
       {addableMovies.length > 0 && (
         <Button
           isCompact
           label={t("add_unseen", { count: addableMovies.length })}
-          onPress={addUnseenMovies}
+          onPress={addUnwatchedMovies}
           variant="secondary"
         />
       )}

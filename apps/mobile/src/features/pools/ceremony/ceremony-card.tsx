@@ -34,7 +34,7 @@ function LatestWinner({ pool, viewer, category }: Props & { category: PoolCatego
   const isCorrect = pick !== undefined && winners.includes(pick);
   const missText = pick ? t("you_picked", { nominee: formatNominee(pick) }) : t("you_skipped");
   const counts = {
-    callerCount: winners.flatMap((winner) => listPickers(pool, winner)).length,
+    pickerCount: winners.flatMap((winner) => listPickers(pool, winner)).length,
     playerCount: pool.players.length,
   };
   return (

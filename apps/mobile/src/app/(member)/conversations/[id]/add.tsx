@@ -1,1 +1,1 @@
-export { AddMembersScreen as default } from "@/features/messages/groups/group-screens";
+export { AddMembersScreen as default } from "@/features/messages/groups/add-members-screen";

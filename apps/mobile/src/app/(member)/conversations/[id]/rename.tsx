@@ -1,1 +1,1 @@
-export { RenameGroupScreen as default } from "@/features/messages/groups/group-screens";
+export { RenameGroupScreen as default } from "@/features/messages/groups/rename-group-screen";

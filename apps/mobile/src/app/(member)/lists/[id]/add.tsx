@@ -1,1 +1,1 @@
-export { AddListMoviesScreen as default } from "@/features/lists/adding/add-movies-screens";
+export { AddListMoviesScreen as default } from "@/features/lists/adding/add-list-movies-screen";

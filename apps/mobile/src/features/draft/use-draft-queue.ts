@@ -3,7 +3,7 @@ import type { MovieSummary } from "@draftinee/contract/movies";
 import { MAX_QUEUE_LENGTH } from "@draftinee/domain/draft";
 import { reorderItems } from "react-native-reorderable-list";
 
-import { useSaveQueueMutation, useSetAutoPickMutation } from "@/shared/api/generated-api";
+import { useSaveQueueMutation } from "@/shared/api/generated-api";
 import { showToast } from "@/shared/ui/toast";
 
 import { omitDraftedMovies } from "./draft-selectors";
@@ -18,8 +18,6 @@ export type DraftQueue = {
   removeMovie: (movie: MovieSummary) => void;
   moveMovie: (fromIndex: number, toIndex: number) => void;
 };
-
-export type AutoPickSetting = { value: boolean; onChange: (autoPick: boolean) => void };
 
 export function useDraftQueue(draft: Draft): DraftQueue {
   const [saveQueue] = useSaveQueueMutation();
@@ -46,12 +44,4 @@ export function useDraftQueue(draft: Draft): DraftQueue {
       setQueue([...draftedMovies, ...reorderItems(movies, fromIndex, toIndex)]);
     },
   };
-}
-
-export function useAutoPick(draft: Draft): AutoPickSetting {
-  const [setAutoPick] = useSetAutoPickMutation();
-  const [value, onChange] = useDraftSetting(draft, "autoPick", (autoPick) =>
-    setAutoPick({ id: draft.league.id, body: { autoPick } }).unwrap(),
-  );
-  return { value, onChange };
 }

@@ -2,7 +2,6 @@ import type { LeagueSummary } from "@draftinee/contract/leagues";
 import { DRAFT_REMINDER_LEAD_MINUTES } from "@draftinee/domain/notifications";
 import { subMinutes } from "date-fns/subMinutes";
 
-import { t } from "@/features/notifications/translator";
 import { useNotificationPermission } from "@/features/notifications/use-notification-permission";
 import { useReminders } from "@/features/notifications/use-reminders";
 import {
@@ -11,23 +10,24 @@ import {
 } from "@/shared/api/generated-api";
 import type { Reminder } from "@/shared/services/notification-service";
 
+import { t } from "./translator";
+
 function buildReminder({ id, name, draftAt }: LeagueSummary): Reminder {
   return {
     id,
-    title: t("draft_reminder_title", { count: DRAFT_REMINDER_LEAD_MINUTES }),
-    body: t("draft_reminder_body", { name }),
+    title: t("reminder_title", { count: DRAFT_REMINDER_LEAD_MINUTES }),
+    body: t("reminder_body", { name }),
     path: `/leagues/${id}/draft`,
     at: subMinutes(draftAt, DRAFT_REMINDER_LEAD_MINUTES),
   };
 }
 
 /** Asks for notification permission once the user has a league, and schedules draft reminders. */
-export function DraftReminders(): null {
+export function useDraftReminders(): void {
   const leagues = useListLeaguesPagesInfiniteQuery({}).data?.pages.flatMap((page) => page.items);
   const isDisabled = useGetNotificationSettingsQuery().data?.disabledKinds.includes("draft");
   const reminders = leagues?.filter((league) => league.state === "setup").map(buildReminder);
 
   useNotificationPermission(Boolean(leagues?.length));
   useReminders("drafts", isDisabled ? [] : reminders);
-  return null;
 }
