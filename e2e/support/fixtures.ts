@@ -1,8 +1,7 @@
-import { createSession } from "@draftinee/server/features/auth/session-service";
 import { upsertUserByEmail } from "@draftinee/server/features/users/users-queries";
 import { connectDatabase } from "@draftinee/server/shared/database/connection";
-import { createApiClient } from "@draftinee/server/test/api-client";
-import { test as baseTest, expect } from "@playwright/test";
+import { signInUser } from "@draftinee/server/test/factories/users";
+import { expect, test as baseTest } from "@playwright/test";
 
 import { getTestEmail } from "../../dev/seed/test-logins";
 import { buildContextOptions } from "./browser-context";
@@ -10,9 +9,7 @@ import { interceptNetwork } from "./network";
 
 /** Signs in as a seeded member. Like the result of `createUser`, it is also an API client. */
 export async function getSeedUser(server, handle = "sam") {
-  const user = await upsertUserByEmail(server.database, getTestEmail(handle));
-  const token = await createSession(server.database, user.id);
-  return { ...user, token, ...createApiClient(server.url, token) };
+  return signInUser(server, await upsertUserByEmail(server.database, getTestEmail(handle)));
 }
 
 export const test = baseTest.extend({

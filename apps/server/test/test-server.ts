@@ -15,6 +15,10 @@ export async function startTestServer(databaseUrl, { environment, ...adapters } 
     mailer: { send: async (mail) => void sentMail.push(mail) },
     ...adapters,
   });
+  // A scheduled job would make a test's result depend on the time of day.
+  for (const { name } of await context.jobQueue.getSchedules()) {
+    await context.jobQueue.unschedule(name);
+  }
   const url = `http://127.0.0.1:${port}`;
   const { database } = context;
   return { url, databaseUrl, context, database, sentMail, stop, anonymous: createApiClient(url) };

@@ -67,10 +67,14 @@ export async function getDraft({ commissioner, path }) {
   return (await commissioner.get(`${path}/draft`)).body;
 }
 
-/** Moves the current pick's deadline `elapsedMs` into the past. */
-export async function expirePick(server, { league }, elapsedMs = 1) {
+/** Moves the current pick's deadline to `offsetMs` from now. */
+export async function setPickDeadline(server, { league }, offsetMs) {
   await server.database.query(
-    "update leagues set pick_deadline_at = now() - $2 * interval '1 ms' where id = $1",
-    [league.id, elapsedMs],
+    "update leagues set pick_deadline_at = now() + $2 * interval '1 ms' where id = $1",
+    [league.id, offsetMs],
   );
+}
+
+export function expirePick(server, fixture, elapsedMs = 1) {
+  return setPickDeadline(server, fixture, -elapsedMs);
 }

@@ -76,8 +76,3 @@ export async function closeSeason(server, season) {
   await endWindow(server, season);
   return (await season.commissioner.post(`${season.path}/close`)).body;
 }
-
-export async function listNotificationTitles(user, kind) {
-  const { body } = await user.get("/notifications");
-  return body.items.filter((item) => item.kind === kind).map((item) => item.title);
-}

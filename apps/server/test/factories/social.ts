@@ -23,7 +23,3 @@ export async function postThought(user, movie, overrides = {}) {
   const content = { subjectType: "movie", subjectId: movie.id, body: "Too long.", ...overrides };
   return (await user.post("/thoughts", content)).body;
 }
-
-export async function listItems(user, path) {
-  return (await user.get(path)).body.items;
-}

@@ -2,16 +2,11 @@ import { beforeAll, describe, expect, test } from "vitest";
 
 import { usersFeature } from "#features/users/users-feature";
 import { runAdminCommand } from "#test/admin-command";
-import { createFullAccount, TEXT_MARKER } from "#test/factories/full-account";
+import { listItems } from "#test/collections";
 import { listMessageBodies } from "#test/factories/conversations";
+import { createFullAccount, TEXT_MARKER } from "#test/factories/full-account";
 import { createMovie } from "#test/factories/movies";
-import {
-  createFollowPair,
-  listItems,
-  postReply,
-  postReview,
-  postThought,
-} from "#test/factories/social";
+import { createFollowPair, postReply, postReview, postThought } from "#test/factories/social";
 import { createUser, createUsers } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 import { openSocket } from "#test/test-socket";

@@ -1,18 +1,9 @@
 import { beforeEach, describe, expect, test } from "vitest";
 
-import { reviewsFeature } from "#features/reviews/reviews-feature";
-import { runTransaction } from "#shared/database/transaction";
-import {
-  createFollowPair,
-  listItems,
-  postReply,
-  postReview,
-  postThought,
-} from "#test/factories/social";
-import { createUser, createUsers } from "#test/factories/users";
+import { listItems, listNotifications } from "#test/collections";
+import { createFollowPair, postReply, postReview, postThought } from "#test/factories/social";
+import { createUser, createUsers, markSuspended } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
-
-import { activityFeature } from "./activity-feature";
 
 const server = setUpTestServer();
 let author, reader, movie, review, likePath;
@@ -29,10 +20,6 @@ async function getHeatCounts() {
     [review.id],
   );
   return rows[0];
-}
-
-async function listLikeNotifications() {
-  return (await listItems(author, "/notifications")).filter(({ kind }) => kind === "like");
 }
 
 describe("likes", () => {
@@ -107,7 +94,7 @@ describe("likes", () => {
   test("notifies the author", async () => {
     await reader.put(likePath);
 
-    expect(await listLikeNotifications()).toMatchObject([
+    expect(await listNotifications(author, "like")).toMatchObject([
       { title: "Sam liked your review", body: "Night Ferry", path: review.path },
     ]);
   });
@@ -116,7 +103,7 @@ describe("likes", () => {
     await reader.put(likePath);
     await reader.delete(likePath);
 
-    expect(await listLikeNotifications()).toEqual([]);
+    expect(await listNotifications(author, "like")).toEqual([]);
   });
 
   test("removes a deleted account's likes and replies from heat", async () => {
@@ -124,10 +111,7 @@ describe("likes", () => {
     await postReply(reader, review);
     await postReply(author, review);
 
-    await runTransaction(server.database, async (transaction) => {
-      await reviewsFeature.deleteUserData(transaction, reader.id);
-      await activityFeature.deleteUserData(transaction, reader.id);
-    });
+    await reader.delete("/me");
 
     expect(await getHeatCounts()).toEqual({ like_count: 0, reply_count: 1 });
   });
@@ -136,10 +120,7 @@ describe("likes", () => {
 describe.each([
   ["the reader blocks the author", () => reader.put(`/users/${author.id}/block`)],
   ["the author blocks the reader", () => author.put(`/users/${reader.id}/block`)],
-  [
-    "the author is suspended",
-    () => server.database.query("update users set suspended_at = now() where id = $1", [author.id]),
-  ],
+  ["the author is suspended", () => markSuspended(server, author)],
 ])("when %s", (_, hideAuthor) => {
   beforeEach(async () => {
     await postThought(author, movie);

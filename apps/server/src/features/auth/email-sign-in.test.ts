@@ -4,7 +4,7 @@ import { beforeEach, expect, test } from "vitest";
 
 import { createSmtpMailer } from "#adapters/smtp-mailer";
 import { createApiClient } from "#test/api-client";
-import { createUser } from "#test/factories/users";
+import { createUser, markSuspended } from "#test/factories/users";
 import { setUpSmtpServer } from "#test/smtp-server";
 import { setUpTestServer } from "#test/test-server";
 
@@ -198,7 +198,7 @@ test("keeps the previous code when a new one cannot be sent", async () => {
 
 test("refuses a suspended user", async () => {
   const user = await createUser(server);
-  await server.database.query("update users set suspended_at = now() where id = $1", [user.id]);
+  await markSuspended(server, user);
 
   expect((await signIn(user.email)).status).toBe(403);
 });

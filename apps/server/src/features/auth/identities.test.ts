@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { createApiClient } from "#test/api-client";
-import { createUser } from "#test/factories/users";
+import { createUser, markSuspended } from "#test/factories/users";
 import { setUpServerWithSocialSignIn } from "#test/social-sign-in-server";
 
 const { server, fakeProvider, signIn } = setUpServerWithSocialSignIn();
@@ -96,7 +96,7 @@ test("keeps an existing user's name", async () => {
 
 test("refuses a suspended user", async () => {
   const { user } = await signIn("apple", { sub: "suspended" });
-  await server.database.query("update users set suspended_at = now() where id = $1", [user.id]);
+  await markSuspended(server, user);
 
   expect((await signIn("apple", { sub: "suspended" })).error).toContain("suspended");
 });

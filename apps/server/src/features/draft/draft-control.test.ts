@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { createDraftingLeague, expirePick, getDraft } from "#test/factories/leagues";
+import { createDraftingLeague, getDraft, setPickDeadline } from "#test/factories/leagues";
 import { setUpTestServer } from "#test/test-server";
 
 const server = setUpTestServer();
@@ -38,7 +38,7 @@ test("makes no automatic pick while paused", async () => {
 
 test("resumes with the time that remained, not a full timer", async () => {
   const fixture = await createDraftingLeague(server, { pickTimerSec: 300 });
-  await expirePick(server, fixture, -60_000);
+  await setPickDeadline(server, fixture, 60_000);
   await fixture.commissioner.post(`${fixture.path}/draft/pause`);
 
   await fixture.commissioner.post(`${fixture.path}/draft/resume`);

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
+import { listNotificationTitles } from "#test/collections";
 import { createDraftingLeague, createLeague } from "#test/factories/leagues";
-import { listNotificationTitles } from "#test/factories/seasons";
 import { setUpTestServer } from "#test/test-server";
 
 const server = setUpTestServer();

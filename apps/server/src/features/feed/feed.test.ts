@@ -1,13 +1,8 @@
 import { beforeEach, describe, expect, test, vi } from "vitest";
 
+import { listItems } from "#test/collections";
 import { postEntry } from "#test/factories/journal";
-import {
-  createFollowPair,
-  listItems,
-  postReply,
-  postReview,
-  postThought,
-} from "#test/factories/social";
+import { createFollowPair, postReply, postReview, postThought } from "#test/factories/social";
 import { createUser } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 

@@ -5,9 +5,9 @@ import { expect, test } from "vitest";
 
 import { assertConvergence } from "#test/convergence";
 import { getEditTime } from "#test/edit-times";
-import { createDevices } from "#test/factories/devices";
 import { postEntry } from "#test/factories/journal";
 import { createMovie } from "#test/factories/movies";
+import { createDevices } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 
 const server = setUpTestServer();

@@ -2,7 +2,7 @@ import { entryEditSchema } from "@draftinee/contract/journal";
 import { expect, test } from "vitest";
 
 import { createEntry, listEntries, postEntry } from "#test/factories/journal";
-import { createUser } from "#test/factories/users";
+import { createUser, markSuspended } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 
 import { features } from "../../features";
@@ -47,10 +47,7 @@ async function listPathsWithLocation(user, paths) {
 test("no GET route or shared page gives a location to a follower", async () => {
   const { author, paths } = await createLocatedEntries();
   const follower = await createUser(server);
-  await server.database.query("insert into follows (follower_id, followee_id) values ($1, $2)", [
-    follower.id,
-    author.id,
-  ]);
+  await follower.put(`/users/${author.id}/follow`);
 
   expect(await listPathsWithLocation(follower, paths)).toEqual([]);
 });
@@ -74,17 +71,14 @@ test("another member sees an entry's movie, date and rating", async () => {
 test("refuses a member's diary to a user whom they blocked", async () => {
   const { user } = await createEntry(server);
   const outsider = await createUser(server);
-  await server.database.query("insert into blocks (blocker_id, blocked_id) values ($1, $2)", [
-    user.id,
-    outsider.id,
-  ]);
+  await user.put(`/users/${outsider.id}/block`);
 
   expect((await outsider.get(`/users/${user.id}/journal`)).status).toBe(404);
 });
 
 test("refuses a suspended member's diary", async () => {
   const { user } = await createEntry(server);
-  await server.database.query("update users set suspended_at = now() where id = $1", [user.id]);
+  await markSuspended(server, user);
 
   expect((await (await createUser(server)).get(`/users/${user.id}/journal`)).status).toBe(404);
 });

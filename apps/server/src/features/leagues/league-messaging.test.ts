@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from "vitest";
 
+import { listNotificationTitles } from "#test/collections";
 import { buildLeagueSetup, createLeague } from "#test/factories/leagues";
-import { listNotificationTitles } from "#test/factories/seasons";
 import { createUser } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 

@@ -3,9 +3,8 @@ import { expect, test } from "vitest";
 
 import { assertConvergence } from "#test/convergence";
 import { getEditTime } from "#test/edit-times";
-import { createDevices } from "#test/factories/devices";
 import { createMovies } from "#test/factories/movies";
-import { createUsers } from "#test/factories/users";
+import { createDevices, createUsers } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 
 const server = setUpTestServer();

@@ -7,7 +7,7 @@ import {
   insertListItems,
 } from "#test/factories/lists";
 import { createMovies } from "#test/factories/movies";
-import { createUser } from "#test/factories/users";
+import { createUser, markSuspended } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 
 import { listsFeature } from "./lists-feature";
@@ -61,9 +61,7 @@ describe("visibility", () => {
   test("closes every route to a suspended member's public list", async () => {
     const fixture = await createList(server, { visibility: "public" });
 
-    await server.database.query("update users set suspended_at = now() where id = $1", [
-      fixture.owner.id,
-    ]);
+    await markSuspended(server, fixture.owner);
 
     expect(await listExposingRoutes(fixture, await createUser(server))).toEqual([]);
   });

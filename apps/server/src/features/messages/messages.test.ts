@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from "vitest";
 
-import { runTransaction } from "#shared/database/transaction";
+import { listItems, listNotifications } from "#test/collections";
 import {
   createDirectChat,
   createGroupChat,
@@ -17,16 +17,8 @@ import { reportableMessage } from "./messages-service";
 
 const server = setUpTestServer();
 
-async function listConversations(user) {
-  return (await user.get("/conversations")).body.items;
-}
-
-async function listNotifications(user) {
-  return (await user.get("/notifications")).body.items;
-}
-
 test("gives a pair one direct conversation when both open it at once", async () => {
-  const [ada, bruno] = [await createUser(server), await createUser(server)];
+  const [ada, bruno] = await createUsers(server, 2);
 
   const chats = await Promise.all([
     createDirectChat(server, [ada, bruno]),
@@ -39,7 +31,7 @@ test("gives a pair one direct conversation when both open it at once", async () 
 test("does not list an empty direct conversation for its recipient", async () => {
   const { members } = await createDirectChat(server);
 
-  expect(await listConversations(members[1])).toEqual([]);
+  expect(await listItems(members[1], "/conversations")).toEqual([]);
 });
 
 test("lists conversations by last message, with previews and unread counts", async () => {
@@ -49,7 +41,7 @@ test("lists conversations by last message, with previews and unread counts", asy
   await postMessage(ada, directChat, "Heat at 8?");
   await postMessage(ada, directChat, "Or 9?");
 
-  expect(await listConversations(bruno)).toMatchObject([
+  expect(await listItems(bruno, "/conversations")).toMatchObject([
     { partner: { id: ada.id }, lastMessage: { body: "Or 9?" }, unreadCount: 2 },
     { title: "Matinee Club", lastMessage: { body: "Welcome" }, unreadCount: 0 },
   ]);
@@ -214,7 +206,9 @@ test("removes a deleted message from the history, the list and the inbox", async
 
   expect(await socket.waitForFrame("message_deleted")).toMatchObject({ messageId: message.id });
   expect(await listMessageBodies(bruno, chat)).toEqual([]);
-  expect(await listConversations(bruno)).toMatchObject([{ lastMessage: null, unreadCount: 0 }]);
+  expect(await listItems(bruno, "/conversations")).toMatchObject([
+    { lastMessage: null, unreadCount: 0 },
+  ]);
   expect(await listNotifications(bruno)).toEqual([]);
 });
 
@@ -265,9 +259,7 @@ test("deletes a deleted account's messages and closes its direct conversation", 
   await postMessage(ada, chat, "Mine");
   await postMessage(bruno, chat, "Theirs");
 
-  await runTransaction(server.database, (transaction) =>
-    messagesFeature.deleteUserData(transaction, ada.id),
-  );
+  await ada.delete("/me");
 
   expect((await bruno.get(`${chat.path}/messages`)).body).toMatchObject({
     items: [{ body: "Theirs" }],

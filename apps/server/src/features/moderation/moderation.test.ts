@@ -3,9 +3,10 @@ import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, test } from "vitest";
 
 import { runAdminCommand } from "#test/admin-command";
+import { listItems } from "#test/collections";
 import { createImage, uploadImage } from "#test/factories/images";
 import { createMovie } from "#test/factories/movies";
-import { createFollowPair, listItems, postReview } from "#test/factories/social";
+import { createFollowPair, postReview } from "#test/factories/social";
 import { createUser, createUsers } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 import { openSocket } from "#test/test-socket";

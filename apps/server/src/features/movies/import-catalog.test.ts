@@ -1,24 +1,21 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 
+import { runAdminCommand } from "#test/admin-command";
+import { writeTemporaryFile } from "#test/temporary-file";
 import { setUpTestServer } from "#test/test-server";
 
-import { importCatalogCommand } from "./import-catalog-command";
 import { findMovie } from "./movies-queries";
 
 const server = setUpTestServer();
 
 /** Each line is an object, or a string that is written unchanged. */
 async function importCatalog(...lines) {
-  const directory = await mkdtemp(path.join(tmpdir(), "catalog-"));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const filePath = path.join(directory, "movies.jsonl");
   const texts = lines.map((line) => (typeof line === "string" ? line : JSON.stringify(line)));
-  await writeFile(filePath, texts.join("\n"));
-  return importCatalogCommand.run(server.context, filePath);
+  const filePath = await writeTemporaryFile("movies.jsonl", texts.join("\n"));
+  return runAdminCommand(server, "import-catalog", filePath);
 }
 
 async function getMovie(tmdbId) {
@@ -109,7 +106,7 @@ test.each([
   ["a missing file", path.join(tmpdir(), "missing", "movies.jsonl")],
   ["a directory", tmpdir()],
 ])("explains that it cannot open %s", async (_description, filePath) => {
-  await expect(importCatalogCommand.run(server.context, filePath)).rejects.toThrow(
+  await expect(runAdminCommand(server, "import-catalog", filePath)).rejects.toThrow(
     "Cannot open the catalog file",
   );
 });

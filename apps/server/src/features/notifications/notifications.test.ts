@@ -1,12 +1,12 @@
 import { expect, test, vi } from "vitest";
 
 import { runTransaction } from "#shared/database/transaction";
+import { listNotifications } from "#test/collections";
 import { createUser, createUsers } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 import { openSocket } from "#test/test-socket";
 
 import { createFakePushSender } from "../../../../../dev/stand-ins/fake-push-sender";
-import { notificationsFeature } from "./notifications-feature";
 import { deleteExpiredNotifications } from "./notifications-queries";
 import { createNotifications, deleteNotifications } from "./notifications-service";
 
@@ -24,10 +24,6 @@ function notifyUser(user, overrides = {}) {
       ...overrides,
     }),
   );
-}
-
-async function listInbox(user) {
-  return (await user.get("/notifications")).body.items;
 }
 
 async function waitForPushes(user) {
@@ -50,10 +46,10 @@ test("puts a notification in only its recipient's inbox", async () => {
 
   await notifyUser(ada, { actorId: bruno.id });
 
-  expect(await listInbox(ada)).toMatchObject([
+  expect(await listNotifications(ada)).toMatchObject([
     { ...CONTENT, actor: { id: bruno.id }, isRead: false },
   ]);
-  expect(await listInbox(bruno)).toEqual([]);
+  expect(await listNotifications(bruno)).toEqual([]);
 });
 
 test("sends a notification to the recipient's socket", async () => {
@@ -117,7 +113,7 @@ test("does not notify the actor", async () => {
 
   await notifyUser(ada, { actorId: ada.id });
 
-  expect(await listInbox(ada)).toEqual([]);
+  expect(await listNotifications(ada)).toEqual([]);
 });
 
 test("hides an earlier notification once its actor is blocked", async () => {
@@ -126,7 +122,7 @@ test("hides an earlier notification once its actor is blocked", async () => {
 
   await ada.put(`/users/${bruno.id}/block`);
 
-  expect(await listInbox(ada)).toEqual([]);
+  expect(await listNotifications(ada)).toEqual([]);
 });
 
 test("skips only the kinds that are switched off", async () => {
@@ -136,7 +132,7 @@ test("skips only the kinds that are switched off", async () => {
   await notifyUser(ada, { kind: "like" });
   await notifyUser(ada, { kind: "reply" });
 
-  expect(await listInbox(ada)).toMatchObject([{ kind: "reply" }]);
+  expect(await listNotifications(ada)).toMatchObject([{ kind: "reply" }]);
 });
 
 test("switches one kind back on", async () => {
@@ -155,7 +151,7 @@ test("replaces an older notification about the same subject", async () => {
   await notifyUser(ada, { subjectId: "league-1", body: "Pick 5" });
   await notifyUser(ada, { subjectId: "league-1", body: "Pick 12" });
 
-  expect(await listInbox(ada)).toMatchObject([{ body: "Pick 12" }]);
+  expect(await listNotifications(ada)).toMatchObject([{ body: "Pick 12" }]);
 });
 
 test("deletes only the subject's notifications that match the filter", async () => {
@@ -167,14 +163,14 @@ test("deletes only the subject's notifications that match the filter", async () 
     deleteNotifications(transaction, "league-2", { kind: "turn" }),
   );
 
-  expect(await listInbox(ada)).toMatchObject([{ kind: "draft" }]);
+  expect(await listNotifications(ada)).toMatchObject([{ kind: "draft" }]);
 });
 
 test("leaves a notification unread that is newer than the ones seen", async () => {
   const ada = await createUser(server);
   await notifyUser(ada);
   await backdateInbox(ada, "1 second");
-  const [seenNotification] = await listInbox(ada);
+  const [seenNotification] = await listNotifications(ada);
   await notifyUser(ada);
 
   await ada.post("/notifications/read", { until: seenNotification.createdAt });
@@ -190,16 +186,14 @@ test("deletes the notifications that are past the retention period", async () =>
 
   await deleteExpiredNotifications(server.database, 90);
 
-  expect(await listInbox(ada)).toMatchObject([{ title: "Recent" }]);
+  expect(await listNotifications(ada)).toMatchObject([{ title: "Recent" }]);
 });
 
 test("deletes the notifications that quote a deleted account", async () => {
   const [ada, bruno] = await createUsers(server, 2);
   await notifyUser(ada, { actorId: bruno.id });
 
-  await runTransaction(server.database, (transaction) =>
-    notificationsFeature.deleteUserData(transaction, bruno.id),
-  );
+  await bruno.delete("/me");
 
-  expect(await listInbox(ada)).toEqual([]);
+  expect(await listNotifications(ada)).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { describe, expect, test } from "vitest";
 
 import { listBadges } from "#features/badges/badges-queries";
 import { runTransaction } from "#shared/database/transaction";
+import { listNotifications } from "#test/collections";
 import { createMovies } from "#test/factories/movies";
 import {
   createLockedPool,
@@ -264,7 +265,7 @@ describe("finalizing", () => {
 
     await finalizePool(fixture);
 
-    expect((await fixture.guest.get("/notifications")).body.items).toContainEqual(
+    expect(await listNotifications(fixture.guest)).toContainEqual(
       expect.objectContaining({ title: "You earned Pool Champion", body: "Oscar Night, 1 of 2" }),
     );
   });
@@ -274,7 +275,7 @@ describe("finalizing", () => {
 
     await finalizePool(fixture);
 
-    expect((await fixture.guest.get("/notifications")).body.items).toMatchObject([
+    expect(await listNotifications(fixture.guest)).toMatchObject([
       { title: "Oscar Night", body: "The final results are in", path: fixture.path },
     ]);
   });

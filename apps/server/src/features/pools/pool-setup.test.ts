@@ -1,13 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
+import { listNotifications } from "#test/collections";
 import { createMovie } from "#test/factories/movies";
 import { buildPoolSetup, createLockedPool, createPool, submitBallot } from "#test/factories/pools";
 import { createUser } from "#test/factories/users";
+import { writeTemporaryFile } from "#test/temporary-file";
 import { setUpTestServer } from "#test/test-server";
 
 import { importCeremonyCommand } from "./import-ceremony-command";
@@ -25,7 +24,7 @@ function buildSound(nomineeNames, overrides = {}) {
 }
 
 async function listNotificationBodies(user) {
-  return (await user.get("/notifications")).body.items.map(({ body }) => body);
+  return (await listNotifications(user)).map(({ body }) => body);
 }
 
 describe("creating", () => {
@@ -207,10 +206,7 @@ test.each([
 
 describe("import-ceremony", () => {
   async function importText(text, context = server.context) {
-    const directory = await mkdtemp(join(tmpdir(), "ceremony-"));
-    onTestFinished(() => rm(directory, { recursive: true }));
-    await writeFile(join(directory, "ceremony.json"), text);
-    return importCeremonyCommand.run(context, join(directory, "ceremony.json"));
+    return importCeremonyCommand.run(context, await writeTemporaryFile("ceremony.json", text));
   }
 
   async function importNominees(nominees, context = server.context) {

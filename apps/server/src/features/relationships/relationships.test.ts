@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { describe, expect, test } from "vitest";
 
+import { listNotifications } from "#test/collections";
 import { createUser, createUsers } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 
@@ -46,7 +47,7 @@ describe("follow", () => {
 
     await follower.delete(`/users/${followee.id}/follow`);
 
-    expect((await followee.get("/notifications")).body.items).toEqual([]);
+    expect(await listNotifications(followee)).toEqual([]);
   });
 
   test("notifies the followee", async () => {

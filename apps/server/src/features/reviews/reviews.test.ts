@@ -2,8 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { beforeEach, describe, expect, test } from "vitest";
 
+import { listItems, listNotifications } from "#test/collections";
 import { createEntry } from "#test/factories/journal";
-import { createFollowPair, listItems, postReply, postReview } from "#test/factories/social";
+import { createFollowPair, postReply, postReview } from "#test/factories/social";
 import { createUser } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 
@@ -13,10 +14,6 @@ let author, reader, movie;
 beforeEach(async () => {
   ({ author, reader, movie } = await createFollowPair(server));
 });
-
-async function listReplyNotifications(user) {
-  return (await listItems(user, "/notifications")).filter(({ kind }) => kind === "reply");
-}
 
 describe("reviews", () => {
   test("returns a created review with its options", async () => {
@@ -249,7 +246,7 @@ describe("replies", () => {
   test("notifies the review's author", async () => {
     await postReply(reader, review);
 
-    expect(await listReplyNotifications(author)).toMatchObject([
+    expect(await listNotifications(author, "reply")).toMatchObject([
       { title: "Sam replied to your review", body: "Night Ferry: Agreed.", path: review.path },
     ]);
   });
@@ -258,14 +255,16 @@ describe("replies", () => {
     await postReply(reader, review);
     await postReply(author, review, "Thanks!");
 
-    expect(await listReplyNotifications(reader)).toMatchObject([{ body: "Night Ferry: Thanks!" }]);
+    expect(await listNotifications(reader, "reply")).toMatchObject([
+      { body: "Night Ferry: Thanks!" },
+    ]);
   });
 
   test("keeps a reply to a spoiler review out of its notification", async () => {
     await author.patch(review.path, { spoiler: true });
     await postReply(reader, review, "The captain did it!");
 
-    expect(await listReplyNotifications(author)).toMatchObject([{ body: "Night Ferry" }]);
+    expect(await listNotifications(author, "reply")).toMatchObject([{ body: "Night Ferry" }]);
   });
 
   test("deletes the notification with its reply", async () => {
@@ -273,7 +272,7 @@ describe("replies", () => {
 
     await reader.delete(`/replies/${id}`);
 
-    expect(await listReplyNotifications(author)).toEqual([]);
+    expect(await listNotifications(author, "reply")).toEqual([]);
   });
 
   test("deletes the notification with its review", async () => {
@@ -281,6 +280,6 @@ describe("replies", () => {
 
     await author.delete(review.path);
 
-    expect(await listReplyNotifications(author)).toEqual([]);
+    expect(await listNotifications(author, "reply")).toEqual([]);
   });
 });

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, test } from "vitest";
 
 import { listBadges } from "#features/badges/badges-queries";
+import { listNotificationTitles } from "#test/collections";
 import {
   closeSeason,
   createAcceptedTrade,
@@ -10,7 +11,6 @@ import {
   createSeason,
   endWindow,
   getHome,
-  listNotificationTitles,
   setAggregate,
 } from "#test/factories/seasons";
 import { setUpTestServer } from "#test/test-server";

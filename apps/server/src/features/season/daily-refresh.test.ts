@@ -1,11 +1,12 @@
 import { beforeEach, expect, test, vi } from "vitest";
 
+import { runAdminCommand } from "#test/admin-command";
+import { listItems } from "#test/collections";
 import { createSeason, getHome, setAggregate } from "#test/factories/seasons";
 import { setUpTestServer } from "#test/test-server";
 
 import { refreshSeasonScores } from "./daily-refresh-service";
 import { listMovieOwners } from "./movie-owner-queries";
-import { seasonFeature } from "./season-feature";
 
 const findFilm = vi.fn();
 const server = setUpTestServer({ letterboxdProvider: { findFilm } });
@@ -35,22 +36,22 @@ async function advanceDays(dayCount) {
 }
 
 test("the job moves a manager's total and daily change", async () => {
+  const { jobQueue } = server.context;
   setLetterboxdScore(4.7);
 
-  await server.context.jobQueue.send("refresh-scores");
+  await jobQueue.send("refresh-scores");
+  // The worker would otherwise take the job at its next poll, in up to 10 seconds.
+  jobQueue.notifyWorker(jobQueue.getWipData().find(({ name }) => name === "refresh-scores").id);
 
   await expect
-    .poll(async () => (await manager.get("/leagues")).body.items, {
-      timeout: 30_000,
-      interval: 200,
-    })
+    .poll(() => listItems(manager, "/leagues"))
     .toMatchObject([{ points: 448.4, dailyChange: 3 }]);
 });
 
 test("the command reports what it checked", async () => {
-  const command = seasonFeature.commands.find(({ name }) => name === "refresh-scores");
-
-  expect(await command.run(server.context)).toBe("Movies checked: 20. Active leagues: 1.");
+  expect(await runAdminCommand(server, "refresh-scores")).toBe(
+    "Movies checked: 20. Active leagues: 1.",
+  );
 });
 
 test("requests a movie once, however many leagues have it", async () => {

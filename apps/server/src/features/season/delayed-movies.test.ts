@@ -1,11 +1,11 @@
 import { beforeEach, expect, test } from "vitest";
 
+import { listNotificationTitles } from "#test/collections";
 import {
   createAcceptedTrade,
   createSeason,
   getHome,
   getOwnerIds,
-  listNotificationTitles,
   setReleaseDate,
 } from "#test/factories/seasons";
 import { setUpTestServer } from "#test/test-server";

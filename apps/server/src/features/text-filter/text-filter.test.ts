@@ -1,23 +1,17 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
-
 import { beforeEach, expect, test } from "vitest";
 
 import { runAdminCommand } from "#test/admin-command";
 import { postEntry } from "#test/factories/journal";
 import { createFollowPair, postReply, postReview, postThought } from "#test/factories/social";
+import { writeTemporaryFile } from "#test/temporary-file";
 import { setUpTestServer } from "#test/test-server";
 
 const server = setUpTestServer();
 let author, movie, review;
 
 async function importBlockedTerms(text) {
-  const directory = await mkdtemp(path.join(tmpdir(), "blocked-terms-"));
-  const filePath = path.join(directory, "terms.txt");
-  await writeFile(filePath, text);
+  const filePath = await writeTemporaryFile("terms.txt", text);
   await runAdminCommand(server, "import-blocked-terms", filePath);
-  await rm(directory, { recursive: true });
 }
 
 beforeEach(async () => {

@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from "vitest";
 
-import { createFollowPair, listItems, postThought } from "#test/factories/social";
+import { listItems } from "#test/collections";
+import { createFollowPair, postThought } from "#test/factories/social";
 import { setUpTestServer } from "#test/test-server";
 
 const server = setUpTestServer();

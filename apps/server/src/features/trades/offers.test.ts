@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { beforeEach, expect, test } from "vitest";
 
+import { listNotificationTitles } from "#test/collections";
 import { createDraftingLeague } from "#test/factories/leagues";
 import {
   closeSeason,
@@ -10,7 +11,6 @@ import {
   createSeason,
   getHome,
   getOwnerIds,
-  listNotificationTitles,
   postOffer,
 } from "#test/factories/seasons";
 import { createUser } from "#test/factories/users";

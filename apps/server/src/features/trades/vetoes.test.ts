@@ -1,12 +1,12 @@
 import { beforeEach, expect, test } from "vitest";
 
+import { listNotificationTitles } from "#test/collections";
 import {
   closeSeason,
   createAcceptedTrade,
   createSeason,
   getHome,
   getOwnerIds,
-  listNotificationTitles,
 } from "#test/factories/seasons";
 import { setUpTestServer } from "#test/test-server";
 
