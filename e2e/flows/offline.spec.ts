@@ -1,5 +1,5 @@
 import { listEntries, postEntry } from "@draftinee/server/test/factories/journal";
-import { createCollaborativeList, getTitles } from "@draftinee/server/test/factories/lists";
+import { createCollaborativeList, listMovieTitles } from "@draftinee/server/test/factories/lists";
 import { createMovie } from "@draftinee/server/test/factories/movies";
 import { expect } from "@playwright/test";
 
@@ -29,7 +29,7 @@ test("a log, an edit and a reorder made offline survive a restart and apply exac
   await postEntry(owner, await createMovie(server, { title: "Harbor Lights" }), { rating: 2 });
   const page = await openApp(owner, "/journal");
   const writeMethods = recordWrites(page);
-  const listTitles = getText(page, /^Reel \w$/);
+  const titleLocator = getText(page, /^Reel \w$/);
   await getRow(page, "Harbor Lights").waitFor();
   await waitForStoredText(page, "snapshots", `list:${list.id}`);
   await waitForStoredText(page, "savedMovies", "Conclave");
@@ -53,14 +53,19 @@ test("a log, an edit and a reorder made offline survive a restart and apply exac
 
   await page.reload();
   await expect(getText(page, "3 changes waiting to sync")).toBeVisible();
-  await expect(listTitles).toHaveText(["Reel C", "Reel A", "Reel B"]);
+  await expect(titleLocator).toHaveText(["Reel C", "Reel A", "Reel B"]);
 
   await collaborator.put(`${path}/items/${(await createMovie(server, { title: "Reel D" })).id}`);
   await setOffline(page, false);
 
   await expect.poll(() => writeMethods).toEqual(["POST", "POST", "PATCH"]);
-  await expect(listTitles).toHaveText(["Reel C", "Reel A", "Reel B", "Reel D"]);
-  expect(await getTitles(collaborator, path)).toEqual(["Reel C", "Reel A", "Reel B", "Reel D"]);
+  await expect(titleLocator).toHaveText(["Reel C", "Reel A", "Reel B", "Reel D"]);
+  expect(await listMovieTitles(collaborator, path)).toEqual([
+    "Reel C",
+    "Reel A",
+    "Reel B",
+    "Reel D",
+  ]);
   expect(await listEntries(owner)).toMatchObject([
     { movie: { title: "Conclave" }, review: { body: "Cardinals, gossiping." } },
     { movie: { title: "Harbor Lights" }, rating: 3.5 },

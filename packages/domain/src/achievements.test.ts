@@ -14,9 +14,11 @@ test("gives a new member no achievement", () => {
   expect(listEarnedKinds({})).toEqual([]);
 });
 
-test("earns an achievement exactly at its target", () => {
-  expect(listEarnedKinds({ filmCount: 24 })).toEqual(["first_film"]);
-  expect(listEarnedKinds({ filmCount: 25 })).toEqual(["first_film", "films_25"]);
+test.each([
+  [24, ["first_film"]],
+  [25, ["first_film", "films_25"]],
+])("earns for %i films the achievements %j", (filmCount, expected) => {
+  expect(listEarnedKinds({ filmCount })).toEqual(expected);
 });
 
 test("lists only the next unearned target of a count", () => {

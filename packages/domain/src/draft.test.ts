@@ -3,8 +3,8 @@ import { expect, test } from "vitest";
 
 import { getDraftSlot, getNextOverall, getOverall } from "./draft";
 
-const teamCounts = fc.integer({ min: 4, max: 12 });
-const rounds = fc.integer({ min: 1, max: 20 });
+const teamCountArbitrary = fc.integer({ min: 4, max: 12 });
+const roundArbitrary = fc.integer({ min: 1, max: 20 });
 
 function listRoundSlots(round, teamCount) {
   return Array.from({ length: teamCount }, (_, index) =>
@@ -25,7 +25,7 @@ test("runs the first round in slot order", () => {
 });
 
 test("reverses the slot order in each following round", async () => {
-  const property = fc.property(teamCounts, rounds, (teamCount, round) => {
+  const property = fc.property(teamCountArbitrary, roundArbitrary, (teamCount, round) => {
     expect(listRoundSlots(round + 1, teamCount)).toEqual(
       listRoundSlots(round, teamCount).reverse(),
     );
@@ -34,10 +34,15 @@ test("reverses the slot order in each following round", async () => {
 });
 
 test("getOverall inverts getDraftSlot", async () => {
-  const property = fc.property(teamCounts, rounds, fc.nat(), (teamCount, round, offset) => {
-    const draftSlot = (offset % teamCount) + 1;
-    expect(getDraftSlot(getOverall(round, draftSlot, teamCount), teamCount)).toBe(draftSlot);
-  });
+  const property = fc.property(
+    teamCountArbitrary,
+    roundArbitrary,
+    fc.nat(),
+    (teamCount, round, offset) => {
+      const draftSlot = (offset % teamCount) + 1;
+      expect(getDraftSlot(getOverall(round, draftSlot, teamCount), teamCount)).toBe(draftSlot);
+    },
+  );
   await fc.assert(property, { seed: 2 });
 });
 

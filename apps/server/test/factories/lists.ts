@@ -32,7 +32,7 @@ export async function createCollaborativeList(server, options = {}) {
 }
 
 /** Returns the titles on the first page of a list or of the watchlist. */
-export async function getTitles(user, path) {
+export async function listMovieTitles(user, path) {
   const { body } = await user.get(path);
   return body.items.map((item) => item.movie.title);
 }
@@ -44,4 +44,9 @@ export async function insertListItems(server, list, movies) {
      select $1, $2, * from unnest($3::uuid[]) with ordinality`,
     [list.id, list.ownerId, movies.map((movie) => movie.id)],
   );
+}
+
+export async function fetchSharePage(server, slug, search = "") {
+  const response = await fetch(`${server.url}/s/lists/${slug}${search}`);
+  return { status: response.status, headers: response.headers, text: await response.text() };
 }

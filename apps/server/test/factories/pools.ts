@@ -63,3 +63,7 @@ export function markWinners({ pool, path, host }, categoryIndex, nomineeIndexes)
   const nomineeIds = nomineeIndexes.map((index) => nominees[index].id);
   return host.put(`${path}/categories/${id}/winners`, { nomineeIds });
 }
+
+export async function getPool({ host, path }) {
+  return (await host.get(path)).body;
+}

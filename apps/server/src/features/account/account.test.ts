@@ -32,14 +32,14 @@ describe("deletion of an account that used every feature", () => {
   let tablesWithTextBefore;
   let leagueBefore;
 
-  async function getAsFriend(path) {
+  async function getBodyAsFriend(path) {
     return (await account.friend.get(path)).body;
   }
 
   beforeAll(async () => {
     account = await createFullAccount(server);
     tablesWithTextBefore = await listTablesContaining(TEXT_MARKER);
-    leagueBefore = await getAsFriend(`/leagues/${account.league.id}`);
+    leagueBefore = await getBodyAsFriend(`/leagues/${account.league.id}`);
     await account.user.delete("/me");
   });
 
@@ -75,21 +75,21 @@ describe("deletion of an account that used every feature", () => {
   });
 
   test("removes it from other members' follow counts", async () => {
-    const profile = await getAsFriend(`/users/${account.friend.id}`);
+    const profile = await getBodyAsFriend(`/users/${account.friend.id}`);
 
     expect(profile).toMatchObject({ followerCount: 0, followingCount: 0 });
   });
 
   test("removes its like and its reply from a review's counts", async () => {
-    expect(await getAsFriend(account.friendReview.path)).toMatchObject({
+    expect(await getBodyAsFriend(account.friendReview.path)).toMatchObject({
       likeCount: 0,
       replyCount: 1,
     });
   });
 
   test("shows its picks as those of Former member", async () => {
-    const { members } = await getAsFriend(`/leagues/${account.league.id}`);
-    const { picks } = await getAsFriend(`/leagues/${account.league.id}/draft`);
+    const { members } = await getBodyAsFriend(`/leagues/${account.league.id}`);
+    const { picks } = await getBodyAsFriend(`/leagues/${account.league.id}/draft`);
     const isOwn = ({ userId }) => userId === account.user.id;
 
     expect(picks.filter(isOwn)).toHaveLength(5);
@@ -100,7 +100,7 @@ describe("deletion of an account that used every feature", () => {
     const listPoints = ({ members }) =>
       Object.fromEntries(members.map(({ userId, points }) => [userId, points]));
 
-    const league = await getAsFriend(`/leagues/${account.league.id}`);
+    const league = await getBodyAsFriend(`/leagues/${account.league.id}`);
 
     expect(listPoints(league)).toEqual(listPoints(leagueBefore));
   });
@@ -123,20 +123,27 @@ describe("deletion of an account that used every feature", () => {
   test("passes its league, pool and group to the longest-standing member", async () => {
     const { friend, league, pool, groupChat } = account;
 
-    expect((await getAsFriend(`/leagues/${league.id}`)).commissionerId).toBe(friend.id);
-    expect((await getAsFriend(`/pools/${pool.id}`)).hostId).toBe(friend.id);
-    expect((await getAsFriend(groupChat.path)).ownerId).toBe(friend.id);
+    expect((await getBodyAsFriend(`/leagues/${league.id}`)).commissionerId).toBe(friend.id);
+    expect((await getBodyAsFriend(`/pools/${pool.id}`)).hostId).toBe(friend.id);
+    expect((await getBodyAsFriend(groupChat.path)).ownerId).toBe(friend.id);
   });
 });
 
 describe("account deletion", () => {
-  test("revokes the session and the socket", async () => {
+  test("revokes the session", async () => {
+    const user = await createUser(server);
+
+    await user.delete("/me");
+
+    expect((await user.get("/me")).status).toBe(401);
+  });
+
+  test("closes the socket", async () => {
     const user = await createUser(server);
     const socket = await openSocket(server, user);
 
     await user.delete("/me");
 
-    expect((await user.get("/me")).status).toBe(401);
     expect(await socket.closeCode).toBe(4401);
   });
 

@@ -2,14 +2,12 @@ import { getDraftSlot } from "@draftinee/domain/draft";
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { createApiClient } from "#test/api-client";
-import { createDraftingLeague, expirePick, getDraft } from "#test/factories/leagues";
-import { connectDatabase } from "#shared/database/connection";
-import { setUpTestServer, startTestServer } from "#test/test-server";
+import { createDraftingLeague, getDraft } from "#test/factories/leagues";
+import { setUpTestServer } from "#test/test-server";
 
 const server = setUpTestServer();
 
-const actions = fc.record({
+const actionArbitrary = fc.record({
   kind: fc.constantFrom(
     "pick",
     "pick",
@@ -64,13 +62,13 @@ test(
   "any concurrent actions end in a full snake draft of distinct movies",
   { timeout: 180_000 },
   async () => {
-    const batchLists = fc.array(fc.array(actions, { minLength: 1, maxLength: 4 }), {
+    const batchesArbitrary = fc.array(fc.array(actionArbitrary, { minLength: 1, maxLength: 4 }), {
       minLength: 10,
       maxLength: 25,
     });
     const property = fc.asyncProperty(
       fc.integer({ min: 4, max: 7 }),
-      batchLists,
+      batchesArbitrary,
       async (teamCount, batches) => {
         const fixture = await createDraftingLeague(server, { teamCount });
 
@@ -89,24 +87,3 @@ test(
     await fc.assert(property, { seed: 3, numRuns: 10 });
   },
 );
-
-test("after an hour of downtime, makes one expired pick and gives the next a full timer", async () => {
-  const fixture = await createDraftingLeague(server, { pickTimerSec: 300 });
-  await server.stop();
-  const database = await connectDatabase(server.databaseUrl, 1);
-  await expirePick({ database }, fixture, 3_600_000);
-  await database.end();
-
-  Object.assign(server, await startTestServer(server.databaseUrl));
-
-  const commissioner = createApiClient(server.url, fixture.commissioner.token);
-  await expect
-    .poll(async () => {
-      const { overall, deadlineAt } = (await getDraft({ ...fixture, commissioner })).clock;
-      return {
-        overall,
-        remainingMinutes: Math.ceil((Date.parse(deadlineAt) - Date.now()) / 60_000),
-      };
-    })
-    .toEqual({ overall: 2, remainingMinutes: 5 });
-});

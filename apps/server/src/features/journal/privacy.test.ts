@@ -1,6 +1,7 @@
 import { entryEditSchema } from "@draftinee/contract/journal";
 import { expect, test } from "vitest";
 
+import { listItems } from "#test/collections";
 import { createEntry, listEntries, postEntry } from "#test/factories/journal";
 import { createUser, markSuspended } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
@@ -109,3 +110,12 @@ test("another user cannot delete an entry", async () => {
 
   expect(await listEntries(user)).toHaveLength(1);
 });
+
+test.each(["/journal", "/journal/locations", "/journal/movies"])(
+  "GET %s has none of another user's records",
+  async (path) => {
+    await createEntry(server, { location });
+
+    expect(await listItems(await createUser(server), path)).toEqual([]);
+  },
+);

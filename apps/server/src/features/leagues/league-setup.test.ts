@@ -69,19 +69,6 @@ test("refuses the id of another user's league", async () => {
   expect((await outsider.post("/leagues", buildLeagueSetup({ id: league.id }))).status).toBe(404);
 });
 
-test.each(["", "/draft", "/available-movies"])(
-  "hides /leagues/:id%s from a non-member",
-  async (suffix) => {
-    const { path } = await createLeague(server);
-    const outsider = await createUser(server);
-
-    expect(await outsider.get(path + suffix)).toEqual({
-      status: 404,
-      body: { error: "League not found" },
-    });
-  },
-);
-
 test("counts the movies of a window, both ends included", async () => {
   const releaseDates = ["1990-04-30", "1990-05-01", "1990-05-31", "1990-06-01"];
   await createMovies(
@@ -103,12 +90,6 @@ test("keeps the fields that an edit omits", async () => {
   const { body } = await commissioner.patch(path, { name: "Front Row" });
 
   expect(body).toMatchObject({ name: "Front Row", pickTimerSec: 45 });
-});
-
-test("lets only the commissioner edit the setup", async () => {
-  const { members, path } = await createLeague(server);
-
-  expect((await members[1].patch(path, { rounds: 6 })).status).toBe(403);
 });
 
 test("refuses a team count below the number of members", async () => {

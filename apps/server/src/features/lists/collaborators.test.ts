@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 
 import { getEditTime } from "#test/edit-times";
-import { createCollaborativeList, createList, getTitles } from "#test/factories/lists";
+import { createCollaborativeList, createList, listMovieTitles } from "#test/factories/lists";
 import { createMovie } from "#test/factories/movies";
 import { createUser, createUsers } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
@@ -18,7 +18,7 @@ describe("editing", () => {
     await owner.put(`${path}/items/${movie.id}?editedAt=${getEditTime(20)}`);
     await collaborator.patch(`${path}/items`, { moves, editedAt: getEditTime(10) });
 
-    expect(await getTitles(owner, path)).toEqual(["Casino", "Alien", "Brazil", "Diva"]);
+    expect(await listMovieTitles(owner, path)).toEqual(["Casino", "Alien", "Brazil", "Diva"]);
   });
 
   test("credits a movie to whoever added it first by edit time", async () => {
@@ -48,7 +48,7 @@ describe("editing", () => {
 
     await collaborator.delete(`${path}/items/${movie.id}`);
 
-    expect(await getTitles(collaborator, path)).toEqual([]);
+    expect(await listMovieTitles(collaborator, path)).toEqual([]);
   });
 
   test("refuses a collaborator's removal of another member's item", async () => {

@@ -10,7 +10,7 @@ import { setUpTestServer } from "#test/test-server";
 const server = setUpTestServer();
 
 /** Few movies and few edit times, so that edits often conflict and tie. */
-function generateEdit(...kinds) {
+function buildEditArbitrary(...kinds) {
   return fc.record({
     kind: fc.constantFrom(...kinds),
     deviceIndex: fc.nat(1),
@@ -67,7 +67,7 @@ async function deliverListEdits({ devices, movies, collaborator }, edits) {
 test("two devices' watchlist edits give one result in any order, with repeats", async () => {
   const movies = await createMovies(server, [{}, {}, {}]);
 
-  await assertConvergence(generateEdit("add", "remove"), (edits) =>
+  await assertConvergence(buildEditArbitrary("add", "remove"), (edits) =>
     deliverWatchlistEdits(movies, edits),
   );
 });
@@ -78,7 +78,7 @@ test("two devices' list edits give one result in any order, with repeats", async
     movies: await createMovies(server, [{}, {}, {}]),
   };
 
-  await assertConvergence(generateEdit("add", "move", "remove", "rename"), (edits) =>
+  await assertConvergence(buildEditArbitrary("add", "move", "remove", "rename"), (edits) =>
     deliverListEdits(fixture, edits),
   );
 });
@@ -87,7 +87,7 @@ test("two collaborators' adds and moves give one result in any order, with repea
   const devices = await createUsers(server, 2);
   const movies = await createMovies(server, [{}, {}, {}]);
 
-  await assertConvergence(generateEdit("add", "move"), (edits) =>
+  await assertConvergence(buildEditArbitrary("add", "move"), (edits) =>
     deliverListEdits({ devices, movies, collaborator: devices[1] }, edits),
   );
 });

@@ -5,8 +5,8 @@ import { postEntry } from "#test/factories/journal";
 import {
   createCollaborativeList,
   createList,
-  getTitles,
   insertListItems,
+  listMovieTitles,
 } from "#test/factories/lists";
 import { createMovie, createMovies } from "#test/factories/movies";
 import { createUser } from "#test/factories/users";
@@ -84,7 +84,7 @@ describe("items", () => {
 
     await owner.put(`${path}/items/${movies[0].id}`);
 
-    expect(await getTitles(owner, path)).toEqual(["Alien", "Brazil", "Casino"]);
+    expect(await listMovieTitles(owner, path)).toEqual(["Alien", "Brazil", "Casino"]);
   });
 
   test("appends a movie that is added after its removal", async () => {
@@ -93,7 +93,7 @@ describe("items", () => {
     await owner.delete(`${path}/items/${movies[0].id}?editedAt=${getEditTime(10)}`);
     await owner.put(`${path}/items/${movies[0].id}?editedAt=${getEditTime(20)}`);
 
-    expect(await getTitles(owner, path)).toEqual(["Brazil", "Casino", "Alien"]);
+    expect(await listMovieTitles(owner, path)).toEqual(["Brazil", "Casino", "Alien"]);
   });
 
   test("does not restore a removed movie for a stale add", async () => {
@@ -102,7 +102,7 @@ describe("items", () => {
     await owner.delete(`${path}/items/${movies[0].id}?editedAt=${getEditTime(20)}`);
     await owner.put(`${path}/items/${movies[0].id}?editedAt=${getEditTime(10)}`);
 
-    expect(await getTitles(owner, path)).toEqual(["Brazil", "Casino"]);
+    expect(await listMovieTitles(owner, path)).toEqual(["Brazil", "Casino"]);
   });
 
   test("does not restore a removed movie for a later move", async () => {
@@ -111,7 +111,7 @@ describe("items", () => {
     await owner.delete(`${path}/items/${movies[0].id}?editedAt=${getEditTime(10)}`);
     await owner.patch(`${path}/items`, { moves: [{ movieId: movies[0].id, sortKey: 1 }] });
 
-    expect(await getTitles(owner, path)).toEqual(["Brazil", "Casino"]);
+    expect(await listMovieTitles(owner, path)).toEqual(["Brazil", "Casino"]);
   });
 
   test("caps a future edit time, so that a later edit still applies", async () => {
@@ -121,7 +121,7 @@ describe("items", () => {
     await owner.put(`${path}/items/${movie.id}?editedAt=2999-01-01T00:00:00Z`);
     await owner.delete(`${path}/items/${movie.id}`);
 
-    expect(await getTitles(owner, path)).toEqual([]);
+    expect(await listMovieTitles(owner, path)).toEqual([]);
   });
 
   test("moves a bulk-inserted item", async () => {
@@ -131,7 +131,7 @@ describe("items", () => {
 
     await owner.patch(`${path}/items`, { moves: [{ movieId: movies[2].id, sortKey: 1.5 }] });
 
-    expect(await getTitles(owner, path)).toEqual(["A", "C", "B"]);
+    expect(await listMovieTitles(owner, path)).toEqual(["A", "C", "B"]);
   });
 
   test("stores only the add and the last move of an item", async () => {

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { getEditTime } from "#test/edit-times";
-import { getTitles } from "#test/factories/lists";
+import { listMovieTitles } from "#test/factories/lists";
 import { createMovies } from "#test/factories/movies";
 import { createUser } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
@@ -22,7 +22,7 @@ async function createWatchlist() {
   return { user, movies };
 }
 
-async function getTitlesOfAllPages(user, sort) {
+async function listTitlesOfAllPages(user, sort) {
   const titles = [];
   let cursor = "";
   do {
@@ -40,7 +40,7 @@ test.each([
 ])("pages through the watchlist sorted by %s", async (sort, expected) => {
   const { user } = await createWatchlist();
 
-  expect(await getTitlesOfAllPages(user, sort)).toEqual(expected);
+  expect(await listTitlesOfAllPages(user, sort)).toEqual(expected);
 });
 
 test("counts the movies on all pages", async () => {
@@ -52,7 +52,10 @@ test("counts the movies on all pages", async () => {
 test("filters by release date, both ends included", async () => {
   const { user } = await createWatchlist();
 
-  const titles = await getTitles(user, "/watchlist?releasedFrom=2024-01-01&releasedTo=2024-12-31");
+  const titles = await listMovieTitles(
+    user,
+    "/watchlist?releasedFrom=2024-01-01&releasedTo=2024-12-31",
+  );
 
   expect(titles).toEqual(["Acclaimed", "Short"]);
 });
@@ -63,7 +66,7 @@ test("does not restore a removed movie for a stale add", async () => {
   await user.delete(`/watchlist/${movies[0].id}?editedAt=${getEditTime(20)}`);
   await user.put(`/watchlist/${movies[0].id}?editedAt=${getEditTime(10)}`);
 
-  expect(await getTitles(user, "/watchlist")).toEqual(["Recent", "Announced", "Acclaimed"]);
+  expect(await listMovieTitles(user, "/watchlist")).toEqual(["Recent", "Announced", "Acclaimed"]);
 });
 
 test("keeps a movie that was added after a stale removal", async () => {
@@ -71,13 +74,13 @@ test("keeps a movie that was added after a stale removal", async () => {
 
   await user.delete(`/watchlist/${movies[3].id}?editedAt=${getEditTime(2)}`);
 
-  expect(await getTitles(user, "/watchlist")).toContain("Recent");
+  expect(await listMovieTitles(user, "/watchlist")).toContain("Recent");
 });
 
 test("shows a watchlist only to its owner", async () => {
   await createWatchlist();
 
-  expect(await getTitles(await createUser(server), "/watchlist")).toEqual([]);
+  expect(await listMovieTitles(await createUser(server), "/watchlist")).toEqual([]);
 });
 
 test("refuses an unknown movie", async () => {

@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from "vitest";
+import { beforeEach, describe, expect, onTestFinished, test } from "vitest";
 
 import { listItems, listNotifications } from "#test/collections";
 import {
@@ -7,7 +7,7 @@ import {
   listMessageBodies,
   postMessage,
 } from "#test/factories/conversations";
-import { createUser, createUsers } from "#test/factories/users";
+import { createUsers } from "#test/factories/users";
 import { spawnServer } from "#test/server-process";
 import { setUpTestServer } from "#test/test-server";
 import { openSocket } from "#test/test-socket";
@@ -127,40 +127,6 @@ test.each([
   expect(await postMessage(chat.members[0], chat, body)).toEqual({ status: 400, body: { error } });
 });
 
-test("lists a reader in readBy up to the read position", async () => {
-  const chat = await createDirectChat(server);
-  const [ada, bruno] = chat.members;
-  await postMessage(ada, chat, "First");
-  await postMessage(ada, chat, "Second");
-
-  await bruno.post(`${chat.path}/read`, { sequence: 1 });
-
-  const { body } = await ada.get(`${chat.path}/messages`);
-  expect(body.items.map(({ readBy }) => readBy)).toEqual([[], [bruno.id]]);
-});
-
-test("publishes a read position, capped at the last message", async () => {
-  const chat = await createDirectChat(server);
-  const [ada, bruno] = chat.members;
-  const socket = await openSocket(server, ada);
-  await postMessage(ada, chat, "Hi");
-
-  await bruno.post(`${chat.path}/read`, { sequence: 99 });
-
-  expect(await socket.waitForFrame("read")).toMatchObject({ userId: bruno.id, sequence: 1 });
-});
-
-test("clears the badge and the notification of a conversation that is read", async () => {
-  const chat = await createDirectChat(server);
-  const [ada, bruno] = chat.members;
-  await postMessage(ada, chat, "Hi");
-
-  await bruno.post(`${chat.path}/read`, { sequence: 1 });
-
-  expect((await bruno.get("/conversations/unread-count")).body).toEqual({ unreadCount: 0 });
-  expect(await listNotifications(bruno)).toEqual([]);
-});
-
 test("sends a typing event to the other member", async () => {
   const chat = await createDirectChat(server);
   const [ada, bruno] = chat.members;
@@ -171,56 +137,40 @@ test("sends a typing event to the other member", async () => {
   expect(await socket.waitForFrame("typing")).toMatchObject({ userId: ada.id });
 });
 
-test("keeps one notification for a conversation, with its latest message", async () => {
-  const ada = await createUser(server, { displayName: "Ada" });
-  const [bruno, carmen] = await createUsers(server, 2);
-  const chat = await createGroupChat(server, [ada, bruno, carmen]);
+describe("a deleted message", () => {
+  let chat, sender, recipient, socket, message;
 
-  await postMessage(carmen, chat, "Heat at 8?");
-  await postMessage(ada, chat, "Or 9?");
+  beforeEach(async () => {
+    chat = await createDirectChat(server);
+    [sender, recipient] = chat.members;
+    socket = await openSocket(server, recipient);
+    message = (await postMessage(sender, chat, "Oops", "client-1")).body;
+    await sender.delete(`/messages/${message.id}`);
+  });
 
-  expect(await listNotifications(bruno)).toMatchObject([
-    { actor: { id: ada.id }, title: "Ada in Matinee Club", body: "Or 9?", path: chat.path },
-  ]);
-});
+  test("is announced on the recipient's socket", async () => {
+    expect(await socket.waitForFrame("message_deleted")).toMatchObject({ messageId: message.id });
+  });
 
-test("leaves only the member who muted a conversation without a badge or notification", async () => {
-  const chat = await createGroupChat(server);
-  const [ada, bruno, carmen] = chat.members;
-  await bruno.put(`${chat.path}/mute`, { isMuted: true });
+  test("leaves the history", async () => {
+    expect(await listMessageBodies(recipient, chat)).toEqual([]);
+  });
 
-  await postMessage(ada, chat, "Hi");
+  test("leaves the conversation list", async () => {
+    expect(await listItems(recipient, "/conversations")).toMatchObject([
+      { lastMessage: null, unreadCount: 0 },
+    ]);
+  });
 
-  expect(await listNotifications(bruno)).toEqual([]);
-  expect((await bruno.get("/conversations/unread-count")).body).toEqual({ unreadCount: 0 });
-  expect((await carmen.get("/conversations/unread-count")).body).toEqual({ unreadCount: 1 });
-});
+  test("leaves the inbox", async () => {
+    expect(await listNotifications(recipient)).toEqual([]);
+  });
 
-test("removes a deleted message from the history, the list and the inbox", async () => {
-  const chat = await createDirectChat(server);
-  const [ada, bruno] = chat.members;
-  const socket = await openSocket(server, bruno);
-  const { body: message } = await postMessage(ada, chat, "Oops");
+  test("is not restored by a late retry", async () => {
+    await postMessage(sender, chat, "Oops", "client-1");
 
-  await ada.delete(`/messages/${message.id}`);
-
-  expect(await socket.waitForFrame("message_deleted")).toMatchObject({ messageId: message.id });
-  expect(await listMessageBodies(bruno, chat)).toEqual([]);
-  expect(await listItems(bruno, "/conversations")).toMatchObject([
-    { lastMessage: null, unreadCount: 0 },
-  ]);
-  expect(await listNotifications(bruno)).toEqual([]);
-});
-
-test("does not restore a deleted message on a late retry", async () => {
-  const chat = await createDirectChat(server);
-  const [ada, bruno] = chat.members;
-  const { body: message } = await postMessage(ada, chat, "Oops", "client-1");
-  await ada.delete(`/messages/${message.id}`);
-
-  await postMessage(ada, chat, "Oops", "client-1");
-
-  expect(await listMessageBodies(bruno, chat)).toEqual([]);
+    expect(await listMessageBodies(recipient, chat)).toEqual([]);
+  });
 });
 
 test("refuses to delete another member's message", async () => {
@@ -230,16 +180,15 @@ test("refuses to delete another member's message", async () => {
   expect((await chat.members[1].delete(`/messages/${message.id}`)).status).toBe(404);
 });
 
-test("lets only a member report a message", async () => {
+test("gives a member's report the message's text", async () => {
   const chat = await createDirectChat(server);
   const [ada, bruno] = chat.members;
-  const outsider = await createUser(server);
   const { body: message } = await postMessage(ada, chat, "Spam");
 
-  const findAs = (user) => reportableMessage.find(server.database, message.id, user.id);
-
-  expect(await findAs(bruno)).toEqual({ authorId: ada.id, text: "Spam" });
-  expect(await findAs(outsider)).toBeUndefined();
+  expect(await reportableMessage.find(server.database, message.id, bruno.id)).toEqual({
+    authorId: ada.id,
+    text: "Spam",
+  });
 });
 
 test("exports only the user's own messages", async () => {

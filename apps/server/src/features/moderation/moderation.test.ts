@@ -161,13 +161,20 @@ describe("report reminder", () => {
 });
 
 describe("suspension", () => {
-  test("revokes the user's sessions and sockets", async () => {
+  test("revokes the user's session", async () => {
+    const user = await createUser(server);
+
+    await runAdminCommand(server, "suspend-user", user.handle);
+
+    expect((await user.get("/me")).status).toBe(401);
+  });
+
+  test("closes the user's socket", async () => {
     const user = await createUser(server);
     const socket = await openSocket(server, user);
 
     await runAdminCommand(server, "suspend-user", user.handle);
 
-    expect((await user.get("/me")).status).toBe(401);
     expect(await socket.closeCode).toBe(4401);
   });
 
@@ -177,7 +184,14 @@ describe("suspension", () => {
     await runAdminCommand(server, "suspend-user", user.handle);
 
     expect((await viewer.get(`/users/${user.id}`)).status).toBe(404);
-    expect((await viewer.get(`/users?query=${user.handle}`)).body.items).toEqual([]);
+  });
+
+  test("removes the user from member search", async () => {
+    const [user, viewer] = await createUsers(server, 2);
+
+    await runAdminCommand(server, "suspend-user", user.handle);
+
+    expect(await listItems(viewer, `/users?query=${user.handle}`)).toEqual([]);
   });
 
   test("removes the user from follow lists", async () => {

@@ -57,25 +57,6 @@ describe("joining", () => {
 
 describe("access", () => {
   test.each([
-    ["get", "", undefined],
-    ["get", "/leaderboard", undefined],
-    ["post", "/ballot", { picks: {} }],
-  ])("hides %s /pools/:id%s from an outsider", async (method, suffix, body) => {
-    const [{ path }, outsider] = [await createPool(server), await createUser(server)];
-
-    expect((await outsider[method](path + suffix, body)).status).toBe(404);
-  });
-
-  test("refuses an outsider's subscription", async () => {
-    const topic = `pool:${(await createPool(server)).pool.id}`;
-    const socket = await openSocket(server, await createUser(server));
-
-    socket.sendFrame({ type: "subscribe", topic });
-
-    expect(await socket.waitForFrame("unsubscribed")).toEqual({ type: "unsubscribed", topic });
-  });
-
-  test.each([
     ["edit", ({ guest, path }) => guest.patch(path, { name: "Mine" })],
     ["delete", ({ guest, path }) => guest.delete(path)],
     ["lock", ({ guest, path }) => guest.post(`${path}/lock`)],

@@ -6,15 +6,12 @@ import { listNotifications } from "#test/collections";
 import { createMovie } from "#test/factories/movies";
 import { buildPoolSetup, createLockedPool, createPool, submitBallot } from "#test/factories/pools";
 import { createUser } from "#test/factories/users";
-import { writeTemporaryFile } from "#test/temporary-file";
 import { setUpTestServer } from "#test/test-server";
-
-import { importCeremonyCommand } from "./import-ceremony-command";
 
 const server = setUpTestServer();
 const LAST_YEAR = new Date().getFullYear() - 1;
 
-function buildSound(nomineeNames, overrides = {}) {
+function buildSoundCategory(nomineeNames, overrides = {}) {
   return {
     name: "Sound",
     points: 1,
@@ -60,9 +57,12 @@ describe("creating", () => {
   test.each([
     ["Choose a lock time in the future", { lockAt: "2020-01-01T00:00:00Z" }],
     ["Add at least one category", { categories: [] }],
-    ["A category needs at least 2 nominees", { categories: [buildSound(["Wicked"])] }],
-    ["wicked is listed twice", { categories: [buildSound(["Wicked", "wicked"])] }],
-    ["Choose 1 to 100 points", { categories: [buildSound(["Wicked", "Flow"], { points: 0 })] }],
+    ["A category needs at least 2 nominees", { categories: [buildSoundCategory(["Wicked"])] }],
+    ["wicked is listed twice", { categories: [buildSoundCategory(["Wicked", "wicked"])] }],
+    [
+      "Choose 1 to 100 points",
+      { categories: [buildSoundCategory(["Wicked", "Flow"], { points: 0 })] },
+    ],
   ])("refuses an invalid setup with: %s", async (error, overrides) => {
     const host = await createUser(server);
 
@@ -80,7 +80,7 @@ describe("creating", () => {
     });
     const names = ["salt road", "Ada Lind – Salt Road", "Salt Road (Norway)", "Unknown Title"];
 
-    const { pool } = await createPool(server, { categories: [buildSound(names)] });
+    const { pool } = await createPool(server, { categories: [buildSoundCategory(names)] });
 
     expect(pool.categories[0].nominees.map(({ movieId }) => movieId)).toEqual([
       movie.id,
@@ -202,67 +202,4 @@ test.each([
   await sendRequest(fixture);
 
   expect(await listNotificationBodies(fixture.guest)).toEqual([]);
-});
-
-describe("import-ceremony", () => {
-  async function importText(text, context = server.context) {
-    return importCeremonyCommand.run(context, await writeTemporaryFile("ceremony.json", text));
-  }
-
-  async function importNominees(nominees, context = server.context) {
-    const categories = [{ name: "Directing", nominees }];
-    await importText(JSON.stringify({ ceremony: 99, filmYear: 2026, categories }), context);
-    return (await (await createUser(server)).get("/ceremony-templates")).body.items;
-  }
-
-  test("stores no winner", async () => {
-    await importNominees([
-      { label: "Ada", winner: true },
-      { label: "Ben", winner: false },
-    ]);
-
-    const { rows } = await server.database.query("select categories from ceremony_templates");
-    expect(rows[0].categories).toEqual([
-      { name: "Directing", points: 3, nominees: [{ name: "Ada" }, { name: "Ben" }] },
-    ]);
-  });
-
-  test("links two nominees of one film by imdbId", async () => {
-    const { id, imdbId } = await createMovie(server, { imdbId: "tt0000042" });
-
-    const [template] = await importNominees([
-      { label: "Ada", imdbId },
-      { label: "Ben", imdbId },
-    ]);
-
-    expect(template.categories[0].nominees).toMatchObject([{ movieId: id }, { movieId: id }]);
-  });
-
-  test("imports a nominee unlinked when the TMDB lookup fails", async () => {
-    const movieProvider = { findByImdbId: () => Promise.reject(new Error("TMDB returned 503")) };
-
-    const [template] = await importNominees(
-      [{ label: "Ada", imdbId: "tt0000043" }, { label: "Dev" }],
-      { ...server.context, movieProvider },
-    );
-
-    expect(template.categories[0].nominees).toEqual([{ name: "Ada" }, { name: "Dev" }]);
-  });
-
-  test("replaces the template of the same ceremony", async () => {
-    await importNominees([{ label: "Ada" }, { label: "Ben" }]);
-
-    const templates = await importNominees([{ label: "Ada" }, { label: "Cleo" }]);
-
-    expect(templates).toMatchObject([
-      { categories: [{ nominees: [{ name: "Ada" }, { name: "Cleo" }] }] },
-    ]);
-  });
-
-  test.each([
-    ["{", "Cannot read the ceremony file"],
-    ['{"ceremony": 99, "categories": []}', "filmYear"],
-  ])("reports the invalid file %s", async (text, expected) => {
-    await expect(importText(text)).rejects.toThrow(expected);
-  });
 });

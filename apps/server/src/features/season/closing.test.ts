@@ -48,7 +48,7 @@ test("gives a tie to the earlier draft slot", async () => {
   expect(championId).toBe(managers[1].id);
 });
 
-test("passes over a former member with the highest total", async () => {
+test("skips a former member with the highest total", async () => {
   await setAggregate(server, guests[0].movies[0], 100);
   await setAggregate(server, guests[1].movies[0], 95);
   await guests[0].post(`${path}/leave`);
@@ -81,22 +81,31 @@ test("awards the champion one badge, even for two simultaneous requests", async 
   ]);
 });
 
-test("announces the champion", async () => {
+test("tells the champion about their badge", async () => {
   await closeSeason(server, season);
 
   expect(await listNotificationTitles(managers[0], "badge")).toEqual([
     "You earned League Champion",
   ]);
+});
+
+test("tells another manager who won", async () => {
+  await closeSeason(server, season);
+
   expect(await listNotificationTitles(managers[1], "season")).toEqual([
     `${managers[0].displayName} won Back Row Society`,
   ]);
 });
 
-test("tells the commissioner that the season can be closed once the window ends", async () => {
+test("does not prompt the commissioner to close before the window ends", async () => {
   await announceEndedSeasons(server.database);
-  expect(await listNotificationTitles(commissioner, "season")).toEqual([]);
 
+  expect(await listNotificationTitles(commissioner, "season")).toEqual([]);
+});
+
+test("prompts the commissioner to close once the window ends", async () => {
   await endWindow(server, season);
+
   await announceEndedSeasons(server.database);
 
   expect(await listNotificationTitles(commissioner, "season")).toEqual([

@@ -17,37 +17,27 @@ function joinByCode({ league }, user) {
   return user.post("/leagues/join", { inviteCode: league.inviteCode });
 }
 
-test.each(["home", "activity", "trade-history", "replacements"])(
-  "hides a league's %s from an outsider",
-  async (resource) => {
-    const { path } = await createLeague(server, { memberCount: 1 });
-    const outsider = await createUser(server);
+test.each([
+  ["change a setting", (member, { path }) => member.patch(path, { evenTradesOnly: true })],
+  [
+    "remove a member",
+    (member, { path, members }) => member.delete(`${path}/members/${members[2].id}`),
+  ],
+  [
+    "transfer the role",
+    (member, { path }) => member.put(`${path}/commissioner`, { userId: member.id }),
+  ],
+  ["close the season", (member, { path }) => member.post(`${path}/close`)],
+  ["start the next season", (member, { path }) => member.post(`${path}/next-season`, {})],
+  ["delete the league", (member, { path }) => member.delete(path)],
+])("lets only the commissioner %s", async (_action, sendRequest) => {
+  const fixture = await createLeague(server, { movieCount: 0 });
 
-    expect(await outsider.get(`${path}/${resource}`)).toEqual({
-      status: 404,
-      body: { error: "League not found" },
-    });
-  },
-);
-
-test("reserves the settings for the commissioner", async () => {
-  const { path, members } = await createLeague(server);
-  const [, member, otherMember] = members;
-
-  const responses = await Promise.all([
-    member.patch(path, { evenTradesOnly: true }),
-    member.delete(`${path}/members/${otherMember.id}`),
-    member.put(`${path}/commissioner`, { userId: member.id }),
-    member.post(`${path}/close`),
-    member.post(`${path}/next-season`, {}),
-    member.delete(path),
-  ]);
-
-  expect(responses.map((response) => response.status)).toEqual([403, 403, 403, 403, 403, 403]);
+  expect((await sendRequest(fixture.members[1], fixture)).status).toBe(403);
 });
 
 describe("removing a member", () => {
-  test("frees the seat in setup", async () => {
+  test("lets another user join in setup", async () => {
     const fixture = await createLeague(server);
 
     await removeMember(fixture, fixture.members[1]);
@@ -75,15 +65,25 @@ describe("removing a member", () => {
     );
   });
 
-  test("lets only the commissioner invite them back", async () => {
+  test("keeps another member from inviting them back", async () => {
     const fixture = await createLeague(server);
-    const [commissioner, removedMember, otherMember] = fixture.members;
+    const [, removedMember, otherMember] = fixture.members;
     await removeMember(fixture, removedMember);
-    const sendInvite = (inviter) =>
-      inviter.post(`${fixture.path}/invites`, { handle: removedMember.handle });
 
-    expect((await sendInvite(otherMember)).status).toBe(403);
-    await sendInvite(commissioner);
+    const response = await otherMember.post(`${fixture.path}/invites`, {
+      handle: removedMember.handle,
+    });
+
+    expect(response.status).toBe(403);
+  });
+
+  test("lets the commissioner invite them back", async () => {
+    const fixture = await createLeague(server);
+    const [commissioner, removedMember] = fixture.members;
+    await removeMember(fixture, removedMember);
+
+    await commissioner.post(`${fixture.path}/invites`, { handle: removedMember.handle });
+
     expect((await removedMember.post(`${fixture.path}/invites/accept`)).status).toBe(200);
   });
 
@@ -97,17 +97,21 @@ describe("removing a member", () => {
     expect(await socket.waitForFrame("unsubscribed")).toEqual({ type: "unsubscribed", topic });
   });
 
-  test("ends their access to the league and its chat", async () => {
-    const season = await createSeason(server);
-    const [member] = season.guests;
-    const chatPath = `/conversations/${season.league.id}/messages`;
-    expect((await member.get(chatPath)).status).toBe(200);
+  test.each(["/leagues/:id", "/conversations/:id/messages"])(
+    "ends their access to %s",
+    async (template) => {
+      const season = await createSeason(server);
+      const [removedMember, otherMember] = season.guests;
+      const path = template.replace(":id", season.league.id);
 
-    await removeMember(season, member);
+      await removeMember(season, removedMember);
 
-    expect((await member.get(season.path)).status).toBe(404);
-    expect((await member.get(chatPath)).status).toBe(404);
-  });
+      expect([await removedMember.get(path), await otherMember.get(path)]).toMatchObject([
+        { status: 404 },
+        { status: 200 },
+      ]);
+    },
+  );
 
   test("keeps their team in the standings as a former member", async () => {
     const season = await createSeason(server);

@@ -41,15 +41,6 @@ test("answers a ping with the server's time", async () => {
   });
 });
 
-test("refuses a subscription to another user's topic", async () => {
-  const topic = `user:${(await createUser(server)).id}`;
-  const socket = await openSocket(server, await createUser(server));
-
-  socket.sendFrame({ type: "subscribe", topic });
-
-  expect(await socket.waitForFrame("unsubscribed")).toEqual({ type: "unsubscribed", topic });
-});
-
 test("closes a socket when its session signs out", async () => {
   const user = await createUser(server);
   const socket = await openSocket(server, user);

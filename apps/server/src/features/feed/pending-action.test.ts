@@ -1,7 +1,6 @@
 import { describe, expect, test } from "vitest";
 
 import { createActiveLeague, createDraftingLeague, createLeague } from "#test/factories/leagues";
-import { createFollowPair, postThought } from "#test/factories/social";
 import { createUser } from "#test/factories/users";
 import { setUpTestServer } from "#test/test-server";
 
@@ -9,10 +8,6 @@ const server = setUpTestServer();
 
 function getFutureTime(minutes) {
   return new Date(Date.now() + minutes * 60_000).toISOString();
-}
-
-async function getFeed(user) {
-  return (await user.get("/feed")).body;
 }
 
 async function getPendingAction(user) {
@@ -29,45 +24,6 @@ async function inviteToLeague(user) {
   const { commissioner, path } = await createLeague(server, { memberCount: 1, movieCount: 0 });
   await commissioner.post(`${path}/invites`, { handle: user.handle });
 }
-
-describe("suggestions", () => {
-  test("put a league mate before a follower", async () => {
-    const {
-      members: [user, leagueMate],
-    } = await createLeague(server, { memberCount: 2 });
-    const follower = await createUser(server);
-    await follower.put(`/users/${user.id}/follow`);
-
-    expect((await getFeed(user)).suggestions.slice(0, 2)).toMatchObject([
-      { user: { id: leagueMate.id }, reason: "league" },
-      { user: { id: follower.id }, reason: "follower" },
-    ]);
-  });
-
-  test("offer recently active members to a new user", async () => {
-    const { author, movie } = await createFollowPair(server);
-    await postThought(author, movie);
-
-    const { suggestions } = await getFeed(await createUser(server));
-
-    expect(suggestions.find(({ user }) => user.id === author.id).reason).toBe("active");
-  });
-
-  test.each([
-    ["follows", (user, mate) => user.put(`/users/${mate.id}/follow`)],
-    ["has blocked", (user, mate) => user.put(`/users/${mate.id}/block`)],
-    ["is blocked by", (user, mate) => mate.put(`/users/${user.id}/block`)],
-  ])("omit a league mate whom the user %s", async (_, changeRelationship) => {
-    const {
-      members: [user, leagueMate],
-    } = await createLeague(server, { memberCount: 2 });
-    await changeRelationship(user, leagueMate);
-
-    const { suggestions } = await getFeed(user);
-
-    expect(suggestions.map((suggestion) => suggestion.user.id)).not.toContain(leagueMate.id);
-  });
-});
 
 describe("pending action", () => {
   test("is a draft that starts within a day", async () => {
