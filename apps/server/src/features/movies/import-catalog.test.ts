@@ -26,8 +26,8 @@ async function getMovie(tmdbId) {
 }
 
 test.each([
-  ["acceptance 3: three sources", { letterboxdScore: 4, imdbScore: 7.5, tmdbScore: 7 }, 77],
-  ["acceptance 4: two sources", { letterboxdScore: 4, tmdbScore: 7 }, 77.5],
+  ["three sources", { letterboxdScore: 4, imdbScore: 7.5, tmdbScore: 7 }, 77],
+  ["two sources", { letterboxdScore: 4, tmdbScore: 7 }, 77.5],
   ["a source with no votes", { letterboxdScore: 4, tmdbScore: 0, tmdbVoteCount: 0 }, 80],
   ["a source with 3 votes", { tmdbScore: 10, tmdbVoteCount: 3 }, null],
 ])("%s, %j, store the aggregate %s", async (_description, scores, expectedAggregate) => {
