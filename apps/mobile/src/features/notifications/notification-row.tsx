@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/features/users/avatar";
+import { openPath } from "@/shared/navigation/open-path";
 import { Age } from "@/shared/ui/age";
 import { IconAvatar } from "@/shared/ui/icon-avatar";
 import { ListRow } from "@/shared/ui/list-row";
 import { Text } from "@/shared/ui/text";
 
 import { DETAILS_BY_KIND } from "./notification-kinds";
-import { openNotification } from "./open-notification";
 import { t } from "./translator";
 
 type Props = { notification: Notification; isNew: boolean };
@@ -19,7 +19,7 @@ export function NotificationRow({ notification, isNew }: Props): ReactNode {
   return (
     <ListRow
       leading={actor ? <Avatar user={actor} /> : <IconAvatar icon={DETAILS_BY_KIND[kind].icon} />}
-      onPress={() => openNotification(path)}
+      onPress={() => openPath(path)}
       subtitle={body}
       title={title}
       trailing={

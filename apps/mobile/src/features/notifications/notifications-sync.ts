@@ -5,13 +5,13 @@ import { useSelector } from "react-redux";
 import { selectIsOffline } from "@/shared/api/connectivity-slice";
 import { api, useRegisterDeviceMutation } from "@/shared/api/generated-api";
 import { useIsForeground } from "@/shared/hooks/use-is-foreground";
+import { openPath } from "@/shared/navigation/open-path";
 import { useUserTopic } from "@/shared/realtime/use-topic";
 import { useAppDispatch, useRuntime, useServices } from "@/shared/runtime/runtime";
 import { selectToken } from "@/shared/session/session-slice";
 import { showToast } from "@/shared/ui/toast";
 
 import { DETAILS_BY_KIND } from "./notification-kinds";
-import { openNotification } from "./open-notification";
 import { permissionChanged, selectPermission } from "./permission-slice";
 
 /** The user can change the permission in the system's settings while the app is in the background. */
@@ -59,7 +59,7 @@ export function NotificationsSync(): null {
   useDeviceRegistration();
   useResetAtSignOut();
 
-  useEffect(() => notifications.watchTaps(openNotification), [notifications]);
+  useEffect(() => notifications.watchTaps(openPath), [notifications]);
 
   useUserTopic({
     onEvent: (event) => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { openNotification } from "@/features/notifications/open-notification";
+import { openPath } from "@/shared/navigation/open-path";
 import type { Feature } from "@/shared/runtime/feature";
 import { useServices } from "@/shared/runtime/runtime";
 
@@ -8,7 +8,7 @@ import shortcuts from "./shortcuts.json";
 
 function openShortcut(shortcutId: string): void {
   const shortcut = shortcuts.find(({ id }) => id === shortcutId);
-  if (shortcut) openNotification(shortcut.path);
+  if (shortcut) openPath(shortcut.path);
 }
 
 /** Android's shortcuts are links, and need no listener. */
