@@ -50,6 +50,16 @@ describe("Edit profile", () => {
     ]);
   });
 
+  test("stays open when the server refuses the handle", async () => {
+    const app = await openWithProfile("/profile/edit");
+    app.api.refuse("updateCurrentUser", 409, "That handle is taken");
+
+    await pressControl("Save");
+
+    await screen.findByText("That handle is taken");
+    expect(app.getPathname()).toBe("/profile/edit");
+  });
+
   test("shows the limit under a bio of 301 characters", async () => {
     await openWithProfile("/profile/edit");
 
