@@ -29,6 +29,7 @@ const skipReasonSchema = z.enum([
   "not_a_film",
   "missing_title",
   "extra_cells",
+  "altered_by_spreadsheet",
   "invalid_date",
   "future_date",
   "removed_by_user",

@@ -11,6 +11,13 @@ const NON_FILM_TITLE_TYPE = /serie|episod|folge|podcast|game|gioco|juego|jogo|je
 /** A "<" that opens none of the tags that Letterboxd allows is text, as in "<3" or "<sigh>". */
 const LITERAL_ANGLE_BRACKET = /<(?!\/?(a|b|i|em|strong|p|br|blockquote)( [^<>=]*=[^<>]*)? ?\/?>)/gi;
 
+/** A spreadsheet writes TRUE, and a formula's error, in its own language. */
+const TRUE_VALUE = /^(yes|y|1|x|true|wahr|vrai|verdadero|verdadeiro|vero|waar|sant|prawda)$/;
+const FORMULA_ERROR = /^#[¿¡]?(NAME|NAAM|NOM|NOME|NOMBRE|ERROR|VALUE|VALEUR|VALOR|WERT)[?!]$/;
+
+/** Where the decimal sign is a comma, Excel reads 4.5 as 4 May: "04. Mai", "04.05.2027" or 46511. */
+const RATING_AS_DATE = /^\d+[-./] ?(\p{L}|\d+[-./] ?\d)|^\d{5}$/u;
+
 const convertHtml = compile({
   wordwrap: false,
   // Line breaks and spaces are significant in Letterboxd's HTML.
@@ -45,7 +52,16 @@ export function parseRating(text: string, scale: 5 | 10): number | undefined {
 }
 
 export function parseBoolean(text: string): boolean {
-  return /^(yes|y|true|1|x)$/.test(normalizeSearchText(text));
+  return TRUE_VALUE.test(normalizeSearchText(text));
+}
+
+/** A spreadsheet evaluates text that starts with "=", "+" or "-", and saves only the error. */
+export function isFormulaError(text: string): boolean {
+  return FORMULA_ERROR.test(text);
+}
+
+export function isRatingSavedAsDate(text: string): boolean {
+  return RATING_AS_DATE.test(text);
 }
 
 export function parseImdbId(text: string): string | undefined {

@@ -40,23 +40,32 @@ function isListTable(table: CsvTable): boolean {
   return isPreamble || hasAnyColumn(table, "position");
 }
 
-function getFileKind(table: CsvTable): RowKind {
+/** The last keyword decides, because Google Sheets names a download "<workbook> - <sheet>.csv". */
+function findFileNameKeyword(table: CsvTable): string | undefined {
   const fileName = path.basename(table.path).toLowerCase();
+  return fileName.match(/diary|review|rating|watchlist|watched/g)?.at(-1);
+}
+
+function getFileKind(table: CsvTable): RowKind {
+  const keyword = findFileNameKeyword(table);
   if (!hasAnyColumn(table, "title", "imdbId", "tmdbId")) {
     throw new UnrecognizedFileError(`${table.path} has no Name or Title column`);
   }
-  if (hasAnyColumn(table, "review") && fileName.includes("review")) return "review";
+  if (hasAnyColumn(table, "review") && keyword === "review") return "review";
   if (hasAnyColumn(table, "watchedDate")) return "entry";
-  if (hasAnyColumn(table, "rewatch") || fileName.includes("diary")) {
+  if (
+    hasAnyColumn(table, "rewatch") ||
+    (keyword === "diary" && !hasAnyColumn(table, "ratedDate"))
+  ) {
     throw new UnrecognizedFileError(`${table.path} has no Watched Date column`);
   }
   if (hasAnyColumn(table, "imdbId") && hasAnyColumn(table, "position")) {
     // Until 2017, IMDb's ratings had the same columns as its watchlist.
-    return fileName.includes("rating") ? "rating" : "watchlist";
+    return keyword === "rating" ? "rating" : "watchlist";
   }
-  if (fileName.includes("watchlist")) return "watchlist";
+  if (keyword === "watchlist") return "watchlist";
   if (hasAnyColumn(table, "rating", "rating10", "review")) return "rating";
-  if (fileName.includes("watched")) return "watched";
+  if (keyword === "watched") return "watched";
   throw new UnrecognizedFileError(
     `${table.path} could be films that you watched, liked or want to watch. Rename it watched.csv or watchlist.csv and try again.`,
   );

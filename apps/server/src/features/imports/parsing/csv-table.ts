@@ -32,7 +32,7 @@ const HEADERS_BY_COLUMN = {
   tmdbId: ["tmdbid"],
   uri: ["letterboxduri", "url"],
   titleType: ["titletype"],
-  watchedDate: ["watcheddate"],
+  watchedDate: ["watcheddate", "watchdate", "datewatched"],
   recordedDate: ["date", "created"],
   ratedDate: ["daterated"],
   releaseDate: ["releasedate"],
@@ -79,6 +79,13 @@ function findDelimiter(bytes: Buffer): string | undefined {
   );
 }
 
+/** A spreadsheet that expects another delimiter keeps each row in one cell, and may quote it. */
+function splitSingleCellRecord(record: string[], delimiter: string, columnCount = 1): string[] {
+  if (record.length > 1 || columnCount === 1) return record;
+  const [cells = []] = parseSync(record.join(), { ...CSV_OPTIONS, delimiter });
+  return cells.length === columnCount ? cells : record;
+}
+
 async function* generateChunks(bytes: Buffer): AsyncGenerator<Buffer> {
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     await setImmediate();
@@ -94,12 +101,13 @@ export async function readCsvTable({ path, bytes }: SourceFile): Promise<CsvTabl
   const parser: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(
     generateChunks(bytes),
   ).pipe(parse({ ...CSV_OPTIONS, delimiter, info: true }));
-  let columns;
+  let columns: CsvTable["columns"] | undefined;
   const records = [];
   try {
     for await (const { record, info } of parser) {
+      const rawCells = splitSingleCellRecord(record, delimiter, columns?.length);
       // PostgreSQL cannot store NUL.
-      const cells = record.map((cell) => cell.replaceAll("\0", "").trim());
+      const cells = rawCells.map((cell) => cell.replaceAll("\0", "").trim());
       const rowNumber = info.records + info.empty_lines;
       if (!columns) columns = parseHeader(cells);
       else if (cells.some(Boolean)) records.push({ rowNumber, cells });

@@ -5,6 +5,8 @@ import { groupBy } from "../group-by";
 import {
   convertHtmlToText,
   isFilmType,
+  isFormulaError,
+  isRatingSavedAsDate,
   parseBoolean,
   parseImdbId,
   parseInteger,
@@ -51,18 +53,28 @@ function parseValues(
   };
 }
 
+export function findTitleSkipReason(title: string | undefined): SkipReason | undefined {
+  if (!title) return "missing_title";
+  return isFormulaError(title) ? "altered_by_spreadsheet" : undefined;
+}
+
 function findSkipReason(
   table: CsvTable,
   record: CsvRecord,
   { title, watchedOn }: Partial<ParsedRow>,
   today: string,
 ): SkipReason | undefined {
+  const readCell = (column: Column): string => getCell(table, record, column);
   // An unquoted delimiter moves every later value into the wrong column.
   if (record.cells.slice(table.columns.length).some(Boolean)) return "extra_cells";
-  if (!title) return "missing_title";
-  if (!isFilmType(getCell(table, record, "titleType"))) return "not_a_film";
-  if (!watchedOn && getCell(table, record, "watchedDate")) return "invalid_date";
-  return watchedOn && watchedOn > today ? "future_date" : undefined;
+  if (!isFilmType(readCell("titleType"))) return "not_a_film";
+  // Without the value the row would be imported, and the original file could no longer add it.
+  if (isRatingSavedAsDate(readCell("rating")) || isFormulaError(readCell("review"))) {
+    return "altered_by_spreadsheet";
+  }
+  if (!watchedOn && readCell("watchedDate")) return "invalid_date";
+  if (watchedOn && watchedOn > today) return "future_date";
+  return findTitleSkipReason(title);
 }
 
 function findWarning(

@@ -77,6 +77,8 @@ describe("a file with the header of watched.csv", () => {
   test.each([
     ["watched.csv", "watched"],
     ["Watchlist (1).CSV", "watchlist"],
+    ["Film diary - watchlist.csv", "watchlist"],
+    ["Watchlist and more - watched.csv", "watched"],
   ])("is identified by the name %s", async (path, kind) => {
     expect(await parseFile(path, FILM_LINES)).toMatchObject([{ kind }]);
   });
@@ -172,6 +174,12 @@ describe("an IMDb file", () => {
       rating: 4.5,
       watchedOn: undefined,
     });
+  });
+
+  test("is read under the name of a diary", async () => {
+    const lines = [IMDB_RATINGS_HEADER, "tt0113277,9,2024-01-05,Heat,Movie,1995"];
+
+    expect(await parseFile("IMDb diary.csv", lines)).toMatchObject([{ kind: "rating" }]);
   });
 
   test("of 2016 has quoted fields and dates with a weekday", async () => {

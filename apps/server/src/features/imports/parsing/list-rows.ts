@@ -4,7 +4,7 @@ import { MAX_LIST_DESCRIPTION_LENGTH, MAX_LIST_TITLE_LENGTH } from "@draftinee/d
 
 import { convertHtmlToText, parseInteger, truncateText } from "./cell-values";
 import { getCell, parseHeader, type CsvRecord, type CsvTable } from "./csv-table";
-import { MAX_KEY_LENGTH, parseFilmReference } from "./film-rows";
+import { findTitleSkipReason, MAX_KEY_LENGTH, parseFilmReference } from "./film-rows";
 import { mapWithoutBlocking, type ParsedRow } from "./parsed-row";
 
 const EMPTY_RECORD: CsvRecord = { rowNumber: 1, cells: [] };
@@ -46,7 +46,7 @@ export async function parseListRows(table: CsvTable): Promise<ParsedRow[]> {
       rowNumber: record.rowNumber,
       sourceKey: truncateText(getCell(itemTable, record, "uri"), MAX_KEY_LENGTH) || undefined,
       listItem: { listKey: listRow.sourceKey, position },
-      skipReason: film.title ? undefined : "missing_title",
+      skipReason: findTitleSkipReason(film.title),
       warning: getCell(itemTable, record, "description") ? "omitted_note" : undefined,
     };
   });

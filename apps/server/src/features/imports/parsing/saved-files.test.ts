@@ -24,6 +24,9 @@ test.each([
   ["a title above the header", ["My diary,", "Year,2021", "", HEADER, LINE]],
   ["a conflict marker above the header", ["<<<<<<< HEAD", HEADER, LINE]],
   ["another header case", [HEADER.toUpperCase(), LINE]],
+  ["TRUE in the spreadsheet's language", [HEADER, LINE.replace("Yes", "WAHR")]],
+  ["a Date Watched column", [HEADER.replace("Watched Date", "Date Watched"), LINE]],
+  ["a whole row in one cell", [HEADER, '"""Amélie"",2001,4.5,Yes,2021-05-30"']],
   ["spaces after the delimiters", [HEADER, '"Amélie", 2001, "4.5", Yes, 2021-05-30']],
   [
     "semicolons and a decimal comma",
@@ -46,6 +49,21 @@ test("reads No as a first viewing", async () => {
   expect(await parseDiary([HEADER, "Heat,1995,,No,2021-05-30"])).toMatchObject([
     { rewatch: false },
   ]);
+});
+
+test.each([
+  ["4.5", "04. Mai"],
+  ["4.5", "4-May"],
+  ["4.5", "04.05.2027"],
+  ["4.5", "2027-05-04"],
+  ["4.5", "46511"],
+  ["Amélie", "#NAME?"],
+  ["Amélie", "#¿NOMBRE?"],
+  ["Sweet", "#ERROR!"],
+])("skips a row in which a spreadsheet turned %s into %s", async (value, cell) => {
+  const rows = await parseDiary([`${HEADER},Review`, `${LINE},Sweet`.replace(value, cell)]);
+
+  expect(rows).toMatchObject([{ skipReason: "altered_by_spreadsheet" }]);
 });
 
 test("numbers rows as a spreadsheet does", async () => {
