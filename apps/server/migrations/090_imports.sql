@@ -48,6 +48,12 @@ create index on import_rows (source_key, user_id) where source_key is not null;
 create index on import_rows (film_key, user_id) where film_key is not null;
 create index on import_rows (list_id) where list_id is not null;
 
+-- The source_key of the row that created the record. An undo deletes that row, so a later import
+-- recognizes a record that stayed by this copy.
+alter table journal_entries add column import_key text;
+alter table reviews add column import_key text;
+alter table lists add column import_key text;
+
 -- The movie that a user chose for an unmatched film.
 create table import_matches (
   user_id uuid not null references users,

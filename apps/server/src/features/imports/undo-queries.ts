@@ -66,6 +66,24 @@ export function deleteUneditedMovieRecords(
   );
 }
 
+/** Deletes each Rate action from `preserveOwnRatings` whose entry is the latest rated one again. */
+export async function deleteRedundantRateActions(
+  transaction: Transaction,
+  { importId, userId }: ImportKey,
+): Promise<void> {
+  await queryRows(
+    transaction,
+    `delete from rate_actions actions
+     where user_id = $1 and movie_id = any(${buildCreatedSql("entry", "movie_id")})
+       and not ${buildEditedSql("rating", "movie_id")}
+       and rated_at = (select (array_agg(rated_at order by watched_on desc, rated_at desc))[1]
+                       from journal_entries
+                       where user_id = $1 and movie_id = actions.movie_id and rating is not null)`,
+    [userId, importId],
+    UNPREPARED,
+  );
+}
+
 /** Deletes the derived ratings that have no feed item, which need no further cleanup. */
 export async function deleteUnpublishedRatings(
   transaction: Transaction,

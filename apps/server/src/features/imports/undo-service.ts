@@ -11,6 +11,7 @@ import { requireImport } from "./import-service";
 import {
   clearUneditedTop4,
   deleteImportedListItems,
+  deleteRedundantRateActions,
   deleteUneditedEntries,
   deleteUneditedMovieRecords,
   deleteUneditedReviews,
@@ -29,6 +30,7 @@ async function undoJournal(transaction: Transaction, key: ImportKey): Promise<vo
     ...(await deleteUneditedEntries(transaction, key)),
     ...(await deleteUneditedMovieRecords(transaction, key, "rating")),
   ]);
+  await deleteRedundantRateActions(transaction, key);
   for (const batch of splitIntoBatches([...movieIds], RATING_BATCH_SIZE)) {
     await deleteUnpublishedRatings(transaction, key.userId, batch);
     await refreshRatings(transaction, key.userId, batch);

@@ -1,4 +1,4 @@
-import { beforeAll, beforeEach, expect, test } from "vitest";
+import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 
 import {
   buildListLines,
@@ -64,6 +64,26 @@ test("deletes the imported rating", async () => {
   await undoImport();
 
   expect(await getRating(server, user, heat)).toBeUndefined();
+});
+
+test("deletes the Rate action that preserved the rating of the user's own entry", async () => {
+  await postEntry(user, heat, { watchedOn: "2020-01-01", rating: 2 });
+  const undoImport = await importHistory();
+
+  await undoImport();
+
+  const { body } = await user.get(`/journal/movies/${heat.id}`);
+  expect(body).toMatchObject({ rating: 2, rateAction: null });
+});
+
+test("keeps the user's own rating while another import has a later viewing", async () => {
+  await postEntry(user, heat, { watchedOn: "2020-01-01", rating: 2 });
+  const undoImport = await importHistory();
+  await importZip(user, { "diary.csv": [DIARY_HEADER, ",Heat,1995,e3,5,,,2022-01-01"] });
+
+  await undoImport();
+
+  expect(await getRating(server, user, heat)).toBe(2);
 });
 
 test("keeps an edited entry with its review", async () => {
@@ -133,12 +153,59 @@ test("deletes the notification of a like on an imported review", async () => {
   expect((await user.get("/notifications")).body.items).toEqual([]);
 });
 
-test("lets the file be imported again, although a repeat of the import remains", async () => {
-  const undoImport = await importHistory();
+describe("importing the file again after an undo", () => {
+  let undoImport;
+
+  beforeEach(async () => {
+    undoImport = await importHistory();
+  });
+
+  test("restores every row, although a repeat of the import remains", async () => {
+    await importHistory();
+    await undoImport();
+
+    const { counts } = await importZip(user, HISTORY);
+
+    expect(counts).toEqual({ imported: 9, present: 0, unmatched: 1, skipped: 0 });
+  });
+
+  test("does not repeat an entry whose date the user changed", async () => {
+    await postEntry(user, heat, { id: (await listEntries(user))[0].id, watchedOn: "2021-05-29" });
+    await undoImport();
+
+    await importHistory();
+
+    const watchDates = (await listEntries(user)).map((entry) => entry.watchedOn);
+    expect(watchDates).toEqual(["2021-05-29", "2021-05-01"]);
+  });
+
+  test("does not repeat a review that the user edited", async () => {
+    await user.patch(`/reviews/${(await listEntries(user))[0].reviewId}`, { body: "Edited" });
+    await undoImport();
+
+    await importHistory();
+
+    const files = await readZip(await downloadExport(server, user));
+    expect(JSON.parse(files["reviews.json"])).toMatchObject([{ body: "Edited" }]);
+  });
+
+  test("does not repeat a list that the user added to", async () => {
+    const [list] = (await user.get("/lists")).body.items;
+    await user.put(`/lists/${list.id}/items/${alien.id}`);
+    await undoImport();
+
+    await importHistory();
+
+    expect((await user.get("/lists")).body.items).toMatchObject([{ id: list.id }]);
+  });
+});
+
+test("lets a review rejoin its entry when an undone diary is imported again", async () => {
+  const { id } = await importZip(user, { "diary.csv": HISTORY["diary.csv"] });
   await importHistory();
-  await undoImport();
+  await user.delete(`/imports/${id}`);
 
-  const { counts } = await importZip(user, HISTORY);
+  await importHistory();
 
-  expect(counts).toEqual({ imported: 9, present: 0, unmatched: 1, skipped: 0 });
+  expect(await listEntries(user)).toMatchObject([{ review: { body: "Tense" } }, { review: null }]);
 });

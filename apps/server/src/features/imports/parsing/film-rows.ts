@@ -95,13 +95,15 @@ function getRowKind(fileKind: RowKind, { watchedOn, review, rating }: Partial<Pa
   return rating ? "rating" : "watched";
 }
 
-/** Keys a viewing by its date and its index on that date, unless its URI is unique in the file. */
-async function assignViewingKeys(rows: ParsedRow[]): Promise<ParsedRow[]> {
+/** Keys a viewing by its date and its index on that date, unless its URI identifies the entry. */
+async function assignViewingKeys(table: CsvTable, rows: ParsedRow[]): Promise<ParsedRow[]> {
+  // Letterboxd's import format has no Date column, and its URI can be the film's.
+  const isLetterboxdExport = table.columns.includes("recordedDate");
   const rowsByUri = groupBy(rows, (row) => row.sourceKey);
   const viewingCounts = new Map<string, number>();
   return mapWithoutBlocking(rows, (row) => {
     const hasUniqueUri = row.sourceKey && rowsByUri.get(row.sourceKey)?.length === 1;
-    if (!row.watchedOn || hasUniqueUri) return row;
+    if (!row.watchedOn || (isLetterboxdExport && hasUniqueUri)) return row;
 
     const viewingKey = `${row.title}:${row.year}:${row.watchedOn}`;
     const viewingIndex = viewingCounts.get(viewingKey) ?? 0;
@@ -123,5 +125,5 @@ export async function parseFilmRows(table: CsvTable, fileKind: RowKind): Promise
       ...values,
     };
   });
-  return assignViewingKeys(rows);
+  return assignViewingKeys(table, rows);
 }

@@ -6,7 +6,16 @@ import type { RowResult } from "./row-result";
 /** An import can grow these tables many times over, which would make a cached plan a slow one. */
 export const UNPREPARED = { prepare: false };
 
-export type StoredEntry = { id: string; movieId: string; watchedOn: string };
+export type StoredEntry = {
+  id: string;
+  movieId: string;
+  watchedOn: string;
+  rating: number | null;
+  ratedAt: string;
+  importKey: string | null;
+  /** The user wrote or edited the entry in the app, and it sets the movie's current rating. */
+  isOwnCurrentRating: boolean;
+};
 
 export type EarlierEntryRow = {
   importId: string;
@@ -30,8 +39,11 @@ export function listStoredEntries(
 ): Promise<StoredEntry[]> {
   return queryRows(
     transaction,
-    `select entries.* from unnest($2::uuid[]) as requested (id), lateral (
-       select id, movie_id, watched_on from journal_entries
+    `select entries.*, ${buildEditedSql("entry", "entries.id")} and rated_at is not distinct from (
+         select rated_at from ratings where user_id = $1 and movie_id = requested.id
+       ) as is_own_current_rating
+     from unnest($2::uuid[]) as requested (id), lateral (
+       select id, movie_id, watched_on, rating, rated_at, import_key from journal_entries
        where user_id = $1 and movie_id = requested.id order by created_at, id) entries`,
     [userId, movieIds],
     UNPREPARED,
@@ -66,14 +78,15 @@ export async function insertEntries(
     transaction,
     `insert into journal_entries (
        id, user_id, movie_id, watched_on, rating, rewatch, location_label, location_lat,
-       location_lng, created_at, edited_at, rated_at)
+       location_lng, import_key, created_at, edited_at, rated_at)
      select "entryId", $1, "movieId", "watchedOn", rating, rewatch, location ->> 'label',
-       (location ->> 'lat')::float8, (location ->> 'lng')::float8, "recordedAt", "recordedAt",
+       (location ->> 'lat')::float8, (location ->> 'lng')::float8, "sourceKey",
+       "recordedAt", "recordedAt",
        least("recordedAt", (select rated_at - interval '1 ms' from rate_actions
                             where user_id = $1 and movie_id = "movieId"))
      from json_to_recordset($2) as input (
        "entryId" uuid, "movieId" uuid, "watchedOn" date, rating numeric, rewatch boolean,
-       location json, "recordedAt" timestamptz)`,
+       location json, "sourceKey" text, "recordedAt" timestamptz)`,
     [userId, JSON.stringify(rows)],
     UNPREPARED,
   );

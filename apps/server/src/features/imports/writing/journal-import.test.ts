@@ -20,11 +20,11 @@ const HEAT_REPEAT = "2021-06-03,Heat,1995,https://boxd.it/e2,5,Yes,,2021-05-30";
 const HEAT_RATING = [RATINGS_HEADER, "2020-01-01,Heat,1995,https://boxd.it/f1,2.5"];
 
 const server = setUpTestServer();
-let heat;
+let heat, alien;
 let user;
 
 beforeAll(async () => {
-  [heat] = await createMovies(server, [
+  [heat, alien] = await createMovies(server, [
     { title: "Heat", releaseDate: "1995-12-15" },
     { title: "Alien", releaseDate: "1979-05-25" },
   ]);
@@ -112,6 +112,23 @@ describe("diary", () => {
     expect(await listEntries(user)).toMatchObject([{ rating: 2 }]);
   });
 
+  test("adds the same-day viewing whose rating the user has not logged", async () => {
+    await postEntry(user, heat, { watchedOn: "2021-05-30", rating: 5 });
+
+    await importDiary(HEAT_VIEWING, HEAT_REPEAT);
+
+    expect((await listEntries(user)).map((entry) => entry.rating)).toEqual([5, 4]);
+  });
+
+  test("adds another file's viewing that has the same film URI", async () => {
+    const header = "LetterboxdURI,Title,Year,WatchedDate";
+    await importFile(user, "part-1.csv", [header, "https://boxd.it/f1,Heat,1995,2021-05-30"]);
+
+    await importFile(user, "part-2.csv", [header, "https://boxd.it/f1,Heat,1995,2022-01-01"]);
+
+    expect(await listEntries(user)).toHaveLength(2);
+  });
+
   test("does not repeat an entry whose date the user changed", async () => {
     await importDiary(HEAT_VIEWING);
     const [{ id }] = await listEntries(user);
@@ -189,6 +206,15 @@ describe("reviews", () => {
     expect(await listReviewBodies()).toEqual(["Edited"]);
   });
 
+  test("do not join an entry that the user moved to another film", async () => {
+    await importDiary(HEAT_REPEAT);
+    await postEntry(user, alien, { id: (await listEntries(user))[0].id });
+
+    await importFile(user, "reviews.csv", buildReviewLines("Again"));
+
+    expect(await listEntries(user)).toMatchObject([{ movieId: alien.id, review: null }]);
+  });
+
   test("do not replace the review that the user wrote for the entry", async () => {
     await postEntry(user, heat, { watchedOn: "2021-05-30", review: { body: "Mine" } });
 
@@ -233,6 +259,31 @@ describe("the current rating", () => {
 
     expect(await getRating(server, user, heat)).toBe(1);
     expect(summary).toMatchObject({ counts: { present: 1 }, warningCount: 1 });
+  });
+
+  test("stays that of the user's own entry when a later viewing is imported", async () => {
+    await postEntry(user, heat, { watchedOn: "2020-01-01", rating: 1 });
+
+    await importDiary(HEAT_VIEWING);
+
+    expect(await getRating(server, user, heat)).toBe(1);
+  });
+
+  test("does not return to a Rate action that the user's own entry superseded", async () => {
+    await user.put(`/movies/${heat.id}/rating`, { rating: 2, editedAt: "2019-01-01T00:00:00Z" });
+    await postEntry(user, heat, { watchedOn: "2020-01-01", rating: 1 });
+
+    await importDiary(HEAT_VIEWING);
+
+    expect(await getRating(server, user, heat)).toBe(1);
+  });
+
+  test("follows the new viewing in a later export", async () => {
+    await importDiary(HEAT_VIEWING);
+
+    await importDiary(HEAT_VIEWING, "2022-01-02,Heat,1995,https://boxd.it/e3,3,Yes,,2022-01-01");
+
+    expect(await getRating(server, user, heat)).toBe(3);
   });
 
   test("follows a Rate action made after the import", async () => {

@@ -12,10 +12,11 @@ export function findImportedList(
 ): Promise<{ id: string; isDeleted: boolean } | undefined> {
   return queryOptionalRow(
     transaction,
-    `select id, false as is_deleted from lists where owner_id = $1 and id::text = $2
+    `select id, false as is_deleted from lists where owner_id = $1 and $2 in (import_key, id::text)
      union all
-     select list_id, not exists (select from lists where id = list_id) from import_rows
-     where user_id = $1 and source_key = $2 and 'list' = any(created_kinds)`,
+     select list_id, true from import_rows
+     where user_id = $1 and source_key = $2 and 'list' = any(created_kinds)
+     order by is_deleted`,
     [userId, listKey],
   );
 }
@@ -23,12 +24,13 @@ export function findImportedList(
 export async function insertList(
   transaction: Transaction,
   userId: string,
-  { listId, title, list }: RowResult,
+  { listId, title, list, sourceKey }: RowResult,
 ): Promise<void> {
   await executeStatement(
     transaction,
-    "insert into lists (id, owner_id, title, description, ranked) values ($1, $2, $3, $4, $5)",
-    [listId, userId, title, list?.description, list?.ranked],
+    `insert into lists (id, owner_id, title, description, ranked, import_key)
+     values ($1, $2, $3, $4, $5, $6)`,
+    [listId, userId, title, list?.description, list?.ranked, sourceKey],
   );
 }
 

@@ -1,10 +1,16 @@
 import type { Transaction } from "#shared/database/connection";
-import { queryRows } from "#shared/database/query";
+import { executeStatement, queryRows } from "#shared/database/query";
 
 import { UNPREPARED } from "./entry-queries";
 import type { RowResult } from "./row-result";
 
-export type StoredReview = { id: string; movieId: string; body: string; watchedOn: string | null };
+export type StoredReview = {
+  id: string;
+  movieId: string;
+  body: string;
+  importKey: string | null;
+  watchedOn: string | null;
+};
 
 export function listStoredReviews(
   transaction: Transaction,
@@ -13,7 +19,7 @@ export function listStoredReviews(
 ): Promise<StoredReview[]> {
   return queryRows(
     transaction,
-    `select id, movie_id, body,
+    `select id, movie_id, body, import_key,
        (select watched_on from journal_entries where review_id = reviews.id) as watched_on
      from reviews where user_id = $1 and movie_id = any($2)`,
     [userId, movieIds],
@@ -21,48 +27,51 @@ export function listStoredReviews(
   );
 }
 
-export function listEarlierReviewRows(
+/** Lists the rows of earlier imports whose review the user has deleted. */
+export function listDeletedReviewRows(
   transaction: Transaction,
   userId: string,
   movieIds: string[],
-): Promise<{ movieId: string; sourceKey: string; isDeleted: boolean }[]> {
+): Promise<{ movieId: string; sourceKey: string }[]> {
   return queryRows(
     transaction,
-    `select movie_id, source_key, (select id from reviews where id = review_id) is null as is_deleted
-     from import_rows
-     where user_id = $1 and movie_id = any($2) and review_id is not null and source_key is not null`,
+    `select movie_id, source_key from import_rows
+     where user_id = $1 and movie_id = any($2) and review_id is not null and source_key is not null
+       and (select id from reviews where id = review_id) is null`,
     [userId, movieIds],
     UNPREPARED,
   );
 }
 
-/** A review whose entry already has one is kept as a review with no entry. */
 export async function insertReviews(
   transaction: Transaction,
   userId: string,
   rows: RowResult[],
 ): Promise<void> {
-  const reviews = rows.map(({ review, reviewId, movieId, entryId, recordedAt }) => ({
-    ...review,
-    id: reviewId,
-    movieId,
-    entryId,
-    recordedAt,
-  }));
+  await executeStatement(
+    transaction,
+    `insert into reviews (id, user_id, movie_id, body, spoiler, reply_policy, created_at, import_key)
+     select "reviewId", $1, "movieId", review ->> 'body',
+       coalesce((review ->> 'spoiler')::boolean, false),
+       coalesce(review ->> 'replyPolicy', 'everyone'), coalesce("recordedAt", now()), "sourceKey"
+     from json_to_recordset($2) as input (
+       "reviewId" uuid, "movieId" uuid, review jsonb, "recordedAt" timestamptz, "sourceKey" text)`,
+    [userId, JSON.stringify(rows)],
+  );
+}
+
+/** A review stays without an entry if the entry already has one, or has moved to another movie. */
+export async function linkEntryReviews(
+  transaction: Transaction,
+  links: { entryId?: string; reviewId: string }[],
+): Promise<void> {
   await queryRows(
     transaction,
-    `with input as (
-       select * from json_to_recordset($2) as input (
-         id uuid, "movieId" uuid, "entryId" uuid, body text, spoiler boolean, "replyPolicy" text,
-         "recordedAt" timestamptz)
-     ), inserted as (
-       insert into reviews (id, user_id, movie_id, body, spoiler, reply_policy, created_at)
-       select id, $1, "movieId", body, coalesce(spoiler, false),
-         coalesce("replyPolicy", 'everyone'), coalesce("recordedAt", now())
-       from input)
-     update journal_entries entries set review_id = input.id
-     from input where entries.id = "entryId" and review_id is null`,
-    [userId, JSON.stringify(reviews)],
+    `update journal_entries set review_id = "reviewId"
+     from json_to_recordset($1) as input ("entryId" uuid, "reviewId" uuid)
+     where id = "entryId" and review_id is null
+       and movie_id = (select movie_id from reviews where id = "reviewId")`,
+    [JSON.stringify(links)],
     UNPREPARED,
   );
 }

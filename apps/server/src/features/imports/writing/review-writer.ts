@@ -6,7 +6,8 @@ import { groupBy } from "../group-by";
 import type { ImportKey } from "../import-queries";
 import {
   insertReviews,
-  listEarlierReviewRows,
+  linkEntryReviews,
+  listDeletedReviewRows,
   listStoredReviews,
   type StoredReview,
 } from "./review-queries";
@@ -25,18 +26,25 @@ export async function writeReviews(
 ): Promise<void> {
   const reviews = await listStoredReviews(transaction, userId, listMovieIds(rows));
   const reviewsByMovieId = groupBy(reviews, (review) => review.movieId);
-  const earlierRows = await listEarlierReviewRows(transaction, userId, listMovieIds(rows));
-  const earlierByKey = new Map(earlierRows.map((row) => [`${row.movieId}:${row.sourceKey}`, row]));
+  const deletedRows = await listDeletedReviewRows(transaction, userId, listMovieIds(rows));
+  const deletedKeys = new Set(deletedRows.map((row) => `${row.movieId}:${row.sourceKey}`));
 
+  const links = [];
   for (const row of rows) {
-    const earlierRow = earlierByKey.get(`${row.movieId}:${row.sourceKey}`);
     const movieReviews = reviewsByMovieId.get(row.movieId ?? "") ?? [];
-    if (earlierRow?.isDeleted && row.createdKinds.length === 0) {
-      row.skipReason = "removed_by_user";
-    } else if (!earlierRow && !movieReviews.some((review) => isSameReview(row, review))) {
+    const importedReview = movieReviews.find((review) => review.importKey === row.sourceKey);
+    if (importedReview) {
+      // Undoing a diary leaves the reviews of other imports without their entries.
+      const isDetached = importedReview.watchedOn === null;
+      if (isDetached) links.push({ entryId: row.entryId, reviewId: importedReview.id });
+    } else if (deletedKeys.has(`${row.movieId}:${row.sourceKey}`)) {
+      if (row.createdKinds.length === 0) row.skipReason = "removed_by_user";
+    } else if (!movieReviews.some((review) => isSameReview(row, review))) {
       row.reviewId = randomUUID();
       row.createdKinds.push("review");
+      links.push({ entryId: row.entryId, reviewId: row.reviewId });
     }
   }
   await insertReviews(transaction, userId, filterCreated(rows, "review"));
+  await linkEntryReviews(transaction, links);
 }
