@@ -39,7 +39,7 @@ export async function startImport(
     await lockCurrentUser(transaction, userId);
     if (await insertImport(transaction, key, upload.path, rows.length)) {
       let batchIndex = 0;
-      for (const batch of generateBatches(rows)) {
+      for await (const batch of generateBatches(rows)) {
         await insertBatch(transaction, importId, batchIndex++, batch);
       }
       await enqueueJob(jobQueue, transaction, runImportJob, { importId });
@@ -66,7 +66,7 @@ export function chooseMatch(
 
     await upsertMatch(transaction, userId, filmKey, movieId);
     for (const { importId, parsedRows } of unmatchedGroups) {
-      for (const batch of generateBatches(parsedRows.map((row) => ({ ...row, movieId })))) {
+      for await (const batch of generateBatches(parsedRows.map((row) => ({ ...row, movieId })))) {
         await writeBatch(transaction, { importId, userId }, batch);
       }
     }

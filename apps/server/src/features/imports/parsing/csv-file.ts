@@ -5,11 +5,12 @@ import type { RowKind, SkipReason } from "@draftinee/contract/imports";
 
 import { BadRequestError } from "#shared/http/errors";
 
+import { mapWithoutBlocking } from "../collections";
 import { truncateText } from "./cell-values";
 import { getCell, readCsvTable, type Column, type CsvTable } from "./csv-table";
 import { MAX_KEY_LENGTH, parseFilmReference, parseFilmRows } from "./film-rows";
 import { parseListRows } from "./list-rows";
-import { mapWithoutBlocking, type ParsedRow, type SourceFile } from "./parsed-row";
+import type { ParsedRow, SourceFile } from "./parsed-row";
 
 /** These files have the same names and headers as the ones with live data. */
 const SKIPPED_PATHS: [RegExp, SkipReason][] = [

@@ -6,8 +6,8 @@ import { parse } from "date-fns/parse";
 
 import { BadRequestError } from "#shared/http/errors";
 
+import { mapWithoutBlocking } from "../collections";
 import { getCell, type Column, type CsvRecord, type CsvTable } from "./csv-table";
-import { mapWithoutBlocking } from "./parsed-row";
 
 const DATE_COLUMNS: Column[] = ["watchedDate", "recordedDate", "ratedDate", "releaseDate"];
 const MONTH_COUNT = 12;

@@ -8,12 +8,8 @@ import { z } from "zod";
 
 import { BadRequestError } from "#shared/http/errors";
 
-import {
-  mapWithoutBlocking,
-  requireRowCountWithinLimit,
-  type ParsedRow,
-  type SourceFile,
-} from "./parsed-row";
+import { mapWithoutBlocking } from "../collections";
+import { requireRowCountWithinLimit, type ParsedRow, type SourceFile } from "./parsed-row";
 
 const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
 
@@ -110,7 +106,11 @@ async function parseJsonFile(file: SourceFile): Promise<ParsedRow[]> {
     const records: unknown[] = [JSON.parse(file.bytes.toString())].flat();
     requireRowCountWithinLimit(records.length);
     const rows = (await mapWithoutBlocking(records, parseRecord)).flat();
-    return rows.map((row, index) => ({ filePath: file.path, rowNumber: index + 1, ...row }));
+    return await mapWithoutBlocking(rows, (row, index) => ({
+      filePath: file.path,
+      rowNumber: index + 1,
+      ...row,
+    }));
   } catch (error) {
     if (!(error instanceof SyntaxError || error instanceof z.ZodError)) throw error;
     throw new BadRequestError(`${file.path} was changed or damaged. Export your data again.`);

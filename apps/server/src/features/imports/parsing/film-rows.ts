@@ -1,7 +1,7 @@
 import type { RowKind, RowWarning, SkipReason } from "@draftinee/contract/imports";
 import { getDateInTimeZone } from "@draftinee/domain/journal";
 
-import { groupBy } from "../group-by";
+import { groupWithoutBlocking, mapWithoutBlocking } from "../collections";
 import {
   convertHtmlToText,
   isFilmType,
@@ -17,7 +17,7 @@ import {
 } from "./cell-values";
 import { getCell, type Column, type CsvRecord, type CsvTable } from "./csv-table";
 import { convertToTimestamp, createDateReader, type DateReader } from "./dates";
-import { mapWithoutBlocking, type FilmReference, type ParsedRow } from "./parsed-row";
+import type { FilmReference, ParsedRow } from "./parsed-row";
 
 export const MAX_KEY_LENGTH = 300;
 /** A file has no time zone, so a date is in the future only if it is in the future at UTC+14. */
@@ -99,7 +99,7 @@ function getRowKind(fileKind: RowKind, { watchedOn, review, rating }: Partial<Pa
 async function assignViewingKeys(table: CsvTable, rows: ParsedRow[]): Promise<ParsedRow[]> {
   // Letterboxd's import format has no Date column, and its URI can be the film's.
   const isLetterboxdExport = table.columns.includes("recordedDate");
-  const rowsByUri = groupBy(rows, (row) => row.sourceKey);
+  const rowsByUri = await groupWithoutBlocking(rows, (row) => row.sourceKey);
   const viewingCounts = new Map<string, number>();
   return mapWithoutBlocking(rows, (row) => {
     const hasUniqueUri = row.sourceKey && rowsByUri.get(row.sourceKey)?.length === 1;

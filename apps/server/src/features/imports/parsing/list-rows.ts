@@ -2,10 +2,11 @@ import path from "node:path/posix";
 
 import { MAX_LIST_DESCRIPTION_LENGTH, MAX_LIST_TITLE_LENGTH } from "@draftinee/domain/lists";
 
+import { mapWithoutBlocking } from "../collections";
 import { convertHtmlToText, parseInteger, truncateText } from "./cell-values";
 import { getCell, parseHeader, type CsvRecord, type CsvTable } from "./csv-table";
 import { findTitleSkipReason, MAX_KEY_LENGTH, parseFilmReference } from "./film-rows";
-import { mapWithoutBlocking, type ParsedRow } from "./parsed-row";
+import type { ParsedRow } from "./parsed-row";
 
 const EMPTY_RECORD: CsvRecord = { rowNumber: 1, cells: [] };
 

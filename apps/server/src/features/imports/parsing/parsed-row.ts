@@ -1,5 +1,3 @@
-import { setImmediate } from "node:timers/promises";
-
 import type { RowKind, RowWarning, SkipReason } from "@draftinee/contract/imports";
 import type { Location } from "@draftinee/contract/journal";
 import type { ReviewContent } from "@draftinee/contract/reviews";
@@ -7,7 +5,6 @@ import { MAX_IMPORT_ROW_COUNT } from "@draftinee/domain/imports";
 
 import { PayloadTooLargeError } from "#shared/http/errors";
 
-const ROWS_PER_EVENT_LOOP_TURN = 200;
 const MAX_PATH_LENGTH = 255;
 
 export type SourceFile = { path: string; bytes: Buffer };
@@ -54,17 +51,4 @@ export function requireRowCountWithinLimit(rowCount: number): void {
   throw new PayloadTooLargeError(
     `An import can have up to ${MAX_IMPORT_ROW_COUNT.toLocaleString("en-US")} rows. Split the file and import each part.`,
   );
-}
-
-/** Like `Array.map`, but yields to the event loop, so that a large file delays no draft pick. */
-export async function mapWithoutBlocking<Item, Result>(
-  items: Item[],
-  convertItem: (item: Item, index: number) => Result,
-): Promise<Result[]> {
-  const results = [];
-  for (const [index, item] of items.entries()) {
-    if (index % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
-    results.push(convertItem(item, index));
-  }
-  return results;
 }

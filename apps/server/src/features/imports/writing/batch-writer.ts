@@ -3,7 +3,7 @@ import { rowKindSchema } from "@draftinee/contract/imports";
 import type { Transaction } from "#shared/database/connection";
 import { splitIntoBatches } from "#shared/split-into-batches";
 
-import { groupBy } from "../group-by";
+import { groupBy, groupWithoutBlocking } from "../collections";
 import type { ImportKey } from "../import-queries";
 import { insertImportRows, type ImportRowRecord } from "../import-row-queries";
 import { identifyFilm } from "../matching/film-key";
@@ -41,11 +41,11 @@ const WRITERS: Writer[] = [
  * Yields batches in writing order, each of one kind and one file. A film's rows are adjacent, so
  * that its stored entries are read once however many viewings it has.
  */
-export function* generateBatches<Row extends ParsedRow>(rows: Row[]): Generator<Row[]> {
+export async function* generateBatches<Row extends ParsedRow>(rows: Row[]): AsyncGenerator<Row[]> {
   const rowsByKind = groupBy(rows, (row) => row.kind);
   for (const kind of rowKindSchema.options) {
     for (const fileRows of groupBy(rowsByKind.get(kind) ?? [], (row) => row.filePath).values()) {
-      const rowsByTitle = groupBy(fileRows, (row) => row.title);
+      const rowsByTitle = await groupWithoutBlocking(fileRows, (row) => row.title);
       yield* splitIntoBatches([...rowsByTitle.values()].flat(), BATCH_SIZE);
     }
   }

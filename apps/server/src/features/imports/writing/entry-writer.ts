@@ -4,7 +4,7 @@ import { upsertRateAction } from "#features/journal/rating-queries";
 import { refreshRatings } from "#features/journal/rating-service";
 import type { Transaction } from "#shared/database/connection";
 
-import { groupBy } from "../group-by";
+import { groupBy } from "../collections";
 import type { ImportKey } from "../import-queries";
 import {
   insertEntries,

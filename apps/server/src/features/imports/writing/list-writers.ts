@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Transaction } from "#shared/database/connection";
 
-import { groupBy } from "../group-by";
+import { groupBy } from "../collections";
 import type { ImportKey } from "../import-queries";
 import { findImportedList, insertList, insertListItems, listItemStates } from "./list-queries";
 import { applyRecordStates, filterCreated, listMovieIds, type RowResult } from "./row-result";

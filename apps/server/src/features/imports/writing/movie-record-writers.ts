@@ -6,7 +6,7 @@ import { refreshRatings } from "#features/journal/rating-service";
 import { getCurrentUser, updateUser } from "#features/users/users-queries";
 import type { Transaction } from "#shared/database/connection";
 
-import { groupBy } from "../group-by";
+import { groupBy } from "../collections";
 import type { ImportKey } from "../import-queries";
 import {
   insertMarks,

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Transaction } from "#shared/database/connection";
 
-import { groupBy } from "../group-by";
+import { groupBy } from "../collections";
 import type { ImportKey } from "../import-queries";
 import {
   insertReviews,

@@ -1,6 +1,6 @@
 import type { RowKind } from "@draftinee/contract/imports";
 
-import { groupBy } from "../group-by";
+import { groupBy } from "../collections";
 import type { ParsedRow } from "../parsing/parsed-row";
 
 /** A row while it is written. Each writer records on it what it found, created or skipped. */
