@@ -90,11 +90,12 @@ export async function deleteUnpublishedRatings(
   userId: string,
   movieIds: string[],
 ): Promise<void> {
-  await executeStatement(
+  await queryRows(
     transaction,
     `delete from ratings where user_id = $1 and movie_id = any($2)
        and not exists (select from feed_items where object_id = ratings.id)`,
     [userId, movieIds],
+    UNPREPARED,
   );
 }
 

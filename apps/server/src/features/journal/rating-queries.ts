@@ -10,6 +10,14 @@ type RatingSources = {
   rateAction: RatingEvent | null;
 };
 
+/**
+ * A plan that was cached while a table was small scans all of it for each movie. That is too slow
+ * for the batches of an import, which grows the table before PostgreSQL analyzes it again.
+ */
+function getQueryOptions(movieIds: string[]): { prepare: boolean } {
+  return { prepare: new Set(movieIds).size <= 1 };
+}
+
 export function listRatingSources(
   database: Queryable,
   userId: string,
@@ -25,6 +33,7 @@ export function listRatingSources(
         from rate_actions where user_id = $1 and movie_id = requested.movie_id) as rate_action
      from (select distinct unnest($2::uuid[]) as movie_id) requested`,
     [userId, movieIds],
+    getQueryOptions(movieIds),
   );
 }
 
@@ -57,6 +66,7 @@ export function deleteRatings(
     transaction,
     "delete from ratings where user_id = $1 and movie_id = any($2) returning id",
     [userId, movieIds],
+    getQueryOptions(movieIds),
   );
 }
 
