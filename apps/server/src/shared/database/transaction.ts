@@ -53,6 +53,8 @@ export function readSnapshot<Result>(
 
 export function isUniqueViolation(error: unknown, constraint: string): boolean {
   return (
-    error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION_CODE && error.constraint === constraint
+    error instanceof pg.DatabaseError &&
+    error.code === UNIQUE_VIOLATION_CODE &&
+    error.constraint === constraint
   );
 }

@@ -48,8 +48,10 @@ export async function startWorkers(context: ServerContext, jobs: Job[]): Promise
   const { jobQueue, logger } = context;
   for (const job of jobs) {
     if (job.cron) await jobQueue.schedule(job.name, job.cron);
-    const pollingIntervalSeconds = job.cron ? 10 : 0.5;
-    await jobQueue.work<object>(job.name, { pollingIntervalSeconds }, async (batch) => {
+    const options = { pollingIntervalSeconds: job.cron ? 10 : 0.5 };
+    const workerId: string = await jobQueue.work<object>(job.name, options, async (batch) => {
+      // Skips the next polling delay, so that a backlog is not limited to one job per interval.
+      jobQueue.notifyWorker(workerId);
       try {
         for (const { data } of batch) await job.handle(context, data);
       } catch (error) {
