@@ -13,13 +13,14 @@ type Props = { reviewId: string; onSent: (replyId: string) => void };
 export function ReplyComposer({ reviewId, onSent }: Props): ReactNode {
   const [id, setId] = useState(randomUUID);
   const [body, setBody] = useState("");
-  const [createReply, { isSuccess, reset }] = useCreateReplyMutation();
+  const [createReply, { isSuccess, originalArgs, reset }] = useCreateReplyMutation();
   const hasText = body.trim() !== "";
 
   function startNextReply(): void {
     onSent(id);
     setId(randomUUID());
-    setBody("");
+    // Keeps what the user typed while the reply was being sent.
+    setBody((text) => text.replace(originalArgs?.body.body ?? "", "").trimStart());
     reset();
   }
 

@@ -1,6 +1,6 @@
 import { buildReply, buildReplyPage, buildReview } from "@test/builders/social";
 import { currentUser } from "@test/builders/users";
-import { createTestApp, pressControl } from "@test/test-app";
+import { advanceTime, createTestApp, pressControl } from "@test/test-app";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 async function openReview(review, overrides = {}) {
@@ -49,6 +49,17 @@ test("clears the field after a reply is sent", async () => {
   await sendReply("Agreed.");
 
   expect(screen.getByLabelText("Write a reply")).toHaveDisplayValue("");
+});
+
+test("keeps text that is typed while a reply is being sent", async () => {
+  const app = await openReview(buildReview());
+  app.api.respond("createReply", () => new Promise((resolve) => setTimeout(resolve, 1000)));
+  await sendReply("Agreed.");
+
+  await fireEvent.changeText(screen.getByLabelText("Write a reply"), "Agreed. And the score");
+  await advanceTime(1000);
+
+  expect(screen.getByLabelText("Write a reply")).toHaveDisplayValue("And the score");
 });
 
 test("confirms a reply that an unrevealed spoiler hides", async () => {

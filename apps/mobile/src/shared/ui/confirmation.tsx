@@ -34,8 +34,11 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
 export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode {
   const [confirmation, setConfirmation] = useState<OpenConfirmation>();
 
-  const confirmAction: ConfirmAction = (request) =>
-    new Promise((resolve) => setConfirmation({ ...request, resolve }));
+  function confirmAction(request: Confirmation): Promise<boolean> {
+    // A dialog that is replaced counts as cancelled.
+    confirmation?.resolve(false);
+    return new Promise((resolve) => setConfirmation({ ...request, resolve }));
+  }
 
   function closeDialog(isConfirmed: boolean): void {
     confirmation?.resolve(isConfirmed);

@@ -38,7 +38,10 @@ export function TemplateField({ form, templates }: Props): ReactNode {
     };
     if (dirtyFields.categories && !(await confirmAction(confirmation))) return;
     setSelectedIndex(index);
-    form.reset(applyTemplate(form.getValues(), templates[index]));
+    // The template becomes the form's baseline, while a typed name stays an unsaved change.
+    const { name, lockAt } = form.getValues();
+    form.reset(applyTemplate({ name: t("default_name"), lockAt }, templates[index]));
+    form.setValue("name", name, { shouldDirty: true });
   }
 
   return (
