@@ -112,6 +112,17 @@ test("totals each roster in the standings", async () => {
   expect(league.members.map((member) => member.points)).toEqual([445.4, 445.3, 445.2, 445.1]);
 });
 
+test("keeps a blocked manager's total in the standings", async () => {
+  const { managers, path } = await createActiveLeague(server);
+
+  await managers[1].put(`/users/${managers[0].id}/block`);
+
+  expect((await managers[1].get(path)).body.members[0]).toMatchObject({
+    userId: managers[0].id,
+    points: 445.4,
+  });
+});
+
 test("pages through a user's leagues, newest first", async () => {
   const user = await createUser(server);
   for (const name of ["A", "B", "C"]) await user.post("/leagues", buildLeagueSetup({ name }));

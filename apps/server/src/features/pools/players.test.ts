@@ -69,6 +69,19 @@ describe("access", () => {
     expect(response).toEqual({ status: 403, body: { error: "Only the host can do that" } });
   });
 
+  test("keeps a blocked player's result on the leaderboard", async () => {
+    const fixture = await createLockedPool(server);
+    const { host, guest, path } = fixture;
+    await markWinners(fixture, 0, [1]);
+
+    await host.put(`/users/${guest.id}/block`);
+
+    expect((await host.get(`${path}/leaderboard`)).body.items[0]).toMatchObject({
+      userId: guest.id,
+      score: 5,
+    });
+  });
+
   test("gives a report the pool's text", async () => {
     const { pool, host, guest } = await createPool(server);
 
