@@ -48,7 +48,7 @@ function NextStepButton({ id, unmatchedFilmCount }: ImportSummary): ReactNode {
   return (
     <Button
       label={t("match_films", { count: unmatchedFilmCount })}
-      onPress={() => router.push(`/imports/${id}/matches`)}
+      onPress={() => router.navigate(`/imports/${id}/matches`)}
     />
   );
 }

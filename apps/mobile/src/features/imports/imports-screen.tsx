@@ -72,7 +72,7 @@ export function ImportsScreen(): ReactNode {
         renderItem={({ item: summary }) => (
           <LinkRow
             icon="document"
-            onPress={() => router.push(`/imports/${summary.id}`)}
+            onPress={() => router.navigate(`/imports/${summary.id}`)}
             subtitle={describeImport(summary)}
             title={summary.fileName}
           />

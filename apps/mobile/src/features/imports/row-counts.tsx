@@ -40,7 +40,7 @@ export function RowCounts({ summary }: { summary: ImportSummary }): ReactNode {
         <LinkRow
           icon={icon}
           key={status}
-          onPress={counts[status] > 0 ? () => router.push(`/imports/${id}/${path}`) : undefined}
+          onPress={counts[status] > 0 ? () => router.navigate(`/imports/${id}/${path}`) : undefined}
           title={t(status)}
           trailing={<Count count={counts[status]} />}
         />
@@ -48,7 +48,7 @@ export function RowCounts({ summary }: { summary: ImportSummary }): ReactNode {
       {warningCount > 0 && (
         <LinkRow
           icon="warning"
-          onPress={() => router.push(`/imports/${id}/rows?filter=warning`)}
+          onPress={() => router.navigate(`/imports/${id}/rows?filter=warning`)}
           title={t("warning_count", { count: warningCount })}
           titleColor="accent"
         />

@@ -42,7 +42,7 @@ function FilmHeading({ film }: { film: UnmatchedFilm }): ReactNode {
       <IconButton
         icon="search"
         label={t("search_for", { title })}
-        onPress={() => router.push({ pathname, params: { filmKey, title, year } })}
+        onPress={() => router.navigate({ pathname, params: { filmKey, title, year } })}
       />
     </View>
   );

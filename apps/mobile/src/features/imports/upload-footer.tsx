@@ -31,7 +31,7 @@ export function UploadFooter(): ReactNode {
 
     setErrorMessage(undefined);
     const { data: summary, error } = await uploadFile({ id: randomUUID(), file: document.file });
-    if (summary) router.push(`/imports/${summary.id}`);
+    if (summary) router.navigate(`/imports/${summary.id}`);
     else setErrorMessage(getErrorMessage(error));
   }
 
