@@ -19,7 +19,7 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-export function buildDatabaseUrl(databaseName: string): string {
+function buildDatabaseUrl(databaseName: string): string {
   const url = new URL(getDevDatabaseUrl());
   url.pathname = databaseName;
   return url.href;
