@@ -60,7 +60,8 @@ function limitBodySize(route: Route): Middleware {
 
 async function readBody(http: Context, { bodyFormat = "json" }: Route): Promise<unknown> {
   try {
-    return bodyFormat === "json" ? await http.req.json() : await http.req.parseBody();
+    if (bodyFormat === "json") return await http.req.json();
+    return Object.fromEntries(await http.req.raw.formData());
   } catch {
     throw new BadRequestError(`The request body is not valid ${bodyFormat}`);
   }
