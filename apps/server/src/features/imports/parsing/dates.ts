@@ -1,8 +1,5 @@
+// date-fns is not used here: loading its `parse` adds 100 MB to every server process.
 import { MIN_WATCH_YEAR } from "@draftinee/domain/journal";
-import { addDays } from "date-fns/addDays";
-import { formatISO } from "date-fns/formatISO";
-import { isExists } from "date-fns/isExists";
-import { parse } from "date-fns/parse";
 
 import { BadRequestError } from "#shared/http/errors";
 
@@ -10,14 +7,16 @@ import { mapWithoutBlocking } from "../collections";
 import { getCell, type Column, type CsvRecord, type CsvTable } from "./csv-table";
 
 const DATE_COLUMNS: Column[] = ["watchedDate", "recordedDate", "ratedDate", "releaseDate"];
-const MONTH_COUNT = 12;
+const MONTH_NAMES = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
+const MONTH_COUNT = MONTH_NAMES.length;
 
 const YEAR_FIRST_DATE = /^(\d{4})[-/.] ?(\d\d?)[-/.] ?(\d\d?)(?!\d)/;
+const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
 const YEAR_LAST_DATE = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)(?!\d)/;
 const SPREADSHEET_SERIAL = /^\d{5}([.,]\d+)?$/;
-const SPREADSHEET_EPOCH = new Date(1899, 11, 30);
 const WEEKDAY_OR_TIME = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*|\d\d?:[\d:]+( [ap]m)?/gi;
-const OTHER_FORMATS = ["do MMMM yy", "do MMMM yyyy", "MMMM do yyyy", "yyyyMMdd"];
+const DAY_THEN_MONTH_NAME = /^(?<day>\d\d?)(st|nd|rd|th)? (?<month>[a-z]+) (?<year>\d{4}|\d\d)$/;
+const MONTH_NAME_THEN_DAY = /^(?<month>[a-z]+) (?<day>\d\d?)(st|nd|rd|th)? (?<year>\d{4})$/;
 
 type DateOrder = "day-first" | "month-first";
 
@@ -25,31 +24,42 @@ type DateOrder = "day-first" | "month-first";
 export type DateReader = (record: CsvRecord, column: Column) => string | undefined;
 
 function createDate(year = 0, month = 0, day = 0): Date | undefined {
-  return isExists(year, month - 1, day) ? new Date(year, month - 1, day) : undefined;
+  const date = new Date(Date.UTC(year, month - 1, day));
+  return date.getUTCFullYear() === year && date.getUTCMonth() === month - 1 ? date : undefined;
+}
+
+/** Reads a two-digit year as one from 1970 to 2069. */
+function expandYear(year: number): number {
+  return year < 100 ? 1970 + ((year + 30) % 100) : year;
 }
 
 function matchNumbers(text: string, pattern: RegExp): number[] | undefined {
   return pattern.exec(text)?.slice(1).map(Number);
 }
 
+/** Reads dates such as "3-Jun-21", "June 3rd, 2021" and "Fri Nov  7 09:07:24 2014". */
+function parseDateWithMonthName(text: string): Date | undefined {
+  const words = text.toLowerCase().replace(WEEKDAY_OR_TIME, "").replace(/\W+/g, " ").trim();
+  const match = DAY_THEN_MONTH_NAME.exec(words) ?? MONTH_NAME_THEN_DAY.exec(words);
+  const { year, month = "", day } = match?.groups ?? {};
+  const monthIndex = MONTH_NAMES.findIndex((name) => month.startsWith(name));
+  return createDate(expandYear(Number(year)), monthIndex + 1, Number(day));
+}
+
 function parseDate(text: string, order: DateOrder | undefined): Date | undefined {
-  const yearFirstNumbers = matchNumbers(text, YEAR_FIRST_DATE);
+  const yearFirstNumbers = matchNumbers(text, YEAR_FIRST_DATE) ?? matchNumbers(text, COMPACT_DATE);
   if (yearFirstNumbers) return createDate(...yearFirstNumbers);
 
   const [first, second, year] = matchNumbers(text, YEAR_LAST_DATE) ?? [];
   if (year !== undefined) {
-    const fullYear = year < 100 ? parse(String(year), "yy", new Date()).getFullYear() : year;
     return order === "day-first"
-      ? createDate(fullYear, second, first)
-      : createDate(fullYear, first, second);
+      ? createDate(expandYear(year), second, first)
+      : createDate(expandYear(year), first, second);
   }
 
-  if (SPREADSHEET_SERIAL.test(text)) return addDays(SPREADSHEET_EPOCH, Number.parseInt(text));
-
-  const words = text.replace(WEEKDAY_OR_TIME, "").replace(/\W+/g, " ").trim();
-  return OTHER_FORMATS.map((format) => parse(words, format, new Date())).find(
-    (date) => date.getFullYear() >= MIN_WATCH_YEAR,
-  );
+  // A spreadsheet's serial number counts the days since 1899-12-30.
+  if (SPREADSHEET_SERIAL.test(text)) return new Date(Date.UTC(1899, 11, 30 + parseInt(text)));
+  return parseDateWithMonthName(text);
 }
 
 /** Returns the order of a date that has only one reading, such as 31/01/2024. */
@@ -82,8 +92,8 @@ export async function createDateReader(table: CsvTable): Promise<DateReader> {
       );
     }
     const date = parseDate(text, findEvidentOrder(text) ?? tableOrder);
-    if (!date || date.getFullYear() < MIN_WATCH_YEAR) return undefined;
-    return formatISO(date, { representation: "date" });
+    if (!date || date.getUTCFullYear() < MIN_WATCH_YEAR) return undefined;
+    return date.toISOString().slice(0, 10);
   };
 }
 
