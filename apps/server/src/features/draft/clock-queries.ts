@@ -11,8 +11,11 @@ const CLOCK_COLUMNS = `
   draft_version as version, current_overall as overall, pick_deadline_at as deadline_at,
   paused_remaining_ms, coalesce(pick_deadline_at <= clock_timestamp(), false) as is_expired`;
 
-const IS_DUE = `(
-  pick_deadline_at <= now() or (state = 'setup' and start_failure is null and draft_at <= now()))`;
+/** Returns an SQL condition: the league's pick expires, or its draft is to start, by `timeSql`. */
+function buildDueSql(timeSql: string): string {
+  return `(pick_deadline_at <= ${timeSql}
+    or (state = 'setup' and start_failure is null and draft_at <= ${timeSql}))`;
+}
 
 /** A former member's team always picks automatically. */
 export async function getDraftState(
@@ -32,13 +35,20 @@ export async function getDraftState(
   return { ...row, league };
 }
 
-/** Lists the leagues with an expired pick or a scheduled start in the past. */
-export async function listDueLeagueIds(database: Queryable): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(
+/** Lists the leagues that are due within `horizonMs`. An overdue one has a `delayMs` of 0. */
+export function listDueLeagues(
+  database: Queryable,
+  horizonMs: number,
+): Promise<{ id: string; delayMs: number }[]> {
+  // random() makes processes start with different leagues when many are due at once.
+  return queryRows(
     database,
-    `select id from leagues where ${IS_DUE} order by coalesce(pick_deadline_at, draft_at)`,
+    `select id, greatest(ceil(1000 * date_part('epoch', due_at - now())), 0) as delay_ms
+     from (select id, coalesce(pick_deadline_at, draft_at) as due_at from leagues
+           where ${buildDueSql("now() + $1 * interval '1 millisecond'")}) due
+     order by due_at, random()`,
+    [horizonMs],
   );
-  return rows.map((row) => row.id);
 }
 
 /** Returns undefined when another transaction holds the league or it is no longer due. */
@@ -48,7 +58,8 @@ export function lockDueLeague(
 ): Promise<LeagueRecord | undefined> {
   return queryOptionalRow(
     transaction,
-    `select ${LEAGUE_COLUMNS} from leagues where id = $1 and ${IS_DUE} for no key update skip locked`,
+    `select ${LEAGUE_COLUMNS} from leagues
+     where id = $1 and ${buildDueSql("now()")} for no key update skip locked`,
     [leagueId],
   );
 }

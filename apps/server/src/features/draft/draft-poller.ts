@@ -7,7 +7,7 @@ import type { Database } from "#shared/database/connection";
 import { runTransaction } from "#shared/database/transaction";
 import type { StopFunction } from "#shared/feature";
 
-import { getDraftState, listDueLeagueIds, lockDueLeague } from "./clock-queries";
+import { getDraftState, listDueLeagues, lockDueLeague } from "./clock-queries";
 import { startScheduledDraft } from "./draft-start-service";
 import { makeAutomaticPicks } from "./pick-service";
 
@@ -31,11 +31,11 @@ export function startDraftPoller({ config, database, logger }: ServerContext): S
   const queuedLeagueIds = new Set<string>();
   const stopController = new AbortController();
 
-  function enqueueLeague(leagueId: string): void {
+  function enqueueLeague(leagueId: string, delayMs: number): void {
     if (queuedLeagueIds.has(leagueId)) return;
     queuedLeagueIds.add(leagueId);
-    void taskQueue
-      .add(() => advanceDueLeague(database, leagueId))
+    void setTimeout(delayMs)
+      .then(() => taskQueue.add(() => advanceDueLeague(database, leagueId)))
       .catch((error: unknown) => logger.error({ err: error, leagueId }, "draft did not advance"))
       .finally(() => queuedLeagueIds.delete(leagueId));
   }
@@ -43,7 +43,9 @@ export function startDraftPoller({ config, database, logger }: ServerContext): S
   async function pollUntilStopped(): Promise<void> {
     while (!stopController.signal.aborted) {
       try {
-        (await listDueLeagueIds(database)).forEach(enqueueLeague);
+        // Looking one interval ahead lets a pick happen at its deadline, not at the next poll.
+        const leagues = await listDueLeagues(database, POLL_INTERVAL_MS);
+        for (const { id, delayMs } of leagues) enqueueLeague(id, delayMs);
       } catch (error) {
         logger.error({ err: error }, "draft poll failed");
       }
