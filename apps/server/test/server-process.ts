@@ -6,6 +6,9 @@ import type { Environment } from "#shared/config";
 
 import { createTestEnvironment } from "./environment";
 
+/** The same as in `npm start`. */
+const NODE_ARGUMENTS = ["--max-semi-space-size=32", "--import", "tsx"];
+
 export type ServerProcess = {
   url: string;
   process: ChildProcess;
@@ -18,7 +21,7 @@ export async function spawnServer(
   environment: Environment = {},
   entryPath = "apps/server/src/main.ts",
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ["--import", "tsx", entryPath], {
+  const child = spawn(process.execPath, [...NODE_ARGUMENTS, entryPath], {
     env: { ...createTestEnvironment(databaseUrl), LOG_LEVEL: "info", ...environment },
     stdio: ["ignore", "pipe", "inherit"],
   });
