@@ -21,6 +21,13 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 80 }),
 }));
 
+// The sheet and the reorderable list cause these at each render, which would bury other warnings.
+const LIBRARY_WARNING = /scrollable node handle id|Dependencies should only be used on the web/;
+const printWarning = console.warn;
+console.warn = (message, ...values) => {
+  if (!LIBRARY_WARNING.test(message)) printWarning(message, ...values);
+};
+
 // Node has all of Intl and Hermes only these, so code that needs more fails here as on a phone.
 const HERMES_INTL_MEMBERS = ["Collator", "DateTimeFormat", "NumberFormat", "getCanonicalLocales"];
 for (const name of Object.getOwnPropertyNames(Intl)) {

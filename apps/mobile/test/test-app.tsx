@@ -53,13 +53,15 @@ export function createTestApp(serviceOverrides = {}) {
     open: (url, { user = currentUser } = {}) => launchApp(url, user),
 
     async navigate(url) {
-      await act(() => router.push(url));
+      await act(() => router.navigate(url));
       await advanceTime(50);
     },
 
+    flushStorage: () => act(() => app.runtime.persistor.flush()),
+
     /** Ends the process and starts a new one on the same storage. */
     async restart(url) {
-      await app.runtime.persistor.flush();
+      await app.flushStorage();
       await screen.unmount();
       await launchApp(url, null);
     },

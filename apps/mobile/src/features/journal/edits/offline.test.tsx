@@ -24,7 +24,7 @@ async function openOfflineJournal(entries) {
 }
 
 async function signInAgain(app, user) {
-  await app.runtime.persistor.flush();
+  await app.flushStorage();
   await screen.unmount();
   app.api.respond("saveJournalEntry");
   app.api.requests.length = 0;
@@ -32,7 +32,7 @@ async function signInAgain(app, user) {
 }
 
 async function readStoredText(app) {
-  await app.runtime.persistor.flush();
+  await app.flushStorage();
   return [...app.services.storage.items.values()].join("");
 }
 
