@@ -1,4 +1,4 @@
-import { gutter, space } from "@draftinee/design-tokens";
+import { gutter, radius, space } from "@draftinee/design-tokens";
 import type { ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -21,7 +21,9 @@ export function showErrorToast(error: unknown): void {
 function renderToast({ isVisible, type, text1 = "" }: ToastConfigParams<unknown>): ReactNode {
   return (
     <View aria-hidden={!isVisible} style={styles.toast}>
-      <Notice icon={type === "error" ? "warning" : "info"} message={text1} />
+      <View style={styles.shadow}>
+        <Notice icon={type === "error" ? "warning" : "info"} message={text1} />
+      </View>
     </View>
   );
 }
@@ -39,4 +41,5 @@ export function ToastHost(): ReactNode {
 
 const styles = StyleSheet.create({
   toast: { paddingHorizontal: gutter, width: "100%" },
+  shadow: { borderRadius: radius.input, boxShadow: "0 2px 8px rgba(0, 0, 0, 0.5)" },
 });
