@@ -21,7 +21,9 @@ const BUILD_VARIABLES = {
 };
 
 /** Generates the iOS and Android projects in a temporary copy of the app. It needs neither SDK. */
-export async function setup({ provide }: TestProject): Promise<() => Promise<void>> {
+export default async function generateProjects({
+  provide,
+}: TestProject): Promise<() => Promise<void>> {
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), "draftinee-prebuild-"));
   const projectDirectory = path.join(temporaryDirectory, "mobile");
   await cp(path.join(ROOT_DIRECTORY, "apps/mobile"), projectDirectory, { recursive: true });
