@@ -3,7 +3,7 @@ import type { JournalStats, ProfileStats, WatchedMovie } from "@draftinee/contra
 import { convertToHours } from "@draftinee/domain/journal";
 
 import { buildMovieSummarySql } from "#features/movies/movies-queries";
-import type { Database, Queryable } from "#shared/database/connection";
+import type { Queryable } from "#shared/database/connection";
 import { queryRow, queryRows } from "#shared/database/query";
 import { createPage, decodeOffsetCursor } from "#shared/http/pagination";
 
@@ -30,11 +30,11 @@ const WATCHED_IN_YEAR_SQL = `
 const TOTALS_COLUMNS = `count(*) as film_count, round(avg(rating), 2) as average_rating,
   coalesce(sum(viewing_count * runtime_min), 0) as minutes`;
 
-/** `offset 0` forces a primary key lookup; otherwise a long journal's plan scans the whole catalog. */
+/** `limit 1` forces a primary key lookup; otherwise a long journal's plan scans the whole catalog. */
 function buildFilmsSql(watchedSql: string): string {
   return `select viewing_count, rating, movie.* from (${watchedSql}) watched,
     lateral (select runtime_min, year, genres, director_names from movies
-             where id = movie_id offset 0) movie`;
+             where id = movie_id limit 1) movie`;
 }
 
 function buildJsonArraySql(rowsSql: string): string {
@@ -48,6 +48,11 @@ function buildTopNamesSql(arrayColumn: string): string {
   );
 }
 
+const MONTHS_SQL = buildJsonArraySql(
+  `select to_char(month, 'YYYY-MM') as month, count
+   from (select date_trunc('month', watched_on::timestamp) as month, count(*)
+         from journal_entries where user_id = $1 group by 1 order by 1) months`,
+);
 const RATINGS_SQL = buildJsonArraySql(
   "select rating, count(*) from films where rating is not null group by rating order by rating",
 );
@@ -65,35 +70,22 @@ export async function getProfileStats(database: Queryable, userId: string): Prom
   return { ...totals, hours: convertToHours(minutes) };
 }
 
-function listMonthlyCounts(database: Queryable, userId: string): Promise<JournalStats["months"]> {
-  return queryRows(
-    database,
-    `select to_char(month, 'YYYY-MM') as month, count
-     from (select date_trunc('month', watched_on::timestamp) as month, count(*)
-           from journal_entries where user_id = $1 group by 1) months
-     order by 1`,
-    [userId],
-  );
-}
-
 /** With no `year`, covers all time, which includes the movies watched with no date. */
 export async function getJournalStats(
-  database: Database,
+  database: Queryable,
   userId: string,
   year: number | undefined,
 ): Promise<JournalStats> {
-  const [{ minutes, ...stats }, months] = await Promise.all([
-    queryRow<WithMinutes<Omit<JournalStats, "months">>>(
-      database,
-      `with films as (${buildFilmsSql(year ? WATCHED_IN_YEAR_SQL : WATCHED_EVER_SQL)})
-       select ${TOTALS_COLUMNS}, ${RATINGS_SQL} as ratings, ${DECADES_SQL} as decades,
-         ${buildTopNamesSql("genres")} as genres, ${buildTopNamesSql("director_names")} as directors
-       from films`,
-      year ? [userId, year] : [userId],
-    ),
-    listMonthlyCounts(database, userId),
-  ]);
-  return { ...stats, months, hours: convertToHours(minutes) };
+  const { minutes, ...stats } = await queryRow<WithMinutes<JournalStats>>(
+    database,
+    `with films as (${buildFilmsSql(year ? WATCHED_IN_YEAR_SQL : WATCHED_EVER_SQL)})
+     select ${TOTALS_COLUMNS}, ${MONTHS_SQL} as months, ${RATINGS_SQL} as ratings,
+       ${DECADES_SQL} as decades, ${buildTopNamesSql("genres")} as genres,
+       ${buildTopNamesSql("director_names")} as directors
+     from films`,
+    year ? [userId, year] : [userId],
+  );
+  return { ...stats, hours: convertToHours(minutes) };
 }
 
 /** Lists every watched movie, the best rated first. */
