@@ -22,6 +22,7 @@ function buildAppTransform(platform) {
 }
 
 module.exports = {
+  maxWorkers: "100%",
   testTimeout: 90_000,
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,
