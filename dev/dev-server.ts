@@ -23,14 +23,21 @@ export async function startDevServer(
     .get("/dev/mail", (http) => http.json(mailer.sentMail))
     .route("/", socialSignIn.pages);
 
+  // The seed's hundred pushes would scroll the addresses off the terminal.
+  let isSeeding = true;
+  const pushSender = createFakePushSender((line) => {
+    if (!isSeeding) printLine(line);
+  });
+
   const server = await startServer({
     ...movieSources,
     config,
     mailer,
     socialSignIn,
-    pushSender: createFakePushSender(printLine),
+    pushSender,
     extraFeatures: [{ createPages: () => devPages }],
   });
   await seedEmptyDatabase(server);
+  isSeeding = false;
   return server;
 }
