@@ -13,7 +13,12 @@ await runEntryPoint(async () => {
   console.log(`Preview: http://localhost:${PREVIEW_PORT}`);
   console.log(`Phone:   exp://${getLanAddress()}:${METRO_PORT} (open it in Expo Go)`);
 
-  const env = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_PUBLIC_API_PORT: String(PORT) };
+  const env = {
+    EXPO_OFFLINE: "1",
+    EXPO_NO_TELEMETRY: "1",
+    EXPO_PUBLIC_API_PORT: String(PORT),
+    NODE_OPTIONS: `--import=${new URL("node-20-polyfill.js", import.meta.url).href}`,
+  };
   // A phone must reach shared links and the fake identity provider.
   const { PUBLIC_URL = `http://${getLanAddress()}:${PORT}` } = process.env;
   const { result } = concurrently(
