@@ -25,7 +25,7 @@ async function createLeagueOnScreen(page) {
   await fillField(page, "First release date", "2024-01-01");
   await fillField(page, "Last release date", "2024-12-31");
   await pressButton(page, "Create league");
-  return page.getByTestId("invite-code").innerText();
+  return page.getByTestId("invite-code").textContent();
 }
 
 async function findPageOnClock(pages, overall) {

@@ -26,7 +26,7 @@ test("a host pastes a pool, and sees a guest join by link and finish a ballot", 
   await fillField(hostPage, "Add categories", "Picture\nAnora\nConclave\n\nSound\nWicked\nFlow");
   await pressButton(hostPage, "Create pool");
   await pressButton(hostPage, "Invite friends");
-  const inviteCode = await hostPage.getByTestId("invite-code").innerText();
+  const inviteCode = await hostPage.getByTestId("invite-code").textContent();
 
   const guestPage = await openApp(guest, `/s/pools/${inviteCode}`);
   await pressButton(guestPage, "Join pool");
