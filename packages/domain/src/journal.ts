@@ -8,6 +8,11 @@ type RatedViewing = RatingEvent & { watchedOn: string };
 
 /** Returns the YYYY-MM-DD date at `time`. Throws a RangeError for an unknown `timeZone`. */
 export function getDateInTimeZone(time: Date, timeZone: string): string {
+  // The app sends a UTC offset such as "+13:00", which Node 20's Intl does not accept.
+  if (/^[+-]\d\d:\d\d$/.test(timeZone)) {
+    const offsetMs = -Date.parse(`1970-01-01T00:00${timeZone}`);
+    return new Date(time.getTime() + offsetMs).toISOString().slice(0, 10);
+  }
   const parts = new Intl.DateTimeFormat("en-US", {
     timeZone,
     year: "numeric",

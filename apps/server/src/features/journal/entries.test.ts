@@ -66,6 +66,7 @@ describe("validation", () => {
     ["Pacific/Auckland", "2025-01-09", 200],
     ["Pacific/Auckland", "2025-01-10", 400],
     ["+13:00", "2025-01-09", 200],
+    ["+13:00", "2025-01-10", 400],
   ])("at 00:10 on 9 January in %s, answers %s with %i", async (timeZone, watchedOn, status) => {
     const [user, movie] = [await createUser(server), await createMovie(server)];
     vi.setSystemTime("2025-01-08T11:10:00Z");
