@@ -24,16 +24,16 @@ test("runs the first round in slot order", () => {
   expect(listRoundSlots(1, 5)).toEqual([1, 2, 3, 4, 5]);
 });
 
-test("reverses the slot order in each following round", async () => {
+test("reverses the slot order in each following round", () => {
   const property = fc.property(teamCountArbitrary, roundArbitrary, (teamCount, round) => {
     expect(listRoundSlots(round + 1, teamCount)).toEqual(
       listRoundSlots(round, teamCount).reverse(),
     );
   });
-  await fc.assert(property, { seed: 1 });
+  fc.assert(property, { seed: 1 });
 });
 
-test("getOverall inverts getDraftSlot", async () => {
+test("getOverall inverts getDraftSlot", () => {
   const property = fc.property(
     teamCountArbitrary,
     roundArbitrary,
@@ -43,7 +43,7 @@ test("getOverall inverts getDraftSlot", async () => {
       expect(getDraftSlot(getOverall(round, draftSlot, teamCount), teamCount)).toBe(draftSlot);
     },
   );
-  await fc.assert(property, { seed: 2 });
+  fc.assert(property, { seed: 2 });
 });
 
 test("finds a slot's next pick in the following round", () => {

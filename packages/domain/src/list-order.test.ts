@@ -42,12 +42,12 @@ test("keeps the order through 201 moves into the same gap", () => {
   expect(getMovieIds(items)).toEqual(["a", "c", "b"]);
 });
 
-test("reorders like an array splice for any keys", async () => {
+test("reorders like an array splice for any keys", () => {
   const sortKeys = fc.array(fc.constantFrom(0, 1, 1 + Number.EPSILON, 1e12, END_SORT_KEY + 1), {
     minLength: 8,
     maxLength: 8,
   });
-  await fc.assert(
+  fc.assert(
     fc.property(sortKeys, fc.nat(7), fc.nat(7), (keys, fromIndex, toIndex) => {
       const items = buildItems(keys).toSorted(compareListItems);
       const expected = items.toSpliced(fromIndex, 1).toSpliced(toIndex, 0, items[fromIndex]);
